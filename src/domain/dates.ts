@@ -1,0 +1,86 @@
+import { DateTime } from 'luxon';
+
+/** `YYYY-MM-DD`. String order is chronological order. */
+export type LocalDate = string;
+/** `HH:mm`. */
+export type LocalTime = string;
+/** `MM-DD`. */
+export type MonthDay = string;
+/** `YYYY`, `YYYY-MM` or `YYYY-MM-DD`. */
+export type PartialDate = string;
+/** ISO 8601 in UTC with milliseconds. String order is chronological order. */
+export type Instant = string;
+
+/** Both ends are included. The range crosses the new year when `from` is after `to`. */
+export interface MonthDayRange {
+    from: MonthDay;
+    to: MonthDay;
+}
+
+export const MS_PER_MINUTE = 60_000;
+export const MINUTES_PER_DAY = 1440;
+export const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
+export const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
+
+export function isLocalDate(text: string): boolean {
+    return /^\d{4}-\d{2}-\d{2}$/.test(text) && parseDate(text).isValid;
+}
+
+export function isPartialDate(text: string): boolean {
+    return /^\d{4}(-\d{2}){0,2}$/.test(text) && isLocalDate(getFirstDate(text));
+}
+
+/** Returns the first day of the year, month or day that `date` names. */
+export function getFirstDate(date: PartialDate): LocalDate {
+    return `${date}-01-01`.slice(0, 10);
+}
+
+export function getYear(date: PartialDate): number {
+    return Number(date.slice(0, 4));
+}
+
+/** Returns 1 for January. */
+export function getMonth(date: LocalDate): number {
+    return Number(date.slice(5, 7));
+}
+
+export function getDayOfMonth(date: LocalDate): number {
+    return Number(date.slice(8, 10));
+}
+
+/** Returns 1 for Monday and 7 for Sunday. */
+export function getWeekday(date: LocalDate): number {
+    return parseDate(date).weekday;
+}
+
+export function addDays(date: LocalDate, dayCount: number): LocalDate {
+    return toInstant(Date.parse(date) + dayCount * MS_PER_DAY).slice(0, 10);
+}
+
+/** Clamps the day to the last day of a shorter month. */
+export function addMonths(date: LocalDate, monthCount: number): LocalDate {
+    return toInstant(parseDate(date).plus({ months: monthCount }).toMillis()).slice(0, 10);
+}
+
+/** Returns a negative count when `endDate` is before `startDate`. */
+export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
+    return (Date.parse(endDate) - Date.parse(startDate)) / MS_PER_DAY;
+}
+
+export function isInMonthDayRange(date: LocalDate, { from, to }: MonthDayRange): boolean {
+    const monthDay = date.slice(5);
+    return from <= to ? monthDay >= from && monthDay <= to : monthDay >= from || monthDay <= to;
+}
+
+export function toInstant(epochMs: number): Instant {
+    return new Date(epochMs).toISOString();
+}
+
+/** Orders ISO dates, times or instants chronologically. */
+export function compareIsoStrings(first: string, second: string): number {
+    return Number(first > second) - Number(first < second);
+}
+
+function parseDate(date: LocalDate): DateTime {
+    return DateTime.utc(getYear(date), getMonth(date), getDayOfMonth(date));
+}
