@@ -1,0 +1,3 @@
+export interface AdSlot {
+    load(): Promise<null>;
+}

@@ -1,0 +1,4 @@
+export interface MapViewProps {
+    lat: number;
+    lon: number;
+}
