@@ -9,7 +9,7 @@ const ALLOWED_IMPORTS = {
     i18n: ['domain'],
     reducer: ['domain'],
     storage: ['domain'],
-    services: ['domain', 'storage/database.ts'],
+    services: ['domain', 'storage/database.ts', 'theme/colors.ts'],
     store: ['reducer', 'storage', 'services', 'catalog', 'i18n', 'domain'],
 };
 

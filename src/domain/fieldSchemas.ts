@@ -38,7 +38,12 @@ export const httpsUrlSchema = v.pipe(v.string(), v.regex(/^https:\/\/\S+$/, 'inv
 export const timestampEntries = { createdAt: instantSchema, updatedAt: instantSchema };
 
 export function createTextSchema(maxLength: number): v.GenericSchema<string> {
-    return v.pipe(v.string(), v.maxLength(maxLength, 'tooLong'));
+    return v.pipe(
+        v.string(),
+        v.maxLength(maxLength, 'tooLong'),
+        // SQLite drivers truncate text at NUL, and UTF-8 cannot encode a lone surrogate.
+        v.transform((text) => text.replace(/[\0\uD800-\uDFFF]/gu, '\uFFFD')),
+    );
 }
 
 function startsWithDate(text: string): boolean {

@@ -13,7 +13,7 @@ export interface Settings {
     hasRequestedNotifications: boolean;
     hasRequestedExactAlarms: boolean;
     /** Android can deliver a notification tap again after a restart. */
-    lastReminderTapId: string | null;
+    handledReminderTapIds: string[];
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -24,7 +24,7 @@ export const DEFAULT_SETTINGS: Settings = {
     adConsent: 'unknown',
     hasRequestedNotifications: false,
     hasRequestedExactAlarms: false,
-    lastReminderTapId: null,
+    handledReminderTapIds: [],
 };
 
 /** The operating system's settings. They can change while the app is open. */

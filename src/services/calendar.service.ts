@@ -11,6 +11,6 @@ export interface DeviceCalendar {
     createEvent(event: CalendarEvent): Promise<string>;
     /** Resolves to `false` when `eventId` is missing or identifies another event. */
     updateEvent(eventId: string, event: CalendarEvent): Promise<boolean>;
-    /** Does nothing when `eventId` is missing or identifies another event. */
-    deleteEvent(eventId: string, recordId: string): Promise<void>;
+    /** Resolves to `false` when `eventId` is missing or identifies another event. */
+    deleteEvent(eventId: string, recordId: string): Promise<boolean>;
 }
