@@ -1,0 +1,35 @@
+import { useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { Startup } from './components/Startup/Startup';
+import { RootNavigator } from './navigation/RootNavigator';
+import { AppearanceProvider } from './providers/AppearanceProvider';
+import { ServicesProvider } from './providers/ServicesProvider';
+import { ToastProvider } from './providers/ToastProvider';
+import type { Services } from './services/services';
+import { createAppStore } from './store/store';
+
+export function App({ services }: { services: Services }): ReactNode {
+    const [store] = useState(() => createAppStore(services));
+    return (
+        <ServicesProvider value={services}>
+            <StoreProvider store={store}>
+                <GestureHandlerRootView>
+                    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                        <KeyboardProvider>
+                            <AppearanceProvider>
+                                <ToastProvider>
+                                    <Startup>
+                                        <RootNavigator />
+                                    </Startup>
+                                </ToastProvider>
+                            </AppearanceProvider>
+                        </KeyboardProvider>
+                    </SafeAreaProvider>
+                </GestureHandlerRootView>
+            </StoreProvider>
+        </ServicesProvider>
+    );
+}

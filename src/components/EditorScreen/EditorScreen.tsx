@@ -1,0 +1,68 @@
+import { useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+    KeyboardAwareScrollView,
+    type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppNavigation } from '../../navigation/routes';
+import { Button } from '../Button/Button';
+import { IconButton } from '../Button/IconButton';
+import { FieldError } from '../Form/FieldError';
+import { Text } from '../Text/Text';
+import { DiscardSheet } from './DiscardSheet';
+import { FormFooter } from './FormFooter';
+import { useStyles } from './style';
+import type { Editor } from './useEditor';
+
+/** Keeps a focused field's frame and error visible above the footer. */
+const FIELD_CLEARANCE = 48;
+
+interface EditorScreenProps {
+    editor: Editor;
+    title: string;
+    saveLabel: string;
+    onSave(): void;
+    scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+}
+
+/** A form whose Save button and focused field stay above the keyboard. */
+export function EditorScreen({
+    editor,
+    title,
+    saveLabel,
+    onSave,
+    scrollRef,
+    children,
+}: PropsWithChildren<EditorScreenProps>): ReactNode {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const insets = useSafeAreaInsets();
+    const navigation = useAppNavigation();
+    const [footerHeight, setFooterHeight] = useState(0);
+
+    return (
+        <View style={[styles.screen, { paddingTop: insets.top }]}>
+            <View style={styles.header}>
+                <Text role="heading" preset="titleLarge" style={styles.title}>
+                    {title}
+                </Text>
+                <IconButton icon="close" label={t('common.close')} onPress={navigation.goBack} />
+            </View>
+            <KeyboardAwareScrollView
+                ref={scrollRef}
+                bottomOffset={footerHeight + FIELD_CLEARANCE}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+            >
+                {children}
+            </KeyboardAwareScrollView>
+            <FormFooter onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+                {editor.hasWriteFailed && <FieldError message={t('editor.notSaved')} />}
+                <Button label={saveLabel} onPress={onSave} />
+            </FormFooter>
+            <DiscardSheet editor={editor} />
+        </View>
+    );
+}

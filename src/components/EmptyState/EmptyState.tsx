@@ -1,0 +1,48 @@
+import { Image } from 'expo-image';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAppTheme } from '../../theme/theme';
+import { Icon, type IconName } from '../Icon/Icon';
+import { Text } from '../Text/Text';
+import { useStyles } from './style';
+
+const DAY_PICTURE: number = require('../../../assets/empty-state-light.webp');
+const NIGHT_PICTURE: number = require('../../../assets/empty-state-dark.webp');
+
+interface EmptyStateProps {
+    icon: IconName;
+    title: string;
+    message: string;
+    style?: StyleProp<ViewStyle>;
+}
+
+/** The illustration and text of an empty, offline, denied or error state. `children` follow. */
+export function EmptyState({
+    icon,
+    title,
+    message,
+    style,
+    children,
+}: PropsWithChildren<EmptyStateProps>): ReactNode {
+    const { dark } = useAppTheme();
+    const styles = useStyles();
+    return (
+        <View style={[styles.container, style]}>
+            <View aria-hidden style={styles.illustration}>
+                <Image source={dark ? NIGHT_PICTURE : DAY_PICTURE} style={styles.picture} />
+                <View style={styles.iconTile}>
+                    <Icon name={icon} size={26} color="onBrand" />
+                </View>
+            </View>
+            <View style={styles.text}>
+                <Text role="heading" preset="title" align="center">
+                    {title}
+                </Text>
+                <Text color="textSecondary" align="center">
+                    {message}
+                </Text>
+            </View>
+            {children}
+        </View>
+    );
+}

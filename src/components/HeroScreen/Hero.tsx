@@ -1,0 +1,59 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+    useAnimatedStyle,
+    useReducedMotion,
+    type SharedValue,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppTheme } from '../../theme/theme';
+import { ParkImage } from '../ParkImage/ParkImage';
+import { HEADER_HEIGHT } from '../Screen/style';
+import { useStyles } from './style';
+
+export interface HeroProps {
+    parkId: string;
+    altText?: string;
+    /** The minimum height. The hero grows with `caption`. */
+    height: number;
+    /** Text in the `onBrand` color, drawn over the bottom scrim. */
+    caption: ReactNode;
+    scrollOffset: SharedValue<number>;
+}
+
+export function Hero({ parkId, altText, height, caption, scrollOffset }: HeroProps): ReactNode {
+    const { colors } = useAppTheme();
+    const styles = useStyles();
+    const insets = useSafeAreaInsets();
+    const parallaxFactor = useReducedMotion() ? 0 : 0.5;
+    const parallaxStyle = useAnimatedStyle(() => ({
+        transform: [{ translateY: Math.max(0, scrollOffset.get()) * parallaxFactor }],
+    }));
+
+    return (
+        <View style={[styles.hero, { minHeight: height }]}>
+            <Animated.View style={[StyleSheet.absoluteFill, parallaxStyle]}>
+                <ParkImage
+                    parkId={parkId}
+                    size="hero"
+                    altText={altText}
+                    style={StyleSheet.absoluteFill}
+                />
+            </Animated.View>
+            <LinearGradient
+                colors={[colors.heroScrimMedium, colors.heroScrimClear]}
+                style={{ height: insets.top + HEADER_HEIGHT }}
+            />
+            <View>
+                <LinearGradient
+                    colors={[colors.heroScrimClear, colors.heroScrimMedium]}
+                    style={styles.scrimFade}
+                />
+                <LinearGradient colors={[colors.heroScrimMedium, colors.heroScrim]}>
+                    <View style={styles.caption}>{caption}</View>
+                </LinearGradient>
+            </View>
+        </View>
+    );
+}

@@ -1,0 +1,31 @@
+import { createStyleHook } from '../../theme/createStyleHook';
+import { CENTERED_COLUMN, MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../theme/layout';
+
+export const useStyles = createStyleHook(({ colors }) => ({
+    bar: {
+        borderBottomWidth: 1,
+        borderColor: colors.canvasDivider,
+        backgroundColor: colors.canvas,
+    },
+    scrollView: CENTERED_COLUMN,
+    tabs: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
+    tab: {
+        flexGrow: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+        minWidth: MIN_TOUCH_SIZE,
+        minHeight: MIN_TOUCH_SIZE,
+        paddingHorizontal: 7,
+        paddingVertical: 8,
+    },
+    underline: {
+        position: 'absolute',
+        start: 0,
+        end: 0,
+        bottom: 0,
+        height: 4,
+        borderTopStartRadius: 4,
+        borderTopEndRadius: 4,
+        backgroundColor: colors.progressFill,
+    },
+}));

@@ -1,0 +1,121 @@
+import {
+    BottomSheetModal,
+    BottomSheetView,
+    type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useCallback, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSheetRegistration } from '../../providers/SheetProvider';
+import { MAX_CONTENT_WIDTH } from '../../theme/layout';
+import { IconButton } from '../Button/IconButton';
+import { Text } from '../Text/Text';
+import { SheetBackdrop, SheetHandle } from './SheetParts';
+import { SHEET_PADDING, useStyles } from './style';
+
+const SPRING = { damping: 26, stiffness: 280, mass: 1, overshootClamping: true };
+/** The handle plus a margin that keeps the backdrop reachable. */
+const RESERVED_HEIGHT = 48;
+
+interface SheetProps {
+    /** Adds a header with a close button. */
+    title?: string;
+    /** Stays visible while the content scrolls. */
+    footer?: ReactNode;
+    /** Drawn behind the content and the handle. */
+    decoration?: ReactNode;
+    onClose(): void;
+}
+
+/**
+ * A bottom sheet that is open while it is mounted. Its children render in a portal below
+ * `SheetProvider`, so they cannot read the context of the screen, such as its route or form.
+ */
+export function Sheet({
+    title,
+    footer,
+    decoration,
+    onClose,
+    children,
+}: PropsWithChildren<SheetProps>): ReactNode {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const insets = useSafeAreaInsets();
+    const { width, height } = useWindowDimensions();
+    const modalRef = useRef<BottomSheetModal>(null);
+    useSheetRegistration();
+
+    useEffect(() => {
+        Keyboard.dismiss();
+        modalRef.current?.present();
+    }, []);
+
+    useEffect(() => {
+        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+            onClose();
+            return true;
+        });
+        return () => subscription.remove();
+    }, [onClose]);
+
+    // The modal also reports the dismissal that follows an unmount. By then `onClose` could close
+    // the sheet that replaced this one.
+    function closeIfMounted(): void {
+        if (modalRef.current) {
+            onClose();
+        }
+    }
+
+    const renderBackground = useCallback(
+        ({ style }: BottomSheetBackgroundProps) => <View style={style}>{decoration}</View>,
+        [decoration],
+    );
+
+    return (
+        <BottomSheetModal
+            ref={modalRef}
+            accessible={false}
+            stackBehavior="push"
+            enableContentPanningGesture={false}
+            animationConfigs={SPRING}
+            backdropComponent={SheetBackdrop}
+            handleComponent={SheetHandle}
+            backgroundComponent={renderBackground}
+            onDismiss={closeIfMounted}
+            style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
+            backgroundStyle={styles.background}
+        >
+            <BottomSheetView>
+                <View
+                    role="dialog"
+                    aria-label={title}
+                    onAccessibilityEscape={onClose}
+                    style={{
+                        maxHeight: height - insets.top - RESERVED_HEIGHT,
+                        paddingBottom: Math.max(insets.bottom, SHEET_PADDING),
+                    }}
+                >
+                    {title !== undefined && (
+                        <View style={styles.header}>
+                            <Text role="heading" preset="title" style={styles.title}>
+                                {title}
+                            </Text>
+                            <IconButton
+                                icon="close"
+                                tone="muted"
+                                label={t('common.close')}
+                                onPress={onClose}
+                            />
+                        </View>
+                    )}
+                    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+                        {children}
+                    </ScrollView>
+                    {footer && <View style={styles.footer}>{footer}</View>}
+                </View>
+            </BottomSheetView>
+        </BottomSheetModal>
+    );
+}
