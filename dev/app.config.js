@@ -1,0 +1,1 @@
+module.exports = { name: 'Parkward', slug: 'parkward', platforms: ['ios', 'android'] };

@@ -1,0 +1,45 @@
+import { expect, test, type Page } from '@playwright/test';
+import { openPreview, type PreviewQuery } from '../browser/preview';
+import { createTranslator } from '../browser/translator';
+
+const {
+    SCREENSHOT_THEMES = 'light,dark',
+    SCREENSHOT_LANGUAGE: language = 'en',
+    SCREENSHOT_FONT_SCALE: fontScale = '1',
+    SCREENSHOT_SIZE: size = '390x844',
+} = process.env;
+const ANIMATION_DURATION_MS = 700;
+
+export const t = createTranslator(language);
+
+type Capture = (name: string) => Promise<void>;
+
+/** Opens the preview with `query`. Each `capture` call in `runSteps` writes one PNG per theme. */
+export function defineScreenshots(
+    title: string,
+    query: PreviewQuery,
+    runSteps: (page: Page, capture: Capture) => Promise<void>,
+) {
+    test(title, async ({ page }) => {
+        const pageErrors: string[] = [];
+        page.on('pageerror', (error) => {
+            console.error(error);
+            pageErrors.push(error.message);
+        });
+        const [width = 0, height = 0] = size.split('x').map(Number);
+        await page.setViewportSize({ width, height });
+        await openPreview(page, { language, fontScale, ...query });
+
+        await runSteps(page, async (name) => {
+            for (const theme of SCREENSHOT_THEMES.split(',')) {
+                await page.emulateMedia({ colorScheme: theme as 'light' | 'dark' });
+                await page.waitForTimeout(ANIMATION_DURATION_MS);
+                await page.screenshot({
+                    path: `screenshots/${language}-${size}-${fontScale}/${name}-${theme}.png`,
+                });
+            }
+        });
+
+        expect(pageErrors).toEqual([]);
+    });
+}
