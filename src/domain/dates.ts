@@ -1,5 +1,3 @@
-import { DateTime } from 'luxon';
-
 /** `YYYY-MM-DD`. String order is chronological order. */
 export type LocalDate = string;
 /** `HH:mm`. */
@@ -23,7 +21,9 @@ export const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
 export const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 
 export function isLocalDate(text: string): boolean {
-    return /^\d{4}-\d{2}-\d{2}$/.test(text) && parseDate(text).isValid;
+    const epochMs = /^\d{4}-\d{2}-\d{2}$/.test(text) ? Date.parse(text) : NaN;
+    // Date.parse rolls 30 February over into March, so compare the round trip.
+    return !Number.isNaN(epochMs) && toInstant(epochMs).startsWith(text);
 }
 
 export function isPartialDate(text: string): boolean {
@@ -50,7 +50,7 @@ export function getDayOfMonth(date: LocalDate): number {
 
 /** Returns 1 for Monday and 7 for Sunday. */
 export function getWeekday(date: LocalDate): number {
-    return parseDate(date).weekday;
+    return new Date(Date.parse(date)).getUTCDay() || 7;
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
@@ -59,7 +59,10 @@ export function addDays(date: LocalDate, dayCount: number): LocalDate {
 
 /** Clamps the day to the last day of a shorter month. */
 export function addMonths(date: LocalDate, monthCount: number): LocalDate {
-    return toInstant(parseDate(date).plus({ months: monthCount }).toMillis()).slice(0, 10);
+    const monthIndex = getMonth(date) - 1 + monthCount;
+    const sameDayMs = Date.UTC(getYear(date), monthIndex, getDayOfMonth(date));
+    const lastDayMs = Date.UTC(getYear(date), monthIndex + 1, 0);
+    return toInstant(Math.min(sameDayMs, lastDayMs)).slice(0, 10);
 }
 
 /** Returns a negative count when `endDate` is before `startDate`. */
@@ -79,8 +82,4 @@ export function toInstant(epochMs: number): Instant {
 /** Orders ISO dates, times or instants chronologically. */
 export function compareIsoStrings(first: string, second: string): number {
     return Number(first > second) - Number(first < second);
-}
-
-function parseDate(date: LocalDate): DateTime {
-    return DateTime.utc(getYear(date), getMonth(date), getDayOfMonth(date));
 }

@@ -22,6 +22,8 @@ export const instantSchema = v.pipe(
     v.regex(INSTANT_PATTERN, 'invalidDate'),
     v.check((text) => startsWithDate(text) && !Number.isNaN(Date.parse(text)), 'invalidDate'),
     v.transform((text) => toInstant(Date.parse(text))),
+    // An offset can move the instant out of the four-digit years.
+    v.regex(INSTANT_PATTERN, 'invalidDate'),
 );
 
 export const zonedTimeSchema = v.object({
