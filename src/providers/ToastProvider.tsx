@@ -8,7 +8,8 @@ import {
 } from 'react';
 import { Toast, type ToastMessage } from '../components/Toast/Toast';
 
-type ShowToast = (message: ToastMessage) => void;
+/** `null` dismisses the current toast. */
+type ShowToast = (message: ToastMessage | null) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
 

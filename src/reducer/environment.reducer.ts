@@ -12,6 +12,8 @@ export interface Environment extends DeviceSettings {
     /** `null` until the first check completes. */
     reminderPermission: PermissionStatus | null;
     databaseStatus: DatabaseStatus;
+    /** When map tiles last failed to load; `null` after they have loaded. */
+    mapFailureTimeMs: number | null;
 }
 
 const initialState: Environment = {
@@ -26,6 +28,7 @@ const initialState: Environment = {
     isOnline: true,
     reminderPermission: null,
     databaseStatus: 'opening',
+    mapFailureTimeMs: null,
 };
 
 const environmentSlice = createSlice({

@@ -9,6 +9,12 @@ jest.mock(
     () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// `useScrollOffset` subscribes to a native view, and Jest has none.
+jest.mock('react-native-reanimated', () => {
+    const reanimated = jest.requireActual('react-native-reanimated');
+    return { __esModule: true, ...reanimated, useScrollOffset: () => reanimated.useSharedValue(0) };
+});
+
 // The library's own mock renders a sheet in place. This one keeps the portal, so that a test
 // fails when a sheet reads its screen's context or presses a control behind an open sheet.
 jest.mock('@gorhom/bottom-sheet', () => {

@@ -9,6 +9,7 @@ import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSheetRegistration } from '../../providers/SheetProvider';
+import { useShowToast } from '../../providers/ToastProvider';
 import { MAX_CONTENT_WIDTH } from '../../theme/layout';
 import { IconButton } from '../Button/IconButton';
 import { Text } from '../Text/Text';
@@ -45,12 +46,15 @@ export function Sheet({
     const insets = useSafeAreaInsets();
     const { width, height } = useWindowDimensions();
     const modalRef = useRef<BottomSheetModal>(null);
+    const showToast = useShowToast();
     useSheetRegistration();
 
     useEffect(() => {
         Keyboard.dismiss();
+        // An earlier toast would cover the sheet.
+        showToast(null);
         modalRef.current?.present();
-    }, []);
+    }, [showToast]);
 
     useEffect(() => {
         const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
