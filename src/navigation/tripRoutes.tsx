@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
+import { TripDetail } from '../components/TripDetail/TripDetail';
 import type { LocalDate } from '../domain/dates';
 import type { Reservation } from '../domain/reservation';
+import { Stack } from './Stack';
 
 export type TripRoutes = {
-    TripDetail: { tripId: string; isFromReminder?: boolean };
+    /** `reservationId` is the subject of the reminder, which is listed first. */
+    TripDetail: { tripId: string; isFromReminder?: boolean; reservationId?: string };
     /** Without `tripId`, the other parameters prefill a new trip. */
     TripEditor: { tripId?: string; parkId?: string; startDate?: LocalDate };
     ReservationEditor: {
@@ -14,5 +17,5 @@ export type TripRoutes = {
 };
 
 export function renderTripScreens(): ReactNode {
-    return null;
+    return <Stack.Screen name="TripDetail" getComponent={() => TripDetail} />;
 }

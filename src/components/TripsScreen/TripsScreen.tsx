@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { TabScreen } from '../Screen/TabScreen';
+import { useAppSelector } from '../../store/hooks';
+import { selectRouteSections } from '../../store/trips.selectors';
+import { EmptyTrips } from '../EmptyTrips/EmptyTrips';
+import { TripList } from './TripList';
 
 export function TripsScreen(): ReactNode {
-    const { t } = useTranslation();
-    return <TabScreen title={t('tabs.trips')} />;
+    const sections = useAppSelector(selectRouteSections);
+    return sections.length > 0 ? <TripList sections={sections} /> : <EmptyTrips />;
 }

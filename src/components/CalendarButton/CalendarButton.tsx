@@ -1,0 +1,77 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PermissionStatus } from '../../domain/permission';
+import { useServices } from '../../providers/ServicesProvider';
+import { useShowToast } from '../../providers/ToastProvider';
+import { addTripToCalendar } from '../../store/calendar.thunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectIsTripOnCalendar } from '../../store/records.selectors';
+import { Button, type ButtonProps } from '../Button/Button';
+import { CalendarDeniedSheet } from './CalendarDeniedSheet';
+
+interface CalendarButtonProps extends Pick<ButtonProps, 'style'> {
+    tripId: string;
+}
+
+/** Adds the trip to the device calendar. A later press updates its events. */
+export function CalendarButton({ tripId, style }: CalendarButtonProps): ReactNode {
+    const { t } = useTranslation();
+    const { logError, system } = useServices();
+    const dispatch = useAppDispatch();
+    const showToast = useShowToast();
+    const isOnCalendar = useAppSelector((state) => selectIsTripOnCalendar(state, tripId));
+    const [isWriting, setIsWriting] = useState(false);
+    const [refusedStatus, setRefusedStatus] = useState<PermissionStatus | null>(null);
+
+    function confirmWrite(): void {
+        system.playHaptic('success');
+        showToast({
+            kind: 'success',
+            title: isOnCalendar ? t('tripCalendar.updated') : t('tripCalendar.added'),
+            detail: t('tripCalendar.addedDetail'),
+        });
+    }
+
+    async function writeEvents(): Promise<void> {
+        setIsWriting(true);
+        try {
+            const status = await dispatch(addTripToCalendar(tripId));
+            if (status === 'granted') {
+                confirmWrite();
+            } else {
+                setRefusedStatus(status);
+            }
+        } catch (error) {
+            logError(error);
+            system.playHaptic('error');
+            showToast({
+                kind: 'error',
+                title: t('tripCalendar.failed'),
+                detail: t('tripCalendar.failedDetail'),
+            });
+        } finally {
+            setIsWriting(false);
+        }
+    }
+
+    return (
+        <>
+            <Button
+                variant="text"
+                icon={isOnCalendar ? 'calendar-check' : 'calendar-plus'}
+                label={isOnCalendar ? t('tripCalendar.isAdded') : t('tripCalendar.add')}
+                accessibilityHint={isOnCalendar ? t('tripCalendar.updateHint') : undefined}
+                disabled={isWriting}
+                onPress={() => void writeEvents()}
+                style={style}
+            />
+            {refusedStatus && (
+                <CalendarDeniedSheet
+                    canRequestAgain={refusedStatus === 'requestable'}
+                    onRequestAgain={() => void writeEvents()}
+                    onClose={() => setRefusedStatus(null)}
+                />
+            )}
+        </>
+    );
+}

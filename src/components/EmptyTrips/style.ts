@@ -1,0 +1,25 @@
+import { createStyleHook } from '../../theme/createStyleHook';
+import { RADII } from '../../theme/layout';
+
+export const useStyles = createStyleHook(({ colors, shadows }) => ({
+    introduction: { alignItems: 'center', gap: 20, paddingTop: 28, paddingBottom: 20 },
+    illustration: { width: '100%', maxWidth: 380, paddingBottom: 20 },
+    postcards: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center' },
+    postcard: {
+        paddingHorizontal: 6,
+        paddingTop: 6,
+        borderRadius: RADII.card,
+        backgroundColor: colors.onBrand,
+        boxShadow: shadows.overImage,
+    },
+    centerPostcard: { zIndex: 1, width: '42%', marginHorizontal: '-8%' },
+    sidePostcard: { width: '33%' },
+    startPostcard: { transform: [{ translateY: 12 }, { rotate: '-10deg' }] },
+    endPostcard: { transform: [{ translateY: 12 }, { rotate: '10deg' }] },
+    postcardPicture: { width: '100%', aspectRatio: 0.87, borderRadius: RADII.panel },
+    // The lettering is a part of the illustration, so it has a fixed size.
+    postcardName: { fontSize: 14, lineHeight: 32 },
+    text: { width: '100%', maxWidth: 320, gap: 6 },
+    button: { minWidth: 176, maxWidth: '100%' },
+    suggestions: { gap: 8 },
+}));

@@ -1,0 +1,57 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getPark } from '../../catalog/parks';
+import type { Reservation } from '../../domain/reservation';
+import type { Trip } from '../../domain/trip';
+import { isOutsideTripDates } from '../../domain/tripReservations';
+import { useAppNavigation } from '../../navigation/routes';
+import { StatusBanner } from '../StatusBanner/StatusBanner';
+import { Text } from '../Text/Text';
+import { ConfirmationRow } from './ConfirmationRow';
+import { useStyles } from './style';
+import { TicketDivider } from './TicketDivider';
+import { TicketHeader } from './TicketHeader';
+
+interface ReservationTicketProps {
+    trip: Trip;
+    reservation: Reservation;
+}
+
+export const ReservationTicket = memo(function ReservationTicket({
+    trip,
+    reservation,
+}: ReservationTicketProps): ReactNode {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const navigation = useAppNavigation();
+
+    function openEditor(): void {
+        navigation.navigate('ReservationEditor', {
+            tripId: trip.id,
+            reservationId: reservation.id,
+        });
+    }
+
+    return (
+        <View style={styles.ticket}>
+            <TicketHeader reservation={reservation} onPress={openEditor} />
+            <TicketDivider />
+            <ConfirmationRow code={reservation.confirmation.trim()} onAddCode={openEditor} />
+            {reservation.notes !== '' && (
+                <View style={styles.notes}>
+                    <Text preset="caption" color="textSecondary" selectable>
+                        {reservation.notes}
+                    </Text>
+                </View>
+            )}
+            {isOutsideTripDates(reservation, trip, getPark(trip.parkId).timeZone) && (
+                <StatusBanner
+                    icon="calendar-alert"
+                    message={t('reservationTicket.outsideTrip')}
+                    style={styles.warning}
+                />
+            )}
+        </View>
+    );
+});
