@@ -93,3 +93,13 @@ export function readReferenceData(rootDirectory: string): ReferenceData {
         bookingRules: readBookingRules(rootDirectory, parkIds),
     };
 }
+
+/** Returns the latest date on which a data set was retrieved or a rule was checked. */
+export function getContentDate({ official, feeRules, bookingRules }: ReferenceData): string {
+    const dates = [
+        ...Object.values(official).map((dataSet) => dataSet.retrievedOn),
+        ...bookingRules.map((rule) => rule.checkedOn),
+        feeRules.national.checkedOn,
+    ];
+    return dates.reduce((latest, date) => (date > latest ? date : latest));
+}

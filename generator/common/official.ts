@@ -30,7 +30,13 @@ export function readRegistry(rootDirectory: string): Record<string, RegistryEntr
     return readDataSet(rootDirectory, 'registry', registryEntrySchema).records;
 }
 
-export function assertKnownParkIds(parkIds: string[], knownParkIds: string[]): void {
-    const unknownIds = parkIds.filter((parkId) => !knownParkIds.includes(parkId));
+/** Returns `requestedIds` after validating them, or every park id when it is empty. */
+export function selectParkIds(
+    registry: Record<string, RegistryEntry>,
+    requestedIds: string[],
+): string[] {
+    const allIds = Object.keys(registry);
+    const unknownIds = requestedIds.filter((parkId) => !allIds.includes(parkId));
     assertNoProblems(unknownIds.map((parkId) => `Unknown park id "${parkId}"`));
+    return requestedIds.length > 0 ? requestedIds : allIds;
 }

@@ -1,5 +1,7 @@
-import { DateTime, IANAZone } from 'luxon';
+import { IANAZone } from 'luxon';
 import * as v from 'valibot';
+
+import { isLocalDate } from '../../src/domain/dates';
 
 /** A leap year, in which every `MonthDay` exists. */
 export const LEAP_YEAR = 2000;
@@ -15,10 +17,7 @@ export const httpsUrlSchema = v.pipe(v.string(), v.url(), v.startsWith('https://
 
 export const localDateSchema = v.pipe(
     v.string(),
-    v.check(
-        (date) => DateTime.fromFormat(date, 'yyyy-MM-dd').isValid,
-        'Expected a YYYY-MM-DD date',
-    ),
+    v.check(isLocalDate, 'Expected a YYYY-MM-DD date'),
 );
 
 export const monthDaySchema = v.pipe(

@@ -1,0 +1,30 @@
+import type { Park } from '../../src/domain/park';
+import {
+    getEnglishTexts,
+    isTranslationCurrent,
+    readTranslations,
+    type TextTable,
+} from './translationFiles';
+
+export interface Prose {
+    language: string;
+    texts: TextTable;
+    /** Translations that `texts` omits, because their English source changed or was removed. */
+    staleTextIds: string[];
+}
+
+export function buildProse(rootDirectory: string, language: string, parks: Park[]): Prose {
+    const prose: Prose = { language, texts: {}, staleTextIds: [] };
+    for (const park of parks) {
+        const englishTexts = getEnglishTexts(park);
+        const translations = readTranslations(rootDirectory, language, park.id);
+        for (const [textId, translation] of Object.entries(translations)) {
+            if (isTranslationCurrent(translation, englishTexts[textId])) {
+                prose.texts[textId] = translation.text;
+            } else {
+                prose.staleTextIds.push(textId);
+            }
+        }
+    }
+    return prose;
+}
