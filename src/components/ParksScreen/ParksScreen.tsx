@@ -1,8 +1,97 @@
-import type { ReactNode } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TabScreen } from '../Screen/TabScreen';
+import { View } from 'react-native';
+import { countActiveFilters, NO_FILTERS, type ParkFilters } from '../../domain/parkFilters';
+import type { ParkSortOrder } from '../../domain/parkSort';
+import { useIsLargeText } from '../../store/hooks';
+import { ParkCategories } from '../ParkCategories/ParkCategories';
+import { FilterButton } from '../ParkFilters/FilterButton';
+import { FilterSheet, type FilterSheetScope } from '../ParkFilters/FilterSheet';
+import { QuickFilters } from '../ParkFilters/QuickFilters';
+import { SearchField } from '../SearchField/SearchField';
+import { NoResults } from './NoResults';
+import { ResultList } from './ResultList';
+import { ResultMap } from './ResultMap';
+import { ResultRow } from './ResultRow';
+import { SortButton } from './SortButton';
+import { useStyles } from './style';
+import { useParkResults } from './useParkResults';
+import { ViewModeToggle, type ViewMode } from './ViewModeToggle';
 
 export function ParksScreen(): ReactNode {
     const { t } = useTranslation();
-    return <TabScreen title={t('tabs.parks')} />;
+    const styles = useStyles();
+    const isLargeText = useIsLargeText();
+    const [viewMode, setViewMode] = useState<ViewMode>('list');
+    const [query, setQuery] = useState('');
+    const [filters, setFilters] = useState(NO_FILTERS);
+    const [sortOrder, setSortOrder] = useState<ParkSortOrder>('name');
+    const [sheetScope, setSheetScope] = useState<FilterSheetScope | null>(null);
+
+    // The field shows a keystroke before the cards for it render.
+    const searchedQuery = useDeferredValue(query.trim());
+    const results = useParkResults(searchedQuery, filters, sortOrder);
+    const filterCount = countActiveFilters(filters);
+    const isList = viewMode === 'list';
+    const hasCategories = isList && !isLargeText && searchedQuery === '' && filterCount === 0;
+    const ResultView = isList ? ResultList : ResultMap;
+
+    const changeFilters = useCallback(
+        (changes: Partial<ParkFilters>) => setFilters((current) => ({ ...current, ...changes })),
+        [],
+    );
+
+    function clearSearchAndFilters(): void {
+        setQuery('');
+        setFilters(NO_FILTERS);
+    }
+
+    const controls = (
+        <View>
+            <View style={styles.searchRow}>
+                <SearchField
+                    placeholder={t(isLargeText ? 'parks.searchShort' : 'parks.search')}
+                    value={query}
+                    onChangeText={setQuery}
+                    style={styles.searchField}
+                />
+                <FilterButton filterCount={filterCount} onPress={() => setSheetScope('all')} />
+            </View>
+            <QuickFilters filters={filters} onChange={changeFilters} onOpenSheet={setSheetScope} />
+            {hasCategories && <ParkCategories onSelect={setFilters} />}
+            {isList && results.length > 0 && (
+                <ResultRow count={results.length}>
+                    <SortButton sortOrder={sortOrder} onPress={() => setSheetScope('sortOrder')} />
+                </ResultRow>
+            )}
+        </View>
+    );
+
+    return (
+        <View style={styles.screen}>
+            <ResultView
+                results={results}
+                headerAction={<ViewModeToggle value={viewMode} onChange={setViewMode} />}
+                controls={controls}
+                emptyState={
+                    <NoResults
+                        query={searchedQuery}
+                        filterCount={filterCount}
+                        onClear={clearSearchAndFilters}
+                    />
+                }
+            />
+            {sheetScope && (
+                <FilterSheet
+                    scope={sheetScope}
+                    filters={filters}
+                    sortOrder={sortOrder}
+                    resultCount={results.length}
+                    onChange={changeFilters}
+                    onChangeSortOrder={setSortOrder}
+                    onClose={() => setSheetScope(null)}
+                />
+            )}
+        </View>
+    );
 }

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { MONTHS } from '../../domain/dates';
+import { useFormatter, useIsLargeText } from '../../store/hooks';
+import { Chip } from '../Chip/Chip';
+import type { FilterFieldProps } from './filterFieldProps';
+import { useStyles } from './style';
+
+/** Below this window width, six chips of the minimum touch size do not fit in a row. */
+const MIN_SIX_COLUMN_WIDTH = 360;
+
+export function MonthField({ filters, onChange }: FilterFieldProps): ReactNode {
+    const { formatMonth } = useFormatter();
+    const styles = useStyles();
+    const isLargeText = useIsLargeText();
+    const { width } = useWindowDimensions();
+    const regularColumnCount = width < MIN_SIX_COLUMN_WIDTH ? 4 : 6;
+    const columnCount = isLargeText ? 3 : regularColumnCount;
+
+    return (
+        <View style={styles.monthGrid}>
+            {MONTHS.map((month) => {
+                const isSelected = month === filters.bestMonth;
+                return (
+                    <View
+                        key={month}
+                        style={[
+                            styles.monthCell,
+                            { flexBasis: `${Math.floor(100 / columnCount)}%` },
+                        ]}
+                    >
+                        <Chip
+                            label={formatMonth(month, 'monthShort')}
+                            aria-label={formatMonth(month)}
+                            isMuted
+                            isSelected={isSelected}
+                            onPress={() => onChange({ bestMonth: isSelected ? null : month })}
+                            style={styles.monthChip}
+                        />
+                    </View>
+                );
+            })}
+        </View>
+    );
+}

@@ -1,0 +1,73 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useDeferredValue, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import type { ParkResult } from '../../domain/parkSearch';
+import { useIsLargeText } from '../../store/hooks';
+import { MAX_CONTENT_WIDTH } from '../../theme/layout';
+import { AdBanner } from '../AdBanner/AdBanner';
+import { GridCell } from '../GridCell/GridCell';
+import { ParkCard } from '../ParkCard/ParkCard';
+import { TabHeader } from '../Screen/TabHeader';
+import { useTabScroll } from '../Screen/useTabScroll';
+import type { ResultViewProps } from './resultViewProps';
+import { GRID_PADDING, useStyles } from './style';
+
+const MIN_TABLET_WIDTH = 600;
+
+export function ResultList({
+    results,
+    headerAction,
+    controls,
+    emptyState,
+}: ResultViewProps): ReactNode {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const { isCollapsed, scrollProps } = useTabScroll();
+    const listRef = useRef<FlashListRef<ParkResult>>(null);
+    useScrollToTop(listRef);
+    const isAfterFirstFrame = useDeferredValue(true, false);
+
+    const isLargeText = useIsLargeText();
+    const { width } = useWindowDimensions();
+    const phoneColumnCount = isLargeText ? 1 : 2;
+    const columnCount = width < MIN_TABLET_WIDTH ? phoneColumnCount : phoneColumnCount + 1;
+    const sideMargin = Math.max(0, (width - MAX_CONTENT_WIDTH) / 2);
+
+    const renderCard: ListRenderItem<ParkResult> = useCallback(
+        ({ item: { park, match } }) => (
+            <View style={styles.cell}>
+                <ParkCard park={park} match={match} layout={isLargeText ? 'wide' : 'grid'} />
+            </View>
+        ),
+        [isLargeText, styles],
+    );
+
+    return (
+        <>
+            <TabHeader title={t('tabs.parks')} action={headerAction} isCollapsed={isCollapsed} />
+            <FlashList
+                ref={listRef}
+                {...scrollProps}
+                data={results}
+                keyExtractor={getParkId}
+                renderItem={renderCard}
+                numColumns={columnCount}
+                CellRendererComponent={GridCell}
+                // Following the first visible card through a new sort would scroll the search away.
+                maintainVisibleContentPosition={{ disabled: true }}
+                ListHeaderComponent={controls}
+                ListHeaderComponentStyle={styles.listHeader}
+                ListEmptyComponent={emptyState}
+                ListFooterComponent={isAfterFirstFrame && results.length > 0 ? AdBanner : null}
+                ListFooterComponentStyle={styles.listFooter}
+                contentContainerStyle={{ paddingHorizontal: sideMargin + GRID_PADDING }}
+            />
+        </>
+    );
+}
+
+function getParkId({ park }: ParkResult): string {
+    return park.id;
+}
