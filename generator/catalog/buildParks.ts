@@ -8,14 +8,19 @@ import type { OfficialCampground } from '../schemas/official';
 import { buildFees } from './buildFees';
 import { readGuide } from './readGuide';
 import { getContentDate, getOfficialRecord, type ReferenceData } from './referenceData';
+import { parseSeasonRange } from './seasonRange';
 
 function buildCampground(
     { officialId, sites, ...campground }: GuideCampground,
     officialCampgrounds: OfficialCampground[],
 ): Campground {
     const officialSites = officialCampgrounds.find(({ id }) => id === officialId)?.sites ?? null;
-    // An explicit `null` in the guide overrides a wrong official count.
-    return { ...campground, sites: sites === undefined ? officialSites : sites };
+    return {
+        ...campground,
+        // An explicit `null` in the guide overrides a wrong official count.
+        sites: sites === undefined ? officialSites : sites,
+        seasonRange: parseSeasonRange(campground.season),
+    };
 }
 
 function getReserveUrl(gatewayId: number | undefined, fullName: string): string {

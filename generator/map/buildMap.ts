@@ -5,10 +5,14 @@ import type { Park } from '../../src/domain/park';
 import { ContentError } from '../common/ContentError';
 import { type Bounds, getLand, getStateBorders } from './atlas';
 import { createLinePath, createPolygonPath, roundCoordinate } from './compactPath';
-import { type Point, separatePoints } from './separatePoints';
 
 type InsetStateCode = 'AK' | 'HI' | 'AS' | 'VI';
 type ParkLocation = Pick<Park, 'id' | 'states' | 'lat' | 'lon'>;
+
+interface Point {
+    x: number;
+    y: number;
+}
 
 interface Frame extends Point {
     width: number;
@@ -36,8 +40,6 @@ const INSET_TOP = 218;
 const INSET_HEIGHT = 66;
 /** Keeps the marker of a coastal park inside its frame. */
 const FRAME_PADDING = 7;
-/** Keeps adjacent parks, such as Sequoia and Kings Canyon, visible and selectable. */
-const MIN_MARKER_DISTANCE = 8;
 
 const MAINLAND_FRAME: Frame = { x: 0, y: 0, width: MAP_WIDTH, height: 214 };
 const MAINLAND_BOUNDS: Bounds = { west: -126, east: -66, south: 24, north: 50 };
@@ -88,7 +90,7 @@ function projectPark({ id, lat, lon }: ParkLocation, { frame, projection }: Pane
     if (!position || !isInFrame(position, frame)) {
         throw new ContentError([`${id}: lat ${lat}, lon ${lon} is outside the park's map frame`]);
     }
-    return { x: position[0], y: position[1] };
+    return { x: roundCoordinate(position[0]), y: roundCoordinate(position[1]) };
 }
 
 /** Projects the lower 48 states above a row of four insets, and places `parks` on them. */
@@ -100,10 +102,6 @@ export function buildMap(parks: ParkLocation[]): ParkMap {
     }));
     const findPanel = (park: ParkLocation): Panel =>
         insets.find(({ stateCode }) => park.states.includes(stateCode)) ?? mainland;
-    const markers = separatePoints(
-        parks.map((park) => ({ id: park.id, ...projectPark(park, findPanel(park)) })),
-        MIN_MARKER_DISTANCE,
-    );
 
     return {
         width: MAP_WIDTH,
@@ -113,7 +111,7 @@ export function buildMap(parks: ParkLocation[]): ParkMap {
         borderPath: createLinePath(getStateBorders(), mainland.projection),
         insets: insets.map(({ stateCode, frame, landPath }) => ({ stateCode, ...frame, landPath })),
         points: Object.fromEntries(
-            markers.map(({ id, x, y }) => [id, { x: roundCoordinate(x), y: roundCoordinate(y) }]),
+            parks.map((park) => [park.id, projectPark(park, findPanel(park))]),
         ),
     };
 }

@@ -1,0 +1,110 @@
+import { buildProjectParks, CAMPGROUND, createProject, writeGuide } from '../testing/fixtures';
+import { buildProse, type Prose } from './buildProse';
+import { type ExportScope, exportTexts } from './exportTexts';
+import { importTexts } from './importTexts';
+import type { TextTable } from './translationFiles';
+
+const SAME_SEASON_CAMPGROUNDS = [
+    { ...CAMPGROUND, id: 'exme-east' },
+    { ...CAMPGROUND, id: 'exme-west' },
+];
+
+function exportGerman(rootDirectory: string, scope: ExportScope): TextTable {
+    return exportTexts(rootDirectory, 'de', buildProjectParks(rootDirectory), scope);
+}
+
+function importGerman(rootDirectory: string, texts: TextTable): void {
+    importTexts(rootDirectory, 'de', buildProjectParks(rootDirectory), texts);
+}
+
+function buildGerman(rootDirectory: string): Prose {
+    return buildProse(rootDirectory, 'de', buildProjectParks(rootDirectory));
+}
+
+describe('exportTexts', () => {
+    test('limits the summary scope to the summary and reservation details', () => {
+        expect(exportGerman(createProject(), 'summary')).toEqual({
+            'exme.summary': 'A flat-topped mountain.',
+            'exme.reservation.details': 'No reservation is needed.',
+        });
+    });
+
+    test('addresses entries by id and other list items by index', () => {
+        expect(exportGerman(createProject(), 'guide')).toMatchObject({
+            'exme.hikes.exme-rim-trail.summary': 'A level walk along the rim.',
+            'exme.practicalTips.1': 'Bring a hat.',
+        });
+    });
+
+    test('omits proper names', () => {
+        expect(Object.values(exportGerman(createProject(), 'guide'))).not.toContain('Rim Trail');
+    });
+
+    test('lists a repeated text once', () => {
+        const texts = exportGerman(
+            createProject({ campgrounds: SAME_SEASON_CAMPGROUNDS }),
+            'guide',
+        );
+
+        expect(Object.values(texts).filter((text) => text === 'All year')).toHaveLength(1);
+    });
+
+    test('omits a text that has a current translation', () => {
+        const rootDirectory = createProject();
+        importGerman(rootDirectory, { 'exme.summary': 'Ein Tafelberg.' });
+
+        expect(Object.keys(exportGerman(rootDirectory, 'summary'))).toEqual([
+            'exme.reservation.details',
+        ]);
+    });
+
+    test('lists a text whose translation is stale', () => {
+        const rootDirectory = createProject();
+        importGerman(rootDirectory, { 'exme.summary': 'Ein Tafelberg.' });
+        writeGuide(rootDirectory, { summary: 'A canyon.' });
+
+        expect(exportGerman(rootDirectory, 'summary')['exme.summary']).toBe('A canyon.');
+    });
+});
+
+describe('importTexts', () => {
+    test('applies a translation to every id with the same English text', () => {
+        const rootDirectory = createProject({ campgrounds: SAME_SEASON_CAMPGROUNDS });
+
+        importGerman(rootDirectory, { 'exme.campgrounds.exme-east.season': 'Ganzjährig' });
+
+        expect(buildGerman(rootDirectory).texts).toEqual({
+            'exme.campgrounds.exme-east.season': 'Ganzjährig',
+            'exme.campgrounds.exme-west.season': 'Ganzjährig',
+        });
+    });
+
+    test('keeps earlier translations', () => {
+        const rootDirectory = createProject();
+        importGerman(rootDirectory, { 'exme.summary': 'Ein Tafelberg.' });
+
+        importGerman(rootDirectory, { 'exme.practicalTips.0': 'Wasser mitnehmen.' });
+
+        expect(buildGerman(rootDirectory).texts['exme.summary']).toBe('Ein Tafelberg.');
+    });
+
+    test('rejects an unknown text id', () => {
+        expect(() => importGerman(createProject(), { 'exme.name': 'Mesa' })).toThrow(
+            'Unknown text id "exme.name"',
+        );
+    });
+});
+
+describe('buildProse', () => {
+    test('omits and reports a translation whose English text changed', () => {
+        const rootDirectory = createProject();
+        importGerman(rootDirectory, { 'exme.summary': 'Ein Tafelberg.' });
+        writeGuide(rootDirectory, { summary: 'A canyon.' });
+
+        expect(buildGerman(rootDirectory)).toEqual({
+            language: 'de',
+            texts: {},
+            staleTextIds: ['exme.summary'],
+        });
+    });
+});
