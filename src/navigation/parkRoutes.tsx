@@ -1,18 +1,34 @@
 import type { ReactNode } from 'react';
+import { Browser } from '../components/Browser/Browser';
+import { GoogleMap } from '../components/GoogleMap/GoogleMap';
+import { ParkDetail } from '../components/ParkDetail/ParkDetail';
 import type { ReservationType } from '../domain/reservation';
+import { Stack } from './Stack';
+
+export interface BrowserPage {
+    url: string;
+    title: string;
+    /** Makes the browser show the trip's dates and offer a reservation named `title`. */
+    tripId?: string;
+    reservationType?: ReservationType;
+    /** Makes the browser offer this reservation of the trip instead of a new one. */
+    reservationId?: string;
+}
 
 export type ParkRoutes = {
     ParkDetail: { parkId: string };
-    /** With `tripId`, the browser offers to add a reservation to that trip. */
-    Browser: {
-        url: string;
-        title: string;
-        tripId?: string;
-        reservationType?: ReservationType;
-        reservationId?: string;
-    };
+    /** Open it with `useOpenBrowser`. */
+    Browser: BrowserPage;
+    /** Open it with `useOpenMap`. */
+    GoogleMap: { parkId: string };
 };
 
 export function renderParkScreens(): ReactNode {
-    return null;
+    return (
+        <>
+            <Stack.Screen name="ParkDetail" getComponent={() => ParkDetail} />
+            <Stack.Screen name="Browser" getComponent={() => Browser} />
+            <Stack.Screen name="GoogleMap" getComponent={() => GoogleMap} />
+        </>
+    );
 }

@@ -1,12 +1,90 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import type { ParkRoutes } from '../navigation/parkRoutes';
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
+import {
+    createContext,
+    use,
+    useCallback,
+    useState,
+    type PropsWithChildren,
+    type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { NeedsConnectionSheet } from '../components/NeedsConnection/NeedsConnectionSheet';
+import { isHttpsUrl } from '../domain/links';
+import type { BrowserPage } from '../navigation/parkRoutes';
 import { useAppNavigation } from '../navigation/routes';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { refreshConnection } from '../store/lifecycle.thunks';
+import { useShowToast } from './ToastProvider';
+import { useSystemActions } from './useSystemActions';
+
+type OpenBrowser = (page: BrowserPage) => void;
+
+const BrowserContext = createContext<OpenBrowser | null>(null);
 
 export function BrowserProvider({ children }: PropsWithChildren): ReactNode {
-    return children;
+    const { t } = useTranslation();
+    const { dismissAll: dismissAllSheets } = useBottomSheetModal();
+    const { reportFailure } = useSystemActions();
+    const dispatch = useAppDispatch();
+    const navigation = useAppNavigation();
+    const showToast = useShowToast();
+    const isOnline = useAppSelector((state) => state.environment.isOnline);
+    const [offlinePage, setOfflinePage] = useState<BrowserPage | null>(null);
+
+    const navigateToPage = useCallback<OpenBrowser>(
+        (page) => {
+            setOfflinePage(null);
+            // Sheets are above the navigator, so they would cover the browser.
+            dismissAllSheets();
+            navigation.navigate('Browser', page);
+        },
+        [dismissAllSheets, navigation],
+    );
+
+    const openBrowser = useCallback<OpenBrowser>(
+        (page) => {
+            if (!isHttpsUrl(page.url)) {
+                showToast({
+                    kind: 'error',
+                    title: t('browser.blockedTitle'),
+                    detail: t('browser.blockedDetail'),
+                });
+            } else if (isOnline) {
+                navigateToPage(page);
+            } else {
+                setOfflinePage(page);
+            }
+        },
+        [isOnline, navigateToPage, showToast, t],
+    );
+
+    async function retryPage(page: BrowserPage): Promise<void> {
+        if (await dispatch(refreshConnection())) {
+            navigateToPage(page);
+        } else {
+            showToast({ kind: 'error', title: t('browser.stillOffline') });
+        }
+    }
+
+    return (
+        <BrowserContext value={openBrowser}>
+            {children}
+            {offlinePage && (
+                <NeedsConnectionSheet
+                    page={offlinePage}
+                    onRetry={() => void retryPage(offlinePage).catch(reportFailure)}
+                    onClose={() => setOfflinePage(null)}
+                />
+            )}
+        </BrowserContext>
+    );
 }
 
-export function useOpenBrowser(): (page: ParkRoutes['Browser']) => void {
-    const navigation = useAppNavigation();
-    return (page) => navigation.navigate('Browser', page);
+/** Returns a function that opens the in-app browser or, offline, a sheet with the link. */
+export function useOpenBrowser(): OpenBrowser {
+    const openBrowser = use(BrowserContext);
+    if (!openBrowser) {
+        throw new Error('useOpenBrowser was called outside BrowserProvider or inside a Sheet');
+    }
+    return openBrowser;
 }

@@ -1,0 +1,7 @@
+import { createStyleHook } from '../../theme/createStyleHook';
+import { CENTERED_COLUMN } from '../../theme/layout';
+
+export const useStyles = createStyleHook(({ colors }) => ({
+    screen: { flex: 1, backgroundColor: colors.canvas },
+    failure: { ...CENTERED_COLUMN, flexGrow: 1, justifyContent: 'center', padding: 20 },
+}));

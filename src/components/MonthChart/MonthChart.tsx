@@ -1,0 +1,57 @@
+import { useState, type ReactNode } from 'react';
+import { getMonth } from '../../domain/dates';
+import { getMonthProfile, listMonthProfiles } from '../../domain/monthProfile';
+import type { Climate, Park } from '../../domain/park';
+import type { Formatter } from '../../i18n/formatter';
+import { useAppSelector, useFormatter, useIsLargeText } from '../../store/hooks';
+import { selectToday } from '../../store/locale.selectors';
+import { Card } from '../Card/Card';
+import { Prose } from '../Prose/Prose';
+import { Text } from '../Text/Text';
+import { ChartLegend } from './ChartLegend';
+import { MonthColumns } from './MonthColumns';
+import { MonthPanel } from './MonthPanel';
+import { MonthRows } from './MonthRows';
+import { useStyles } from './style';
+
+/** The best months, crowds and normal weather of a park. The current month is selected first. */
+export function MonthChart({ park }: { park: Park }): ReactNode {
+    const formatter = useFormatter();
+    const styles = useStyles();
+    const isLargeText = useIsLargeText();
+    const today = useAppSelector(selectToday);
+    const [selectedMonth, setSelectedMonth] = useState(getMonth(today));
+    const listProps = {
+        profiles: listMonthProfiles(park),
+        selectedMonth,
+        onSelect: setSelectedMonth,
+    };
+
+    return (
+        <Card style={styles.card}>
+            <Prose style={styles.paragraph}>{park.bestMonthsReason}</Prose>
+            {isLargeText ? (
+                <MonthRows {...listProps} />
+            ) : (
+                <>
+                    <MonthColumns {...listProps} />
+                    <MonthPanel
+                        profile={getMonthProfile(park, selectedMonth)}
+                        onSelect={setSelectedMonth}
+                    />
+                    <ChartLegend />
+                </>
+            )}
+            <Text preset="caption" color="textSecondary" style={styles.paragraph}>
+                {describeClimateSource(park.climate, formatter)}
+            </Text>
+        </Card>
+    );
+}
+
+function describeClimateSource(climate: Climate, { t, formatElevation }: Formatter): string {
+    const values = { period: climate.period, elevation: formatElevation(climate.elevationFt) };
+    return climate.stationName === null
+        ? t('parkMonths.estimate', values)
+        : t('parkMonths.station', { ...values, name: climate.stationName });
+}

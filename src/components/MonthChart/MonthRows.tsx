@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useFormatter } from '../../store/hooks';
+import { useAppTheme } from '../../theme/theme';
+import { Text } from '../Text/Text';
+import { Touchable } from '../Touchable/Touchable';
+import { getBarColor } from './barColor';
+import type { MonthListProps } from './MonthColumns';
+import { describeMonth, getMonthLabel } from './monthText';
+import { useStyles } from './style';
+
+/** The chart's layout for large text. The selected row also shows its remaining figures. */
+export function MonthRows({ profiles, selectedMonth, onSelect }: MonthListProps): ReactNode {
+    const formatter = useFormatter();
+    const { colors } = useAppTheme();
+    const styles = useStyles();
+    return (
+        <View>
+            {profiles.map((profile) => {
+                const text = describeMonth(profile, formatter);
+                const isSelected = profile.month === selectedMonth;
+                return (
+                    <Touchable
+                        key={profile.month}
+                        aria-label={getMonthLabel(profile, formatter)}
+                        aria-selected={isSelected}
+                        haptic="selection"
+                        onPress={() => onSelect(profile.month)}
+                        style={[styles.row, isSelected && styles.selectedRow]}
+                    >
+                        <View style={styles.rowHeader}>
+                            <Text preset="label">{text.name}</Text>
+                            {text.tags ? (
+                                <Text
+                                    preset="micro"
+                                    color={profile.isBest ? 'positiveText' : 'attentionText'}
+                                    style={styles.shrink}
+                                >
+                                    {text.tags}
+                                </Text>
+                            ) : null}
+                        </View>
+                        <View
+                            style={[
+                                styles.rowBar,
+                                {
+                                    width: `${profile.crowdLevel * 100}%`,
+                                    backgroundColor: colors[getBarColor(profile)],
+                                },
+                            ]}
+                        />
+                        <Text preset="caption" color="textSecondary">
+                            {text.temperatures}
+                        </Text>
+                        {isSelected && (
+                            <Text preset="caption" color="textSecondary">
+                                {formatter.joinFacts(text.precipitation, text.visitors)}
+                            </Text>
+                        )}
+                    </Touchable>
+                );
+            })}
+        </View>
+    );
+}

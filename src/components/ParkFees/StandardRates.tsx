@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { FEE_RULES } from '../../catalog/feeRules';
+import type { EntryMode, EntryRate } from '../../domain/fees';
+import { useFormatter, useIsLargeText } from '../../store/hooks';
+import type { IconName } from '../Icon/Icon';
+import { IconTile } from '../Icon/IconTile';
+import { Text } from '../Text/Text';
+import { PriceColumns } from './PriceColumns';
+import { useStyles } from './style';
+
+const MODE_ICONS: Record<EntryMode, IconName> = {
+    vehicle: 'car-outline',
+    person: 'walk',
+    motorcycle: 'motorbike',
+};
+
+/** Shows only the entry modes in `rates`. An empty array means that entry is free. */
+export function StandardRates({ rates }: { rates: EntryRate[] }): ReactNode {
+    const { t, formatUsd } = useFormatter();
+    const styles = useStyles();
+    const [firstRate] = rates;
+    const age = FEE_RULES.freeUnderAge;
+
+    if (!firstRate) {
+        return (
+            <Headline
+                icon="gate-open"
+                title={t('parkFees.freeTitle')}
+                detail={t('parkFees.freeDetail')}
+            />
+        );
+    }
+    if (rates.every(({ kind }) => kind === 'person')) {
+        return (
+            <Headline
+                icon={MODE_ICONS.person}
+                title={t('parkEntry.pricePer.person', { price: formatUsd(firstRate.usd) })}
+                detail={t('parkFees.perPersonDetail', { age })}
+            />
+        );
+    }
+    return (
+        <>
+            <PriceColumns
+                prices={rates.map(({ kind, usd }) => ({
+                    icon: MODE_ICONS[kind],
+                    label: t(`parkFees.modes.${kind}`),
+                    usd,
+                }))}
+            />
+            <Text preset="caption" color="textSecondary" align="center" style={styles.ratesNote}>
+                {t('parkFees.personRateDetail', { age })}
+            </Text>
+        </>
+    );
+}
+
+function Headline({
+    icon,
+    title,
+    detail,
+}: {
+    icon: IconName;
+    title: string;
+    detail: string;
+}): ReactNode {
+    const styles = useStyles();
+    const isLargeText = useIsLargeText();
+    return (
+        <View accessible style={styles.lead}>
+            {!isLargeText && <IconTile icon={icon} size={48} />}
+            <View style={styles.fill}>
+                <Text preset="heading">{title}</Text>
+                <Text preset="caption" color="textSecondary">
+                    {detail}
+                </Text>
+            </View>
+        </View>
+    );
+}

@@ -1,0 +1,64 @@
+import { memo, type ReactNode } from 'react';
+import { View, type ImageStyle } from 'react-native';
+import type { Drive } from '../../domain/park';
+import { useFormatter, useIsLargeText } from '../../store/hooks';
+import { ParkImage } from '../ParkImage/ParkImage';
+import { Prose } from '../Prose/Prose';
+import { Text } from '../Text/Text';
+import { Touchable } from '../Touchable/Touchable';
+import { useStyles } from './style';
+
+/** Each offset moves a different part of the enlarged poster into the picture's frame. */
+const CROP_OFFSETS = [
+    { start: '-80%', top: '-25%' },
+    { start: '-5%', top: '-50%' },
+    { start: '-155%', top: '-40%' },
+    { start: '-50%', top: '-70%' },
+    { start: '-125%', top: '-5%' },
+] satisfies ImageStyle[];
+
+interface DriveCardProps {
+    parkId: string;
+    drive: Drive;
+    index: number;
+    onSelect(drive: Drive): void;
+}
+
+export const DriveCard = memo(function DriveCard({
+    parkId,
+    drive,
+    index,
+    onSelect,
+}: DriveCardProps): ReactNode {
+    const { formatDistance } = useFormatter();
+    const styles = useStyles();
+    const isLargeText = useIsLargeText();
+    return (
+        <Touchable
+            onPress={() => onSelect(drive)}
+            style={[styles.driveCard, isLargeText && styles.stackedDriveCard]}
+        >
+            <View style={styles.drivePicture}>
+                <ParkImage
+                    parkId={parkId}
+                    size="hero"
+                    style={[styles.poster, CROP_OFFSETS[index % CROP_OFFSETS.length]]}
+                />
+            </View>
+            <View style={styles.driveText}>
+                <View style={styles.wrappingRow}>
+                    <Text preset="headline" style={styles.shrink}>
+                        {drive.name}
+                    </Text>
+                    <Text preset="label" color="positiveText">
+                        {formatDistance(drive.lengthMi)}
+                    </Text>
+                </View>
+                <Prose preset="caption" color="textSecondary" numberOfLines={2}>
+                    {drive.summary}
+                </Prose>
+                <Prose preset="micro">{drive.season}</Prose>
+            </View>
+        </Touchable>
+    );
+});

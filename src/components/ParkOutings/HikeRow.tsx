@@ -1,0 +1,62 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Hike } from '../../domain/park';
+import { useFormatter, useIsLargeText } from '../../store/hooks';
+import { DifficultyMeter } from '../DifficultyMeter/DifficultyMeter';
+import { Pill } from '../Pill/Pill';
+import { Prose } from '../Prose/Prose';
+import { Text } from '../Text/Text';
+import { Touchable } from '../Touchable/Touchable';
+import { useStyles } from './style';
+
+interface HikeRowProps {
+    hike: Hike;
+    onSelect(hike: Hike): void;
+}
+
+export const HikeRow = memo(function HikeRow({ hike, onSelect }: HikeRowProps): ReactNode {
+    const { t, formatDistance, formatDistanceValue, getDistanceUnit } = useFormatter();
+    const styles = useStyles();
+    const isLargeText = useIsLargeText();
+    const isOneWay = hike.route === 'one_way';
+    return (
+        <Touchable onPress={() => onSelect(hike)} style={styles.hikeRow}>
+            {!isLargeText && (
+                <View style={styles.distanceTile}>
+                    <Text preset="headline" isBold>
+                        {formatDistanceValue(hike.distanceMi)}
+                    </Text>
+                    <Text preset="fixedLabel" color="textSecondary">
+                        {getDistanceUnit()}
+                    </Text>
+                </View>
+            )}
+            <View style={styles.hikeText}>
+                {isLargeText && <Text preset="headline">{hike.name}</Text>}
+                <View style={styles.wrappingRow}>
+                    <Text preset={isLargeText ? 'label' : 'headline'} style={styles.shrink}>
+                        {isLargeText ? formatDistance(hike.distanceMi) : hike.name}
+                    </Text>
+                    <DifficultyMeter difficulty={hike.difficulty} />
+                </View>
+                <Prose preset="caption" color="textSecondary" numberOfLines={2}>
+                    {hike.summary}
+                </Prose>
+                {(isOneWay || hike.isPermitRequired) && (
+                    <View style={styles.pills}>
+                        {isOneWay && (
+                            <Pill icon="arrow-right" label={t('parkOutings.routeKinds.one_way')} />
+                        )}
+                        {hike.isPermitRequired && (
+                            <Pill
+                                tone="attention"
+                                icon="ticket-confirmation"
+                                label={t('parkOutings.permitRequired')}
+                            />
+                        )}
+                    </View>
+                )}
+            </View>
+        </Touchable>
+    );
+});

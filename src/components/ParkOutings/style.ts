@@ -1,0 +1,52 @@
+import { createStyleHook } from '../../theme/createStyleHook';
+import { CARD_GAP, RADII } from '../../theme/layout';
+import { getCardSurface } from '../Card/style';
+
+const DRIVE_PICTURE_SIZE = 112;
+const WRAPPING_ROW = {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+} as const;
+
+export const useStyles = createStyleHook((theme) => ({
+    shrink: { flexShrink: 1 },
+    fill: { flex: 1 },
+    wrappingRow: WRAPPING_ROW,
+    titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
+    titleValue: { paddingTop: 2 },
+
+    hikeRow: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 12,
+        minHeight: 72,
+        paddingVertical: 12,
+    },
+    hikeText: { flex: 1, gap: 3 },
+    distanceTile: {
+        alignItems: 'center',
+        justifyContent: 'center',
+        minWidth: 48,
+        minHeight: 48,
+        padding: 4,
+        borderRadius: RADII.tile,
+        backgroundColor: theme.colors.surfaceMuted,
+    },
+    pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 3 },
+
+    driveList: { gap: CARD_GAP },
+    driveCard: { ...getCardSurface(theme), overflow: 'hidden', flexDirection: 'row' },
+    stackedDriveCard: { flexDirection: 'column' },
+    drivePicture: {
+        overflow: 'hidden',
+        minWidth: DRIVE_PICTURE_SIZE,
+        minHeight: DRIVE_PICTURE_SIZE,
+    },
+    poster: { position: 'absolute', width: '260%', height: '170%' },
+    driveText: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', gap: 4, padding: 14 },
+
+    factRow: { ...WRAPPING_ROW, paddingVertical: 12 },
+}));
