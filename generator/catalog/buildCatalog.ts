@@ -1,3 +1,4 @@
+import type { BookingRule } from '../../src/domain/bookingRule';
 import type { Evidence, Park } from '../../src/domain/park';
 import { assertNoProblems } from '../common/ContentError';
 import { findStaleFiles, formatJson, writeFiles } from '../common/files';
@@ -24,15 +25,19 @@ interface CatalogMeta {
     contentDate: string;
     hikeCounts: Record<Evidence, number>;
     driveCounts: Record<Evidence, number>;
+    bookingRuleCounts: Record<Evidence, number>;
+    entryStatusCounts: Record<Evidence, number>;
 }
 
-function buildMeta(parks: Park[], contentDate: string): CatalogMeta {
+function buildMeta(parks: Park[], bookingRules: BookingRule[], contentDate: string): CatalogMeta {
     const [year, month] = contentDate.split('-');
     return {
         contentVersion: `${year}.${month}`,
         contentDate,
         hikeCounts: countByEvidence(parks.flatMap((park) => park.hikes)),
         driveCounts: countByEvidence(parks.flatMap((park) => park.drives)),
+        bookingRuleCounts: countByEvidence(bookingRules),
+        entryStatusCounts: countByEvidence(parks.map((park) => park.reservation)),
     };
 }
 
@@ -48,7 +53,9 @@ export function buildCatalog(rootDirectory: string): Catalog {
         [`${CATALOG_DIRECTORY}/parks.json`]: formatJson(parks),
         [`${CATALOG_DIRECTORY}/bookingRules.json`]: formatJson(data.bookingRules),
         [`${CATALOG_DIRECTORY}/feeRules.json`]: formatJson(data.feeRules.national),
-        [`${CATALOG_DIRECTORY}/meta.json`]: formatJson(buildMeta(parks, getContentDate(data))),
+        [`${CATALOG_DIRECTORY}/meta.json`]: formatJson(
+            buildMeta(parks, data.bookingRules, getContentDate(data)),
+        ),
         [`${CATALOG_DIRECTORY}/map.json`]: formatJson(buildMap(parks)),
     };
     for (const { language, texts } of proseTables) {

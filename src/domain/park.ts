@@ -1,4 +1,4 @@
-import type { LocalDate, LocalTime } from './dates';
+import type { LocalDate, LocalTime, MonthDayRange } from './dates';
 import type { Fee, FeePolicy } from './fees';
 
 export const ACTIVITIES = [
@@ -67,6 +67,8 @@ export interface Campground {
     /** `null` when the count is unknown. */
     sites: number | null;
     season: string;
+    /** `season` rounded out to whole months. Absent when it names no range of months. */
+    seasonRange?: MonthDayRange;
     reservable: boolean;
     reserveUrl?: string;
     isClosed?: boolean;
