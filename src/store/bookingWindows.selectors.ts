@@ -1,8 +1,72 @@
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+import { hasBookingRule, listBookableRules } from '../catalog/bookingRules';
+import { findOpeningReservation, type BookingOpening } from '../domain/bookingOpenings';
+import { groupByKey } from '../domain/collections';
+import { recomputeBooking } from '../domain/computedBookings';
+import type { LocalDate } from '../domain/dates';
+import { findNextBooking, listBookingCandidates } from '../domain/nextBooking';
 import type { Reservation } from '../domain/reservation';
 import type { Trip } from '../domain/trip';
+import { selectNowMs, selectToday } from './locale.selectors';
+import { selectTripReservations, selectTrips } from './records.selectors';
 import type { RootState } from './store';
 
+/** The trips that have not ended, earliest first. */
+export const selectPlannedTrips = createSelector([selectTrips, selectToday], (trips, today) =>
+    trips.filter(({ endDate }) => endDate >= today),
+);
+
 /** Returns the computed reservations that change when `editedTrip` replaces the stored trip. */
-export function selectMovedBookings(_state: RootState, _editedTrip: Trip): Reservation[] {
-    return [];
+export function selectMovedBookings(state: RootState, editedTrip: Trip): Reservation[] {
+    return selectTripReservations(state, editedTrip.id).flatMap((reservation) => {
+        if (reservation.bookingRuleId === null || !hasBookingRule(reservation.bookingRuleId)) {
+            return [];
+        }
+        const rules = listBookableRules(editedTrip.parkId);
+        const movedBooking = recomputeBooking(reservation, editedTrip, rules);
+        return JSON.stringify(movedBooking) === JSON.stringify(reservation) ? [] : [movedBooking];
+    });
 }
+
+/** Returns the recomputed reservations of planned trips whose stored window is outdated. */
+export function selectOutdatedBookings(state: RootState): Reservation[] {
+    return selectPlannedTrips(state).flatMap((trip) => selectMovedBookings(state, trip));
+}
+
+export function selectOpeningReservation(
+    state: RootState,
+    opening: BookingOpening,
+): Reservation | undefined {
+    return findOpeningReservation(opening, selectTripReservations(state, opening.trip.id));
+}
+
+// One cache for each trip, so that saving a record recomputes only the windows of its own trip.
+const getCandidateLister = weakMapMemoize((trip: Trip) =>
+    lruMemoize(
+        (reservations: Reservation[], today: LocalDate) =>
+            listBookingCandidates(trip, listBookableRules(trip.parkId), reservations, today),
+        shallowEqual,
+    ),
+);
+
+const selectBookingCandidates = createSelector(
+    [selectPlannedTrips, (state: RootState) => state.reservations, selectToday],
+    (trips, reservations, today) => {
+        const reservationsByTripId = groupByKey(
+            Object.values(reservations),
+            ({ tripId }) => tripId,
+        );
+        return trips.flatMap((trip) =>
+            getCandidateLister(trip)(reservationsByTripId.get(trip.id) ?? [], today),
+        );
+    },
+);
+
+/** The next opening across all trips. */
+export const selectNextBooking = createSelector(
+    [selectBookingCandidates, selectNowMs],
+    findNextBooking,
+    // The default memoizer would retain one result for every value of `nowMs`.
+    { memoize: lruMemoize },
+);

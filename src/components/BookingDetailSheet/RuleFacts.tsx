@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { findRuleCampground } from '../../catalog/bookingRules';
+import type { BookingRule } from '../../domain/bookingRule';
+import type { LocalDate } from '../../domain/dates';
+import { useFormatter } from '../../store/hooks';
+import { Prose } from '../Prose/Prose';
+import { useLocalizedPark } from '../Prose/useLocalizedPark';
+import { Text } from '../Text/Text';
+import { useStyles } from './style';
+
+/** Every `MonthDay` is a valid date in a leap year. */
+const LEAP_YEAR = 2028;
+
+interface RuleFactsProps {
+    rule: BookingRule;
+    firstNight: LocalDate | undefined;
+}
+
+export function RuleFacts({ rule, firstNight }: RuleFactsProps): ReactNode {
+    const { t, formatDate, formatDateRange, joinFacts } = useFormatter();
+    const styles = useStyles();
+    const campground = findRuleCampground(useLocalizedPark(rule.parkId), rule);
+
+    function formatSeason(): string | null {
+        if (campground) {
+            return t('booking.season', { season: campground.season });
+        }
+        if (!rule.season) {
+            return null;
+        }
+        const { from, to, year } = rule.season;
+        const season = formatDateRange(`${LEAP_YEAR}-${from}`, `${LEAP_YEAR}-${to}`, 'dayMonth');
+        return year ? t('booking.seasonOfYear', { year, season }) : t('booking.season', { season });
+    }
+
+    const facts = joinFacts(
+        firstNight && t('booking.firstNight', { date: formatDate(firstNight, 'weekdayDayMonth') }),
+        formatSeason(),
+    );
+    if (facts === '' && rule.note === null) {
+        return null;
+    }
+    return (
+        <View style={styles.facts}>
+            {facts !== '' && (
+                <Text preset="caption" color="textSecondary">
+                    {facts}
+                </Text>
+            )}
+            {rule.note !== null && <Prose>{rule.note}</Prose>}
+        </View>
+    );
+}

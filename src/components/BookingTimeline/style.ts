@@ -1,0 +1,59 @@
+import { createStyleHook } from '../../theme/createStyleHook';
+import { MIN_TOUCH_SIZE, RADII } from '../../theme/layout';
+
+export const TEXT_BUTTON_HEIGHT = 32;
+export const SUMMARY_HEIGHT = 24;
+const NODE_SIZE = 24;
+
+const ROW = { flexDirection: 'row', alignItems: 'center' } as const;
+
+export const useStyles = createStyleHook(({ colors }) => ({
+    sections: { gap: 8 },
+    shrinkingText: { flexShrink: 1 },
+    textButton: { ...ROW, flexShrink: 1, gap: 4, minHeight: TEXT_BUTTON_HEIGHT },
+
+    card: { paddingBottom: 0 },
+    emptyCard: { gap: 12, alignItems: 'flex-start' },
+    cardFooter: { borderTopWidth: 1, borderTopColor: colors.divider },
+    footerButton: { minHeight: MIN_TOUCH_SIZE },
+
+    item: { flexDirection: 'row', gap: 10 },
+    track: { alignItems: 'center', width: NODE_SIZE },
+    node: {
+        alignItems: 'center',
+        justifyContent: 'center',
+        width: NODE_SIZE,
+        height: NODE_SIZE,
+        borderRadius: RADII.full,
+    },
+    dot: { width: 10, height: 10, borderRadius: RADII.full },
+    hollowDot: { width: 12, height: 12, borderWidth: 2, borderColor: colors.outline },
+    line: { flex: 1, width: 2, marginVertical: 3, backgroundColor: colors.divider },
+    itemBody: { flex: 1, gap: 6, paddingBottom: 16 },
+    itemHeader: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
+    stackedItemHeader: { alignItems: 'flex-start', gap: 8 },
+    summary: { gap: 1, minHeight: SUMMARY_HEIGHT, paddingTop: 1 },
+    inlineSummary: { flex: 1 },
+    stackedSummary: { alignSelf: 'stretch' },
+    title: { ...ROW, gap: 2 },
+
+    groupMember: { ...ROW, gap: 8, borderTopWidth: 1, borderTopColor: colors.divider },
+    groupMemberName: { ...ROW, flex: 1, gap: 2, minHeight: 56, paddingVertical: 6 },
+
+    panel: {
+        gap: 8,
+        padding: 12,
+        paddingBottom: 4,
+        borderRadius: RADII.panel,
+        backgroundColor: colors.surfaceMuted,
+    },
+    panelButton: { minHeight: MIN_TOUCH_SIZE },
+    timeCells: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 6 },
+    timeCell: { flexGrow: 1, maxWidth: '100%' },
+    dividedTimeCell: { paddingStart: 8, borderStartWidth: 1, borderStartColor: colors.divider },
+
+    notice: { flexDirection: 'row', gap: 10, paddingHorizontal: 16, paddingVertical: 12 },
+    noticeIcon: { alignItems: 'center', width: NODE_SIZE },
+    noticePill: { alignSelf: 'flex-start' },
+    noticeBody: { flex: 1, gap: 8, justifyContent: 'center' },
+}));

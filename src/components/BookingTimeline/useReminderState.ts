@@ -1,0 +1,24 @@
+import type { BookingOpening } from '../../domain/bookingOpenings';
+import { canRemind, hasConfirmation } from '../../domain/computedBookings';
+import { planReminders } from '../../domain/reminders';
+import { useAppSelector } from '../../store/hooks';
+import { selectNowMs, selectTimeZone } from '../../store/locale.selectors';
+import { selectAreRemindersOff } from '../../store/records.selectors';
+
+/** `silent`: marked to book, but no reminder is scheduled. `unavailable`: too late for one. */
+export type ReminderState = 'available' | 'unavailable' | 'set' | 'silent' | 'booked';
+
+export function useReminderState(opening: BookingOpening): ReminderState {
+    const nowMs = useAppSelector(selectNowMs);
+    const timeZone = useAppSelector(selectTimeZone);
+    const areRemindersOff = useAppSelector(selectAreRemindersOff);
+    const { reservation } = opening;
+    if (!reservation) {
+        return canRemind(opening, nowMs, timeZone) ? 'available' : 'unavailable';
+    }
+    if (hasConfirmation(reservation)) {
+        return 'booked';
+    }
+    const hasReminder = planReminders([reservation], nowMs, timeZone, 1).length > 0;
+    return hasReminder && !areRemindersOff ? 'set' : 'silent';
+}

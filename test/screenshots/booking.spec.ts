@@ -1,0 +1,101 @@
+import type { Page } from '@playwright/test';
+import { getButton, pickValue, scrollContent } from '../browser/preview';
+import { defineScreenshots, t } from './capture';
+
+const SAMPLE = { scenario: 'sample', timeZone: 'Europe/Berlin' };
+const EMPTY = { now: '2027-03-12T18:00:00Z', timeZone: 'America/Los_Angeles' };
+
+async function openTrips(page: Page) {
+    await page.getByRole('tab', { name: t('tabs.trips') }).click();
+}
+
+async function createTrip(page: Page, parkName: string, startDate: string) {
+    await getButton(page, t('trips.newTrip')).click();
+    await getButton(page, t('parkPicker.title')).click();
+    await page.getByRole('searchbox').fill(parkName);
+    await getButton(page, parkName).click();
+    await pickValue(page, t('tripEditor.startDate'), startDate);
+    await getButton(page, t('tripEditor.save')).click();
+    await scrollToSection(page, t('booking.title'));
+}
+
+/** Scrolls the heading `name` to just below the pinned tabs. */
+async function scrollToSection(page: Page, name: string) {
+    const box = await page.getByRole('heading', { name, exact: true }).boundingBox();
+    await scrollContent(page, box!.y - 165);
+}
+
+defineScreenshots('booking: timeline', SAMPLE, async (page, capture) => {
+    await openTrips(page);
+    await capture('booking-next');
+    await getButton(page, t('booking.next.confirmed')).click();
+    await scrollToSection(page, t('booking.title'));
+    await capture('booking-timeline');
+    await getButton(page, t('booking.remindMe')).click();
+    await getButton(page, t('booking.sameTime', { count: 4 })).click();
+    await capture('booking-reminder-set');
+    await getButton(page, t('common.dismiss')).click();
+    await getButton(page, t('booking.sameTime', { count: 4 })).click();
+    await getButton(page, t('booking.lottery', { name: 'Half Dome' })).click();
+    await capture('booking-sheet-lottery');
+    await getButton(page, t('common.close')).click();
+    await getButton(page, t('booking.reminderSet')).click();
+    await capture('booking-sheet-campground');
+    await getButton(page, t('common.close')).click();
+    await getButton(page, t('booking.basedOnDates')).click();
+    await capture('booking-help');
+    await getButton(page, t('common.close')).click();
+    await getButton(page, t('booking.showAll', { total: 10 })).click();
+    await scrollContent(page, 480);
+    await capture('booking-timeline-all');
+    await scrollToSection(page, t('entranceCost.title'));
+    await capture('cost-resident');
+    await getButton(page, t('common.back')).click();
+    await capture('booking-next-reminder-set');
+});
+
+defineScreenshots('booking: entry reservations', EMPTY, async (page, capture) => {
+    await openTrips(page);
+    await createTrip(page, 'Rocky Mountain', '2027-08-20');
+    await capture('booking-entry-not-announced');
+    await scrollContent(page, 520);
+    await capture('booking-entry-rows');
+    await getButton(page, t('common.back')).click();
+    await capture('booking-next-expected');
+    await createTrip(page, 'Haleakalā', '2027-06-13');
+    await capture('booking-entry-standing-rule');
+});
+
+defineScreenshots('booking: few rules', EMPTY, async (page, capture) => {
+    await openTrips(page);
+    await createTrip(page, 'Denali', '2028-07-10');
+    await capture('booking-unknown-hour');
+    await getButton(page, t('common.back')).click();
+    await capture('booking-next-unknown-hour');
+    await createTrip(page, 'Mammoth Cave', '2027-05-01');
+    await capture('booking-undated');
+    await getButton(page, t('common.back')).click();
+    await createTrip(page, 'Saguaro', '2027-04-01');
+    await capture('booking-none');
+});
+
+defineScreenshots('booking: entrance cost', EMPTY, async (page, capture) => {
+    await openTrips(page);
+    await createTrip(page, 'Bryce Canyon', '2027-10-20');
+    await getButton(page, t('common.back')).click();
+    await createTrip(page, 'Zion', '2027-10-02');
+    await capture('booking-zion');
+    await scrollToSection(page, t('entranceCost.title'));
+    await capture('cost-unanswered');
+    await getButton(page, t('party.title')).click();
+    await getButton(page, t('party.save')).click();
+    await capture('cost-party-error');
+    await page
+        .getByRole('radio', { name: t('party.no'), exact: true })
+        .first()
+        .click();
+    await getButton(page, t('party.save')).click();
+    await page.getByRole('dialog').waitFor({ state: 'detached' });
+    await scrollToSection(page, t('entranceCost.title'));
+    await capture('cost-nonresident');
+});
