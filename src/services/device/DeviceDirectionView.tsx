@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { DirectionViewProps } from '../services';
+
+/** Unlike `I18nManager.forceRTL`, the `direction` style applies without a reload. */
+export function DeviceDirectionView({ direction, style, children }: DirectionViewProps): ReactNode {
+    return <View style={[style, { direction }]}>{children}</View>;
+}
