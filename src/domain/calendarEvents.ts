@@ -23,6 +23,8 @@ export interface CalendarLink {
     eventId: string | null;
     /** The content that was last sent to the device. */
     event: CalendarEvent;
+    /** Set before a device write and cleared after it. While set, `event` can be inaccurate. */
+    isWritePending: boolean;
 }
 
 /** Calendars are often shared, so events contain neither notes nor confirmation codes. */
@@ -50,6 +52,7 @@ export function planCalendarEvents(
 }
 
 export function planTripEvent(trip: Trip, location: string): CalendarEvent {
-    const { id, title, startDate, endDate } = trip;
+    const { id, startDate, endDate } = trip;
+    const title = trip.title.trim() || location;
     return { kind: 'all_day', recordId: id, title, location, startDate, endDate };
 }

@@ -5,13 +5,20 @@ import { createZonedTime, toEpochMs, type ZonedTime } from './zonedTime';
 /** iOS rejects a trigger that is in the past by the time the request reaches it. */
 export const MIN_LEAD_TIME_MS = 5000;
 
+/** Android can deliver an inexact alarm this long after its trigger. */
+const MAX_DELIVERY_DELAY_MS = 60 * MS_PER_MINUTE;
+const MAX_UTC_OFFSET_MS = 14 * 60 * MS_PER_MINUTE;
+
 /** The device time at which to remind on the day before a date whose hour is unknown. */
 const UNKNOWN_HOUR_REMINDER_TIME = '09:00';
 
 export type ReminderKind = 'starts' | 'opens' | 'closes';
 
 export interface PlannedReminder {
-    /** Deterministic, so that scheduling it again replaces the pending request. */
+    /**
+     * Deterministic, so that scheduling it again replaces the pending request. It includes
+     * `fireAtMs`, so that a request with an outdated trigger is recognized by its id alone.
+     */
     id: string;
     reservation: Reservation;
     kind: ReminderKind;
@@ -25,29 +32,67 @@ interface ReminderTarget {
     offsetsMin: number[];
 }
 
-/** Returns every future reminder of `reservations`, earliest first. */
+interface ReminderCandidate extends Omit<PlannedReminder, 'id' | 'fireAtMs'> {
+    time: ZonedTime;
+    /** The trigger if `time` were in UTC. It is within `MAX_UTC_OFFSET_MS` of the exact one. */
+    approximateMs: number;
+}
+
+/** Returns the earliest `maxCount` future reminders of `reservations`, earliest first. */
 export function planReminders(
     reservations: Reservation[],
     nowMs: number,
     deviceTimeZone: string,
+    maxCount = Infinity,
 ): PlannedReminder[] {
+    // `toEpochMs` is slow in Hermes, so `approximateMs` excludes candidates before it is called.
+    const candidates = reservations
+        .flatMap((reservation) => listCandidates(reservation, deviceTimeZone))
+        .filter(({ approximateMs }) => approximateMs + MAX_UTC_OFFSET_MS > nowMs)
+        .sort((first, second) => first.approximateMs - second.approximateMs);
+
     const reminders: PlannedReminder[] = [];
-    for (const reservation of reservations) {
-        for (const { kind, time, offsetsMin } of listTargets(reservation, deviceTimeZone)) {
-            for (const offsetMin of new Set(offsetsMin)) {
-                const fireAtMs = toEpochMs(time) - offsetMin * MS_PER_MINUTE;
-                if (fireAtMs > nowMs) {
-                    const id = `${reservation.id}:${kind}:${offsetMin}`;
-                    reminders.push({ id, reservation, kind, offsetMin, fireAtMs });
-                }
-            }
+    let cutoffMs = Infinity;
+    for (const { reservation, kind, offsetMin, time, approximateMs } of candidates) {
+        if (approximateMs > cutoffMs) {
+            break;
+        }
+        const fireAtMs = toEpochMs(time) - offsetMin * MS_PER_MINUTE;
+        if (fireAtMs > nowMs) {
+            const id = `${reservation.id}:${kind}:${offsetMin}:${fireAtMs}`;
+            reminders.push({ id, reservation, kind, offsetMin, fireAtMs });
+        }
+        if (reminders.length === maxCount) {
+            cutoffMs = approximateMs + 2 * MAX_UTC_OFFSET_MS;
         }
     }
-    return reminders.sort((first, second) => first.fireAtMs - second.fireAtMs);
+    return reminders.sort((first, second) => first.fireAtMs - second.fireAtMs).slice(0, maxCount);
+}
+
+/** Returns whether `reminderId` still applies and came due so recently that it can yet arrive. */
+export function isAwaitingDelivery(
+    reminderId: string,
+    reservation: Reservation,
+    nowMs: number,
+    deviceTimeZone: string,
+): boolean {
+    return planReminders([reservation], nowMs - MAX_DELIVERY_DELAY_MS, deviceTimeZone).some(
+        ({ id, fireAtMs }) => id === reminderId && fireAtMs <= nowMs,
+    );
 }
 
 export function getReservationId(reminderId: string): string {
     return reminderId.slice(0, reminderId.indexOf(':'));
+}
+
+function listCandidates(reservation: Reservation, deviceTimeZone: string): ReminderCandidate[] {
+    return listTargets(reservation, deviceTimeZone).flatMap(({ kind, time, offsetsMin }) => {
+        const wallClockMs = Date.parse(`${time.dateTime}:00Z`);
+        return [...new Set(offsetsMin)].map((offsetMin) => {
+            const approximateMs = wallClockMs - offsetMin * MS_PER_MINUTE;
+            return { reservation, kind, offsetMin, time, approximateMs };
+        });
+    });
 }
 
 function listTargets(reservation: Reservation, deviceTimeZone: string): ReminderTarget[] {
@@ -69,9 +114,9 @@ function listTargets(reservation: Reservation, deviceTimeZone: string): Reminder
         const offsetsMin = reminderOffsetsMin.map((offset) => Math.max(offset, MINUTES_PER_DAY));
         targets.push({ kind: 'opens', time: assumeTime(opensOn), offsetsMin });
     }
-    if (closesOn) {
-        const time = closesAt ?? assumeTime(closesOn);
-        targets.push({ kind: 'closes', time, offsetsMin: [MINUTES_PER_DAY] });
+    const closingTime = closesAt ?? (closesOn ? assumeTime(closesOn) : null);
+    if (closingTime) {
+        targets.push({ kind: 'closes', time: closingTime, offsetsMin: [MINUTES_PER_DAY] });
     }
     return targets;
 }

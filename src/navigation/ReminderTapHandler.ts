@@ -3,6 +3,7 @@ import { StackActions } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import type { Reservation } from '../domain/reservation';
 import { useServices } from '../providers/ServicesProvider';
 import { useShowToast } from '../providers/ToastProvider';
 import type { ReminderTap } from '../services/reminders.service';
@@ -27,8 +28,8 @@ export function ReminderTapHandler(): null {
         );
     }
 
-    function openTrip(tripId: string): void {
-        const params = { tripId, isFromReminder: true };
+    function openTrip({ id: reservationId, tripId }: Reservation): void {
+        const params = { tripId, reservationId, isFromReminder: true };
         // Sheets and the keyboard are above the navigator, so they would cover the trip.
         dismissAllSheets();
         Keyboard.dismiss();
@@ -43,7 +44,7 @@ export function ReminderTapHandler(): null {
     const handleTap = useEffectEvent((tap: ReminderTap) => {
         const result = dispatch(resolveReminderTap(tap));
         if (result.status === 'found') {
-            openTrip(result.tripId);
+            openTrip(result.reservation);
         } else if (result.status === 'deleted') {
             showToast({
                 kind: 'error',

@@ -74,7 +74,8 @@ export const MIGRATIONS = [
         record_id TEXT PRIMARY KEY NOT NULL,
         trip_id TEXT NOT NULL,
         event_id TEXT,
-        event TEXT NOT NULL
+        event TEXT NOT NULL,
+        is_write_pending INTEGER NOT NULL
     );
     CREATE TABLE settings (
         name TEXT PRIMARY KEY NOT NULL,

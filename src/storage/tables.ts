@@ -75,7 +75,13 @@ export const packingItemRepository = createRepository<PackingItem>('packing_item
 export const calendarLinkRepository = createRepository<CalendarLink>(
     'calendar_events',
     'recordId',
-    { recordId: 'scalar', tripId: 'scalar', eventId: 'scalar', event: 'json' },
+    {
+        recordId: 'scalar',
+        tripId: 'scalar',
+        eventId: 'scalar',
+        event: 'json',
+        isWritePending: 'boolean',
+    },
 );
 
 export const settingRepository = createRepository<{ name: string; jsonValue: string }>(

@@ -66,7 +66,9 @@ function diffCalendar(state: RootState): {
         obsoleteLinks: links.filter(({ recordId }) => !plannedRecordIds.has(recordId)),
         outdatedEvents: tripEvents.filter(({ tripId, event }) => {
             const link = state.calendarLinks[event.recordId];
-            return !link?.eventId || link.tripId !== tripId || !shallowEqual(link.event, event);
+            return (
+                link?.tripId !== tripId || link.isWritePending || !shallowEqual(link.event, event)
+            );
         }),
     };
 }
@@ -86,13 +88,14 @@ function writeEvent({ tripId, event }: TripEvent): AppThunk {
     return async (dispatch, getState, { services: { calendar } }) => {
         const { recordId } = event;
         const link = getState().calendarLinks[recordId];
-        const storeLink = (eventId: string | null): Promise<unknown> =>
-            dispatch(
-                storeChanges(() => ({ calendarLinks: [{ recordId, tripId, eventId, event }] })),
-            );
+        const storeResult = (eventId: string): Promise<unknown> =>
+            dispatch(storeLink({ recordId, tripId, eventId, event, isWritePending: false }));
 
+        if (link) {
+            await dispatch(storeLink({ ...link, isWritePending: true }));
+        }
         if (link?.eventId && (await calendar.updateEvent(link.eventId, event))) {
-            await storeLink(link.eventId);
+            await storeResult(link.eventId);
             return;
         }
         // The stored id is absent after an interrupted write and stale after an OS restore. The
@@ -101,17 +104,19 @@ function writeEvent({ tripId, event }: TripEvent): AppThunk {
             (link && (await calendar.findEventId(link.event))) ??
             (await calendar.findEventId(event));
         if (foundId && (await calendar.updateEvent(foundId, event))) {
-            await storeLink(foundId);
+            await storeResult(foundId);
             return;
         }
         // The write-ahead link lets a later sync find the event if the process ends here.
-        await storeLink(null);
-        await storeLink(await calendar.createEvent(event));
+        await dispatch(storeLink({ recordId, tripId, eventId: null, event, isWritePending: true }));
+        await storeResult(await calendar.createEvent(event));
     };
 }
 
-function deleteEvent({ recordId, eventId, event }: CalendarLink): AppThunk {
+function deleteEvent(link: CalendarLink): AppThunk {
     return async (dispatch, _getState, { services: { calendar } }) => {
+        const { recordId, eventId, event } = link;
+        await dispatch(storeLink({ ...link, isWritePending: true }));
         const isDeleted = eventId !== null && (await calendar.deleteEvent(eventId, recordId));
         const foundId = isDeleted ? null : await calendar.findEventId(event);
         if (foundId) {
@@ -119,4 +124,8 @@ function deleteEvent({ recordId, eventId, event }: CalendarLink): AppThunk {
         }
         await dispatch(storeChanges(() => ({ deletedCalendarRecordIds: [recordId] })));
     };
+}
+
+function storeLink(link: CalendarLink): AppThunk<Promise<unknown>> {
+    return storeChanges(() => ({ calendarLinks: [link] }));
 }

@@ -1,4 +1,5 @@
 import { getReservationId } from '../domain/reminders';
+import type { Reservation } from '../domain/reservation';
 import type { ReminderTap } from '../services/reminders.service';
 import { storeChanges } from './database.thunks';
 import type { AppThunk } from './store';
@@ -6,11 +7,11 @@ import type { AppThunk } from './store';
 const MAX_HANDLED_TAP_COUNT = 20;
 
 export type TapResult =
-    | { status: 'found'; tripId: string }
+    | { status: 'found'; reservation: Reservation }
     | { status: 'deleted' }
     | { status: 'already_handled' };
 
-/** Records the tap as handled and returns the trip that it refers to. */
+/** Records the tap as handled and returns the reservation that it refers to. */
 export function resolveReminderTap({ reminderId, tapId }: ReminderTap): AppThunk<TapResult> {
     return (dispatch, getState, { services }) => {
         const { reservations, settings } = getState();
@@ -20,7 +21,7 @@ export function resolveReminderTap({ reminderId, tapId }: ReminderTap): AppThunk
         // The trip opens even when this write fails.
         dispatch(storeHandledTapId(tapId)).catch(services.logError);
         const reservation = reservations[getReservationId(reminderId)];
-        return reservation ? { status: 'found', tripId: reservation.tripId } : { status: 'deleted' };
+        return reservation ? { status: 'found', reservation } : { status: 'deleted' };
     };
 }
 

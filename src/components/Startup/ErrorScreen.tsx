@@ -31,7 +31,12 @@ export function ErrorScreen({
     return (
         <SafeAreaView style={styles.screen}>
             <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-                <EmptyState icon={icon} title={title} message={message} style={styles.explanation} />
+                <EmptyState
+                    icon={icon}
+                    title={title}
+                    message={message}
+                    style={styles.explanation}
+                />
                 <StatusBanner icon="shield-check-outline" tone="surface" message={dataNotice} />
             </ScrollView>
             <View style={styles.footer}>{children}</View>
