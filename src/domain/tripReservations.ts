@@ -1,4 +1,6 @@
-import { compareIsoStrings } from './dates';
+import type { BookingRelease } from './bookingRule';
+import type { OpeningSchedule } from './bookingStatus';
+import { addDays, compareIsoStrings, type LocalDate } from './dates';
 import { isPendingBooking, type Reservation } from './reservation';
 import type { TripDates } from './trip';
 import { convertToZone, getLocalDate, toEpochMs } from './zonedTime';
@@ -28,6 +30,37 @@ export function isOutsideTripDates(
     }
     const date = getLocalDate(convertToZone(at, parkTimeZone));
     return date < startDate || date > endDate;
+}
+
+/** Returns the trip day that a one-day booking is for, unless it has a time of its own. */
+export function getBookedDate(
+    { at, tripDayIndex }: Reservation,
+    trip: TripDates,
+): LocalDate | null {
+    return at || tripDayIndex === null ? null : addDays(trip.startDate, tripDayIndex);
+}
+
+/** Returns `null` unless `reservation` is still to book. A typed opening has no `release`. */
+export function getPendingSchedule(
+    reservation: Reservation,
+    release: BookingRelease | undefined,
+    parkTimeZone: string,
+): OpeningSchedule | null {
+    const { opensAt, closesOn, closesAt, isEstimate } = reservation;
+    const opensOn = opensAt ? getLocalDate(opensAt) : reservation.opensOn;
+    if (!opensOn || !isPendingBooking(reservation)) {
+        return null;
+    }
+    return {
+        release: release ?? { timeZone: parkTimeZone, timeBasis: null },
+        window: {
+            opensOn,
+            opensAt: opensAt ?? undefined,
+            closesOn: closesOn ?? undefined,
+            closesAt: closesAt ?? undefined,
+            isEstimate,
+        },
+    };
 }
 
 function getSortTimeMs(reservation: Reservation): number {

@@ -1,5 +1,9 @@
 import type { ReactNode } from 'react';
+import { NextParkPicker } from '../components/ParkPicker/NextParkPicker';
+import { ParkPicker } from '../components/ParkPicker/ParkPicker';
+import { ReservationEditor } from '../components/ReservationEditor/ReservationEditor';
 import { TripDetail } from '../components/TripDetail/TripDetail';
+import { TripEditor } from '../components/TripEditor/TripEditor';
 import type { LocalDate } from '../domain/dates';
 import type { Reservation } from '../domain/reservation';
 import { Stack } from './Stack';
@@ -9,6 +13,8 @@ export type TripRoutes = {
     TripDetail: { tripId: string; isFromReminder?: boolean; reservationId?: string };
     /** Without `tripId`, the other parameters prefill a new trip. */
     TripEditor: { tripId?: string; parkId?: string; startDate?: LocalDate };
+    ParkPicker: { selectedParkId: string };
+    NextParkPicker: { tripId: string };
     ReservationEditor: {
         tripId: string;
         reservationId?: string;
@@ -17,5 +23,13 @@ export type TripRoutes = {
 };
 
 export function renderTripScreens(): ReactNode {
-    return <Stack.Screen name="TripDetail" getComponent={() => TripDetail} />;
+    return (
+        <>
+            <Stack.Screen name="TripDetail" getComponent={() => TripDetail} />
+            <Stack.Screen name="TripEditor" getComponent={() => TripEditor} />
+            <Stack.Screen name="ParkPicker" getComponent={() => ParkPicker} />
+            <Stack.Screen name="NextParkPicker" getComponent={() => NextParkPicker} />
+            <Stack.Screen name="ReservationEditor" getComponent={() => ReservationEditor} />
+        </>
+    );
 }

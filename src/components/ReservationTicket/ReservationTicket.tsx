@@ -9,6 +9,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { StatusBanner } from '../StatusBanner/StatusBanner';
 import { Text } from '../Text/Text';
 import { ConfirmationRow } from './ConfirmationRow';
+import { PendingBooking } from './PendingBooking';
 import { useStyles } from './style';
 import { TicketDivider } from './TicketDivider';
 import { TicketHeader } from './TicketHeader';
@@ -35,8 +36,9 @@ export const ReservationTicket = memo(function ReservationTicket({
 
     return (
         <View style={styles.ticket}>
-            <TicketHeader reservation={reservation} onPress={openEditor} />
+            <TicketHeader trip={trip} reservation={reservation} onPress={openEditor} />
             <TicketDivider />
+            <PendingBooking trip={trip} reservation={reservation} />
             <ConfirmationRow code={reservation.confirmation.trim()} onAddCode={openEditor} />
             {reservation.notes !== '' && (
                 <View style={styles.notes}>

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Reservation } from '../../domain/reservation';
+import type { Trip } from '../../domain/trip';
+import { getBookedDate } from '../../domain/tripReservations';
 import { getZoneAbbreviation } from '../../domain/zoneAbbreviation';
 import { getLocalDate, getLocalTime, hasSameOffset, type ZonedTime } from '../../domain/zonedTime';
 import { useAppSelector, useFormatter, useIsLargeText } from '../../store/hooks';
@@ -13,15 +15,17 @@ import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './style';
 
 interface TicketHeaderProps {
+    trip: Trip;
     reservation: Reservation;
     onPress(): void;
 }
 
-export function TicketHeader({ reservation, onPress }: TicketHeaderProps): ReactNode {
-    const { t } = useFormatter();
+export function TicketHeader({ trip, reservation, onPress }: TicketHeaderProps): ReactNode {
+    const { t, formatDate } = useFormatter();
     const styles = useStyles();
     const isLargeText = useIsLargeText();
     const { type, name, at } = reservation;
+    const bookedDate = getBookedDate(reservation, trip);
     return (
         <View style={styles.headerBackground}>
             <ContourLines />
@@ -38,6 +42,13 @@ export function TicketHeader({ reservation, onPress }: TicketHeaderProps): React
                     <Text preset="headline" color="onBrand">
                         {name}
                     </Text>
+                    {bookedDate !== null && (
+                        <Text preset="caption" color="onBrandMuted">
+                            {t('booking.forDay', {
+                                date: formatDate(bookedDate, 'weekdayDayMonth'),
+                            })}
+                        </Text>
+                    )}
                 </View>
                 {at && <TicketTime time={at} align={isLargeText ? undefined : 'end'} />}
             </Touchable>

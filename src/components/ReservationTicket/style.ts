@@ -12,6 +12,15 @@ export const useStyles = createStyleHook(({ colors }) => ({
     name: { flex: 1, gap: 2 },
     stackedName: { gap: 2 },
     divider: { zIndex: 1, marginVertical: -NOTCH_RADIUS },
+    pending: {
+        gap: 6,
+        marginHorizontal: 16,
+        paddingVertical: 14,
+        borderBottomWidth: 1,
+        borderColor: colors.divider,
+    },
+    pendingStatus: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+    bookButton: { marginTop: 4 },
     row: {
         flexDirection: 'row',
         alignItems: 'center',

@@ -12,6 +12,7 @@ import { SectionHeader } from '../SectionHeader/SectionHeader';
 import { Text } from '../Text/Text';
 import { RemindersOffBanner } from './RemindersOffBanner';
 import { ReservationList } from './ReservationList';
+import { TripLinks } from './TripLinks';
 
 interface TripBookingsProps {
     trip: Trip;
@@ -45,6 +46,7 @@ export const TripBookings = memo(function TripBookings({
                     </Card>
                 </View>
             )}
+            <TripLinks trip={trip} />
             {!isFromReminder && <AdBanner parkId={trip.parkId} />}
         </>
     );

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { planReminders, type PlannedReminder } from '../../domain/reminders';
+import { isPendingBooking, type Reservation } from '../../domain/reservation';
+import {
+    applyReservationDraft,
+    listOffsetOptions,
+    type ReservationDraft,
+} from '../../domain/reservationDraft';
+import { toZonedTime } from '../../domain/zonedTime';
+import { useAppSelector, useFormatter } from '../../store/hooks';
+import { selectNowMs, selectTimeZone } from '../../store/locale.selectors';
+import { selectAreRemindersOff } from '../../store/records.selectors';
+import { FormField } from '../Form/FormField';
+import { ReminderOffsetChips } from '../ReminderOffsetChips/ReminderOffsetChips';
+import { FieldNote } from './FieldNote';
+import { styles } from './style';
+
+/** The reminder offsets, and a preview of the times at which they trigger. */
+export function ReminderField({ reservation }: { reservation: Reservation }): ReactNode {
+    const { t, formatZonedDateTime } = useFormatter();
+    const nowMs = useAppSelector(selectNowMs);
+    const deviceTimeZone = useAppSelector(selectTimeZone);
+    const areRemindersOff = useAppSelector(selectAreRemindersOff);
+    const { field } = useController<ReservationDraft, 'reminderOffsetsMin'>({
+        name: 'reminderOffsetsMin',
+    });
+    const [at, opensAt, confirmation] = useWatch<
+        ReservationDraft,
+        ['at', 'opensAt', 'confirmation']
+    >({ name: ['at', 'opensAt', 'confirmation'] });
+
+    const draft = { ...reservation, at, opensAt, confirmation, reminderOffsetsMin: field.value };
+    const editedReservation = applyReservationDraft(reservation, draft, deviceTimeZone);
+    const reminders = planReminders([editedReservation], nowMs, deviceTimeZone);
+
+    /** The user will be in the zone of `at` when it starts, and books from the device's zone. */
+    function formatTrigger({ kind, fireAtMs }: PlannedReminder): string {
+        const timeZone = kind === 'starts' && at.timeZone ? at.timeZone : deviceTimeZone;
+        return formatZonedDateTime(toZonedTime(fireAtMs, timeZone));
+    }
+
+    return (
+        <FormField label={t('reservationEditor.remindBefore')}>
+            <ReminderOffsetChips
+                options={listOffsetOptions(reservation, opensAt)}
+                value={field.value}
+                onChange={field.onChange}
+            />
+            <View style={styles.preview}>
+                {reminders.map((reminder) => (
+                    <FieldNote
+                        key={reminder.id}
+                        icon="bell-outline"
+                        text={formatTrigger(reminder)}
+                    />
+                ))}
+                {reminders.length === 0 && (
+                    <FieldNote
+                        icon="bell-off-outline"
+                        text={t(`reservationEditor.noReminders.${getReason(editedReservation)}`)}
+                    />
+                )}
+                {reminders.length > 0 && areRemindersOff && (
+                    <FieldNote
+                        icon="bell-off-outline"
+                        color="warningText"
+                        text={t('tripDetail.remindersOff')}
+                    />
+                )}
+            </View>
+        </FormField>
+    );
+}
+
+/** Returns why a reservation that has no future reminder has none. */
+function getReason(reservation: Reservation): 'noOffsets' | 'noTime' | 'passed' {
+    if (reservation.reminderOffsetsMin.length === 0) {
+        return 'noOffsets';
+    }
+    return reservation.at || isPendingBooking(reservation) ? 'passed' : 'noTime';
+}

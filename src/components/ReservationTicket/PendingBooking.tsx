@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getBookingRule, hasBookingRule } from '../../catalog/bookingRules';
+import { getPark } from '../../catalog/parks';
+import type { BookingRelease } from '../../domain/bookingRule';
+import { getOpeningStatus } from '../../domain/bookingStatus';
+import type { Reservation } from '../../domain/reservation';
+import type { Trip } from '../../domain/trip';
+import { getPendingSchedule } from '../../domain/tripReservations';
+import { useOpenBrowser } from '../../providers/BrowserProvider';
+import { useAppSelector } from '../../store/hooks';
+import { selectNowMs, selectToday } from '../../store/locale.selectors';
+import { useBookingText } from '../BookingTimeline/useBookingText';
+import { Button } from '../Button/Button';
+import { Pill } from '../Pill/Pill';
+import { Text } from '../Text/Text';
+import { useStyles } from './style';
+
+interface PendingBookingProps {
+    trip: Trip;
+    reservation: Reservation;
+}
+
+/** The opening and booking link of a reservation that is still to book, until the trip ends. */
+export function PendingBooking({ trip, reservation }: PendingBookingProps): ReactNode {
+    const { t } = useTranslation();
+    const { formatStatus, formatOpeningTime, formatClosingTime } = useBookingText();
+    const styles = useStyles();
+    const openBrowser = useOpenBrowser();
+    const today = useAppSelector(selectToday);
+    const park = getPark(trip.parkId);
+    const release = findRelease(reservation);
+    const schedule = getPendingSchedule(reservation, release, park.timeZone);
+    const status = useAppSelector(
+        (state) => schedule && getOpeningStatus(schedule, selectNowMs(state)),
+    );
+    if (!schedule || !status || trip.endDate < today) {
+        return null;
+    }
+
+    const closingTime = formatClosingTime(schedule);
+    const action = release?.kind === 'lottery' ? t('booking.apply') : t('booking.book');
+    const page = {
+        url: reservation.url ?? park.reserveUrl,
+        title: reservation.name,
+        tripId: trip.id,
+        reservationId: reservation.id,
+    };
+    return (
+        <View style={styles.pending}>
+            <View style={styles.pendingStatus}>
+                <Pill tone="attention" label={t('reservationTicket.toBook')} />
+                <Text
+                    preset="label"
+                    color={status === 'open' ? 'positiveText' : 'textPrimary'}
+                    style={styles.shrink}
+                >
+                    {formatStatus(schedule, status)}
+                </Text>
+            </View>
+            {status === 'upcoming' && (
+                <Text preset="caption" color="textSecondary">
+                    {formatOpeningTime(schedule)}
+                </Text>
+            )}
+            {closingTime !== null && status !== 'closed' && (
+                <Text preset="caption" color="textSecondary">
+                    {t('booking.status.closesOn', { date: closingTime })}
+                </Text>
+            )}
+            <Button
+                variant={status === 'open' ? 'primary' : 'tonal'}
+                label={action}
+                aria-label={t('booking.actionLabel', { action, name: reservation.name })}
+                trailingIcon="arrow-top-right"
+                isSmall={status !== 'open'}
+                onPress={() => openBrowser(page)}
+                style={styles.bookButton}
+            />
+        </View>
+    );
+}
+
+/** A typed opening has no release, and a content update can remove one. */
+function findRelease({ bookingRuleId, releaseId }: Reservation): BookingRelease | undefined {
+    if (bookingRuleId === null || !hasBookingRule(bookingRuleId)) {
+        return undefined;
+    }
+    return getBookingRule(bookingRuleId).releases.find(({ id }) => id === releaseId);
+}

@@ -1,0 +1,87 @@
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { addDays, countDaysBetween, type LocalDate } from '../../domain/dates';
+import { MAX_TRIP_DAYS, type TripForm } from '../../domain/trip';
+import { useFormatter, useIsLargeText } from '../../store/hooks';
+import { FieldError } from '../Form/FieldError';
+import { FormField } from '../Form/FormField';
+import { PickerField } from '../Form/PickerField';
+import { useStyles } from './style';
+
+export function DateFields(): ReactNode {
+    const { t, formatDate } = useFormatter();
+    const styles = useStyles();
+    const isLargeText = useIsLargeText();
+    const { field: start } = useController<TripForm, 'startDate'>({
+        name: 'startDate',
+        rules: { deps: 'endDate' },
+    });
+    const { field: end, fieldState } = useController<TripForm, 'endDate'>({ name: 'endDate' });
+    const [hasPickedEndDate, setHasPickedEndDate] = useState(false);
+    const errorCode = fieldState.error?.message;
+
+    /** The trip keeps its length until the user has picked an end date. */
+    function changeStartDate(startDate: LocalDate): void {
+        const nightCount = countDaysBetween(start.value, end.value);
+        start.onChange(startDate);
+        if (!hasPickedEndDate) {
+            end.onChange(addDays(startDate, nightCount));
+        }
+    }
+
+    function changeEndDate(endDate: LocalDate): void {
+        setHasPickedEndDate(true);
+        end.onChange(endDate);
+    }
+
+    return (
+        <View style={styles.dates}>
+            <View style={isLargeText ? styles.dateStack : styles.dateRow}>
+                <DateField
+                    label={t('tripEditor.startDate')}
+                    value={start.value}
+                    onChange={changeStartDate}
+                />
+                <DateField
+                    label={t('tripEditor.endDate')}
+                    value={end.value}
+                    isInvalid={fieldState.invalid}
+                    onChange={changeEndDate}
+                />
+            </View>
+            {errorCode === 'endBeforeStart' && (
+                <FieldError
+                    message={t('tripEditor.endBeforeStart')}
+                    detail={t('tripEditor.chooseLaterDate', { date: formatDate(start.value) })}
+                />
+            )}
+            {errorCode === 'tripTooLong' && (
+                <FieldError
+                    message={t('tripEditor.tripTooLong', { count: MAX_TRIP_DAYS })}
+                    detail={t('tripEditor.chooseEarlierDate', {
+                        date: formatDate(addDays(start.value, MAX_TRIP_DAYS - 1)),
+                    })}
+                />
+            )}
+        </View>
+    );
+}
+
+interface DateFieldProps {
+    label: string;
+    value: LocalDate;
+    isInvalid?: boolean;
+    onChange(date: LocalDate): void;
+}
+
+function DateField(props: DateFieldProps): ReactNode {
+    const styles = useStyles();
+    const isLargeText = useIsLargeText();
+    const { label, value, isInvalid } = props;
+    return (
+        <FormField label={label} isInvalid={isInvalid} style={!isLargeText && styles.fill}>
+            <PickerField {...props} mode="date" defaultValue={value} />
+        </FormField>
+    );
+}

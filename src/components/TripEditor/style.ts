@@ -1,0 +1,30 @@
+import { createStyleHook } from '../../theme/createStyleHook';
+import { RADII } from '../../theme/layout';
+import { getCardSurface } from '../Card/style';
+
+export const useStyles = createStyleHook((theme) => ({
+    fill: { flex: 1 },
+    shrink: { flexShrink: 1 },
+    emptyPark: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },
+    parkCard: { ...getCardSurface(theme), overflow: 'hidden' },
+    parkPicture: { height: 116 },
+    parkRow: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        gap: 8,
+        paddingHorizontal: 14,
+        paddingVertical: 10,
+    },
+    changeLabel: {
+        paddingHorizontal: 14,
+        paddingVertical: 9,
+        borderRadius: RADII.sheet,
+        backgroundColor: theme.colors.positiveSurface,
+    },
+    dates: { gap: 8 },
+    dateRow: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
+    dateStack: { gap: 16 },
+    contentRow: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 13 },
+}));

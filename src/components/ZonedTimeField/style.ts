@@ -1,0 +1,10 @@
+import { StyleSheet } from 'react-native';
+
+export const styles = StyleSheet.create({
+    // The pickers wrap onto separate lines when their values do not fit side by side.
+    pickers: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+    datePicker: { flexGrow: 1, minWidth: '56%', maxWidth: '100%' },
+    timePicker: { flexGrow: 1, minWidth: '38%', maxWidth: '100%' },
+    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 12, paddingTop: 2 },
+    clearButton: { marginStart: 'auto', paddingHorizontal: 4 },
+});
