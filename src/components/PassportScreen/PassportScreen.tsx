@@ -1,8 +1,15 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { TabScreen } from '../Screen/TabScreen';
+import { useState, type ReactNode } from 'react';
+import { BadgeSheet } from '../BadgeSheet/BadgeSheet';
+import { PassportList } from './PassportList';
 
 export function PassportScreen(): ReactNode {
-    const { t } = useTranslation();
-    return <TabScreen title={t('tabs.passport')} />;
+    const [selectedParkId, setSelectedParkId] = useState<string | null>(null);
+    return (
+        <>
+            <PassportList onSelectPark={setSelectedParkId} />
+            {selectedParkId !== null && (
+                <BadgeSheet parkId={selectedParkId} onClose={() => setSelectedParkId(null)} />
+            )}
+        </>
+    );
 }

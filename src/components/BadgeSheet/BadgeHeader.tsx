@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import type { Park } from '../../domain/park';
+import type { Visit } from '../../domain/visit';
+import { useAppSelector, useFormatter } from '../../store/hooks';
+import { selectEarnedParkIds } from '../../store/visits.selectors';
+import { IconButton } from '../Button/IconButton';
+import { ParkBadge } from '../ParkBadge/ParkBadge';
+import { Text } from '../Text/Text';
+import { useStyles } from './style';
+
+const MAX_BADGE_SIZE = 200;
+const BADGE_HEIGHT_FRACTION = 0.24;
+
+interface BadgeHeaderProps {
+    park: Park;
+    visit: Visit | undefined;
+    onClose(): void;
+}
+
+export function BadgeHeader({ park, visit, onClose }: BadgeHeaderProps): ReactNode {
+    const { t, formatStates, joinFacts } = useFormatter();
+    const styles = useStyles();
+    const position = useAppSelector(selectEarnedParkIds).indexOf(park.id) + 1;
+    const size = Math.min(MAX_BADGE_SIZE, useWindowDimensions().height * BADGE_HEIGHT_FRACTION);
+
+    return (
+        <View style={styles.header}>
+            <ParkBadge parkId={park.id} isEarned={visit !== undefined} size={size} />
+            <Text role="heading" preset="titleLarge" align="center" style={styles.name}>
+                {park.name}
+            </Text>
+            <Text color="textSecondary" align="center">
+                {joinFacts(
+                    formatStates(park.states),
+                    visit?.visitedOn && t('badge.number', { position }),
+                    !visit && t('badge.notEarned'),
+                )}
+            </Text>
+            <IconButton
+                icon="close"
+                label={t('common.close')}
+                onPress={onClose}
+                style={styles.closeButton}
+            />
+        </View>
+    );
+}

@@ -1,0 +1,24 @@
+import { getYear } from '../../domain/dates';
+import type { Progress } from '../../domain/progress';
+import { getPark } from '../../catalog/parks';
+import { useAppSelector, useFormatter } from '../../store/hooks';
+import { selectToday } from '../../store/locale.selectors';
+import { selectNextTrip } from '../../store/visits.selectors';
+
+export function useProgressMessage({ visitCount, remainingCount }: Progress): string {
+    const { t, formatDate } = useFormatter();
+    const today = useAppSelector(selectToday);
+    const nextTrip = useAppSelector(selectNextTrip);
+
+    if (remainingCount === 0) {
+        return t('passport.complete');
+    }
+    if (nextTrip) {
+        const isThisYear = getYear(nextTrip.startDate) === getYear(today);
+        return t('passport.nextTrip', {
+            park: getPark(nextTrip.parkId).name,
+            date: formatDate(nextTrip.startDate, isThisYear ? 'dayMonth' : 'dayMonthYear'),
+        });
+    }
+    return visitCount === 0 ? t('passport.firstBadgeHint') : t('passport.nextBadgeHint');
+}

@@ -1,0 +1,71 @@
+import { useState, type ReactNode } from 'react';
+import { getPark } from '../../catalog/parks';
+import type { VisitDate } from '../../domain/visitDates';
+import { useFormatter } from '../../store/hooks';
+import { Button } from '../Button/Button';
+import { ButtonRow } from '../Button/ButtonRow';
+import { Sheet } from '../Sheet/Sheet';
+import { Text } from '../Text/Text';
+import { PartialDatePicker } from './PartialDatePicker';
+import { useStyles } from './style';
+
+interface VisitDateSheetProps {
+    parkId: string;
+    initialDate: VisitDate;
+    /** Adds a button that saves `null`. */
+    isDateOptional: boolean;
+    onSave(date: VisitDate): void;
+    /** Adds a button that removes the date. */
+    onRemove?(): void;
+    onClose(): void;
+}
+
+export function VisitDateSheet({
+    parkId,
+    initialDate,
+    isDateOptional,
+    onSave,
+    onRemove,
+    onClose,
+}: VisitDateSheetProps): ReactNode {
+    const { t, joinFacts } = useFormatter();
+    const styles = useStyles();
+    const [date, setDate] = useState(initialDate);
+
+    return (
+        <Sheet
+            title={t('visitDate.title')}
+            onClose={onClose}
+            footer={
+                <ButtonRow>
+                    {isDateOptional && (
+                        <Button
+                            variant="muted"
+                            label={t('visitDate.noDate')}
+                            onPress={() => onSave(null)}
+                        />
+                    )}
+                    <Button
+                        label={t('visitDate.save')}
+                        disabled={date === null}
+                        onPress={() => onSave(date)}
+                    />
+                </ButtonRow>
+            }
+        >
+            <Text color="textSecondary" style={styles.hint}>
+                {joinFacts(getPark(parkId).name, t('visitDate.hint'))}
+            </Text>
+            <PartialDatePicker value={date} onChange={setDate} />
+            {onRemove && (
+                <Button
+                    variant="destructiveText"
+                    isSmall
+                    icon="trash-can-outline"
+                    label={t('visitDate.remove')}
+                    onPress={onRemove}
+                />
+            )}
+        </Sheet>
+    );
+}
