@@ -1,6 +1,8 @@
 import { addMonths, getMonth, type LocalDate } from './dates';
 import type { Park } from './park';
 
+const MIN_BEST_MONTH_COUNT = 2;
+
 export type Season = 'winter' | 'spring' | 'summer' | 'fall';
 
 /** Returns the season that next month belongs to. */
@@ -8,17 +10,13 @@ export function getComingSeason(today: LocalDate): Season {
     return getSeason(getMonth(addMonths(today, 1)));
 }
 
-/** Orders parks by their count of best months in `season`, then by visitors. */
+/** Returns the parks for which most of `season` is a best time, most visited first. */
 export function listBestParksInSeason(parks: readonly Park[], season: Season): Park[] {
     const countBestMonths = (park: Park): number =>
         park.bestMonths.filter((month) => getSeason(month) === season).length;
     return parks
-        .filter((park) => countBestMonths(park) > 0)
-        .sort(
-            (first, second) =>
-                countBestMonths(second) - countBestMonths(first) ||
-                second.annualVisitors - first.annualVisitors,
-        );
+        .filter((park) => countBestMonths(park) >= MIN_BEST_MONTH_COUNT)
+        .sort((first, second) => second.annualVisitors - first.annualVisitors);
 }
 
 /** Returns the meteorological season in the northern hemisphere. */

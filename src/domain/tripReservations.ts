@@ -32,12 +32,16 @@ export function isOutsideTripDates(
     return date < startDate || date > endDate;
 }
 
-/** Returns the trip day that a one-day booking is for, unless it has a time of its own. */
-export function getBookedDate(
-    { at, tripDayIndex }: Reservation,
-    trip: TripDates,
-): LocalDate | null {
-    return at || tripDayIndex === null ? null : addDays(trip.startDate, tripDayIndex);
+/**
+ * Returns the trip day that a pending one-day booking is for. That day moves with the trip, so it
+ * does not describe a confirmed booking.
+ */
+export function getDateToBook(reservation: Reservation, trip: TripDates): LocalDate | null {
+    const { at, tripDayIndex } = reservation;
+    if (at || tripDayIndex === null || !isPendingBooking(reservation)) {
+        return null;
+    }
+    return addDays(trip.startDate, tripDayIndex);
 }
 
 /** Returns `null` unless `reservation` is still to book. A typed opening has no `release`. */

@@ -19,13 +19,13 @@ interface OptionContext {
 
 /**
  * Returns "4:00 AM at Acadia" and its `equivalent`, "1:00 AM your time". The equivalent of a device
- * time is in the park's zone, and is `null` when both have the same offset.
+ * time is in the park's zone, and is absent when both have the same offset.
  */
 export function formatTimeZoneOption(
     option: TimeZoneOption,
     { dateTime, park, deviceTimeZone }: OptionContext,
     { t, formatDate, formatTime }: Formatter,
-): { title: string; equivalent: string | null } {
+): { title: string; equivalent?: string } {
     const enteredTime = { dateTime, timeZone: option.timeZone };
 
     function formatInZone({ kind, timeZone }: TimeZoneOption): string {
@@ -48,6 +48,6 @@ export function formatTimeZoneOption(
     const isSameTime = hasSameOffset(enteredTime, counterpart.timeZone);
     return {
         title: formatInZone(option),
-        equivalent: isSameTime ? null : formatInZone(counterpart),
+        equivalent: isSameTime ? undefined : formatInZone(counterpart),
     };
 }

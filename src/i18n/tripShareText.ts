@@ -1,10 +1,9 @@
-import { groupByKey } from '../domain/collections';
-import { addDays } from '../domain/dates';
 import type { Park } from '../domain/park';
+import { listUnscheduledItems } from '../domain/planDays';
 import type { PlanItem } from '../domain/planItem';
 import { isPendingBooking, type Reservation } from '../domain/reservation';
-import type { Trip } from '../domain/trip';
-import { getBookedDate, sortReservations } from '../domain/tripReservations';
+import { listTripDates, type Trip } from '../domain/trip';
+import { getDateToBook, sortReservations } from '../domain/tripReservations';
 import { resolveTripTitle } from '../domain/tripTitle';
 import { getZoneAbbreviation } from '../domain/zoneAbbreviation';
 import { getLocalDate, getLocalTime, type ZonedTime } from '../domain/zonedTime';
@@ -55,11 +54,11 @@ function formatReservations(
     const { t, formatDate, joinFacts } = formatter;
     const lines = sortReservations(reservations).flatMap((reservation) => {
         const { type, name, at, confirmation, notes } = reservation;
-        const bookedDate = getBookedDate(reservation, trip);
+        const dateToBook = getDateToBook(reservation, trip);
         const status = isPendingBooking(reservation) && t('reservationTicket.toBook');
         const details = [
             at && formatAbsoluteTime(at, formatter),
-            bookedDate && formatDate(bookedDate, 'weekdayDayMonth'),
+            dateToBook && formatDate(dateToBook, 'weekdayDayMonth'),
             shouldIncludeCodes && confirmation && t('tripShare.code', { code: confirmation }),
             ...notes.split('\n'),
         ];
@@ -71,19 +70,29 @@ function formatReservations(
     return lines.length > 0 ? [t('tripDetail.reservations'), ...lines] : [];
 }
 
-function formatDayPlans(
-    { trip, planItems }: SharedTrip,
-    { formatDate, formatTime, joinFacts }: Formatter,
-): string[][] {
-    const sortedItems = [...planItems].sort(
-        (first, second) => first.dayIndex - second.dayIndex || first.sortIndex - second.sortIndex,
+function formatDayPlans({ trip, planItems }: SharedTrip, formatter: Formatter): string[][] {
+    const dayParagraphs = listTripDates(trip).map((date, dayIndex) => {
+        const items = planItems
+            .filter((item) => item.dayIndex === dayIndex)
+            .sort((first, second) => first.sortIndex - second.sortIndex);
+        return formatPlanItems(formatter.formatDate(date, 'weekdayDayMonthLong'), items, formatter);
+    });
+    const unscheduledItems = listUnscheduledItems(trip, planItems);
+    return [
+        ...dayParagraphs,
+        formatPlanItems(formatter.t('days.unscheduledTitle'), unscheduledItems, formatter),
+    ];
+}
+
+function formatPlanItems(
+    heading: string,
+    items: PlanItem[],
+    { formatTime, joinFacts }: Formatter,
+): string[] {
+    const lines = items.map(
+        ({ name, startTime }) => `• ${joinFacts(startTime && formatTime(startTime), name)}`,
     );
-    return [...groupByKey(sortedItems, ({ dayIndex }) => dayIndex)].map(([dayIndex, items]) => [
-        formatDate(addDays(trip.startDate, dayIndex), 'weekdayDayMonthLong'),
-        ...items.map(
-            ({ name, startTime }) => `• ${joinFacts(startTime && formatTime(startTime), name)}`,
-        ),
-    ]);
+    return lines.length > 0 ? [heading, ...lines] : [];
 }
 
 /** Always names the zone, because the recipient's device zone is unknown. */

@@ -5,6 +5,7 @@ import { ReservationEditor } from '../components/ReservationEditor/ReservationEd
 import { TripDetail } from '../components/TripDetail/TripDetail';
 import { TripEditor } from '../components/TripEditor/TripEditor';
 import type { LocalDate } from '../domain/dates';
+import type { OutingReference } from '../domain/outings';
 import type { Reservation } from '../domain/reservation';
 import { Stack } from './Stack';
 
@@ -12,7 +13,13 @@ export type TripRoutes = {
     /** `reservationId` is the subject of the reminder, which is listed first. */
     TripDetail: { tripId: string; isFromReminder?: boolean; reservationId?: string };
     /** Without `tripId`, the other parameters prefill a new trip. */
-    TripEditor: { tripId?: string; parkId?: string; startDate?: LocalDate };
+    TripEditor: {
+        tripId?: string;
+        parkId?: string;
+        startDate?: LocalDate;
+        /** A hike or drive of `parkId` to plan in the new trip. */
+        outing?: OutingReference;
+    };
     ParkPicker: { selectedParkId: string };
     NextParkPicker: { tripId: string };
     ReservationEditor: {

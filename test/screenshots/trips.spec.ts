@@ -127,6 +127,7 @@ defineScreenshots(
         await capture('reservation-editor-errors');
         await page.getByRole('textbox').first().fill('Upper Pines');
         await pickValue(page, t('reservationEditor.addTime'), '16:00');
+        await getButton(page, t('timeZoneChoice.chip.park', { zone: 'PDT' })).click();
         await capture('reservation-time-zone');
         await page.getByRole('dialog').getByRole('radio').first().click();
         await pickValue(page, t('reservationEditor.opensAt.date'), '2027-03-15');
@@ -155,3 +156,15 @@ defineScreenshots(
         await capture('reservation-delete');
     },
 );
+
+defineScreenshots('trips: computed booking', SAMPLE, async (page, capture) => {
+    await openTrips(page);
+    await getButton(page, t('booking.remindMe')).click();
+    await getButton(page, t('common.dismiss')).click();
+    await openTrip(page);
+    await scrollToElement(page, getHeading(page, t('tripDetail.reservations')));
+    await capture('trip-detail-computed-booking');
+    await getButton(page, t('reservationTicket.addCode')).click();
+    await scrollContent(page, 10_000);
+    await capture('reservation-editor-computed');
+});

@@ -3,7 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { getPark } from '../../catalog/parks';
 import { useServices } from '../../providers/ServicesProvider';
 import { ParkImage } from '../ParkImage/ParkImage';
-import { Text } from '../Text/Text';
+import { Text, type TextProps } from '../Text/Text';
 import { useStyles } from './style';
 
 /** A decorative illustration, which is not mirrored in right-to-left languages. */
@@ -14,19 +14,29 @@ export function ParkPostcards(): ReactNode {
         <View aria-hidden style={styles.illustration}>
             <DirectionView direction="ltr" style={styles.postcards}>
                 <Postcard parkId="acad" style={[styles.sidePostcard, styles.startPostcard]} />
-                <Postcard parkId="arch" style={styles.centerPostcard} />
-                <Postcard parkId="yose" style={[styles.sidePostcard, styles.endPostcard]} />
+                <Postcard parkId="arch" align="center" style={styles.centerPostcard} />
+                <Postcard
+                    parkId="yose"
+                    align="end"
+                    style={[styles.sidePostcard, styles.endPostcard]}
+                />
             </DirectionView>
         </View>
     );
 }
 
-function Postcard({ parkId, style }: { parkId: string; style: StyleProp<ViewStyle> }): ReactNode {
+interface PostcardProps {
+    parkId: string;
+    align?: TextProps['align'];
+    style: StyleProp<ViewStyle>;
+}
+
+function Postcard({ parkId, align, style }: PostcardProps): ReactNode {
     const styles = useStyles();
     return (
         <View style={[styles.postcard, style]}>
             <ParkImage parkId={parkId} size="card" style={styles.postcardPicture} />
-            <Text preset="wordmark" color="brandSurface" align="center" style={styles.postcardName}>
+            <Text preset="wordmark" color="brandSurface" align={align} style={styles.postcardName}>
                 {getPark(parkId).name}
             </Text>
         </View>

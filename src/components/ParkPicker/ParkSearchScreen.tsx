@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Park } from '../../domain/park';
 import type { ParkResult } from '../../domain/parkSearch';
+import { useIsLargeText } from '../../store/hooks';
 import { Button } from '../Button/Button';
 import { EmptyState } from '../EmptyState/EmptyState';
 import { useParkSearch } from '../ParkSearch/useParkSearch';
@@ -40,6 +41,7 @@ export function ParkSearchScreen({
     const { t } = useTranslation();
     const styles = useStyles();
     const insets = useSafeAreaInsets();
+    const isLargeText = useIsLargeText();
     const listRef = useRef<FlashListRef<ParkItem>>(null);
     const [query, setQuery] = useState('');
     const searchResults = useParkSearch(query);
@@ -55,7 +57,7 @@ export function ParkSearchScreen({
             <CompactHeader title={title} />
             <View style={[styles.column, styles.search]}>
                 <SearchField
-                    placeholder={t('parks.searchShort')}
+                    placeholder={isLargeText ? t('parks.searchShort') : t('parks.search')}
                     value={query}
                     onChangeText={changeQuery}
                 />

@@ -1,24 +1,30 @@
 import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import type { Trip } from '../../domain/trip';
 import { useFormatter } from '../../store/hooks';
 import { PictureRow } from '../PictureRow/PictureRow';
+import { Text } from '../Text/Text';
+import { useStyles } from './style';
 import { TripStatus } from './TripStatus';
 import { useTripSummary } from './useTripSummary';
 
 export const TripRow = memo(function TripRow({ trip }: { trip: Trip }): ReactNode {
-    const { t, formatDateRange, joinFacts } = useFormatter();
+    const { t, formatDateRange } = useFormatter();
+    const styles = useStyles();
     const { title, bookingCountText, openTrip } = useTripSummary(trip);
     return (
         <PictureRow
             parkId={trip.parkId}
             title={title}
-            subtitle={joinFacts(
-                formatDateRange(trip.startDate, trip.endDate),
-                bookingCountText ?? t('trips.noBookings'),
-            )}
+            subtitle={formatDateRange(trip.startDate, trip.endDate)}
             onPress={openTrip}
         >
-            <TripStatus trip={trip} />
+            <View style={styles.facts}>
+                <TripStatus trip={trip} />
+                <Text preset="caption" color="textSecondary" style={styles.text}>
+                    {bookingCountText ?? t('trips.noBookings')}
+                </Text>
+            </View>
         </PictureRow>
     );
 });

@@ -16,5 +16,6 @@ export const useStyles = createStyleHook((theme) => ({
     text: { flexShrink: 1 },
     countdownArea: { position: 'absolute', top: 10, start: 10, end: 10, alignItems: 'flex-end' },
     countdown: { minHeight: 28, paddingHorizontal: 12, boxShadow: theme.shadows.overImage },
+    facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
     status: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 }));

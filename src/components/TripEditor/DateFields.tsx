@@ -2,14 +2,14 @@ import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { addDays, countDaysBetween, type LocalDate } from '../../domain/dates';
-import { MAX_TRIP_DAYS, type TripForm } from '../../domain/trip';
+import { countTripDays, MAX_TRIP_DAYS, type TripForm } from '../../domain/trip';
 import { useFormatter, useIsLargeText } from '../../store/hooks';
 import { FieldError } from '../Form/FieldError';
 import { FormField } from '../Form/FormField';
 import { PickerField } from '../Form/PickerField';
 import { useStyles } from './style';
 
-export function DateFields(): ReactNode {
+export function DateFields({ isNew }: { isNew: boolean }): ReactNode {
     const { t, formatDate } = useFormatter();
     const styles = useStyles();
     const isLargeText = useIsLargeText();
@@ -21,11 +21,13 @@ export function DateFields(): ReactNode {
     const [hasPickedEndDate, setHasPickedEndDate] = useState(false);
     const errorCode = fieldState.error?.message;
 
-    /** The trip keeps its length until the user has picked an end date. */
+    /** A default end date follows the start. A stored one follows only to stay valid. */
     function changeStartDate(startDate: LocalDate): void {
         const nightCount = countDaysBetween(start.value, end.value);
+        const dayCount = countTripDays({ startDate, endDate: end.value });
+        const isRangeValid = dayCount >= 1 && dayCount <= MAX_TRIP_DAYS;
         start.onChange(startDate);
-        if (!hasPickedEndDate) {
+        if (!hasPickedEndDate && (isNew || !isRangeValid)) {
             end.onChange(addDays(startDate, nightCount));
         }
     }

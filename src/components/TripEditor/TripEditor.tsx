@@ -30,6 +30,7 @@ export function TripEditor({
     const { t } = useTranslation();
     const { createUuid } = useServices();
     const [tripId] = useState(() => params.tripId ?? createUuid());
+    const [initialParkId] = useState(params.parkId);
     const [isDeleting, setIsDeleting] = useState(false);
     const trip = useAppSelector((state) => state.trips[tripId]);
     const isNew = params.tripId === undefined;
@@ -42,7 +43,8 @@ export function TripEditor({
         if (!isNew) {
             return editor.saveAndExit(updateTrip(tripId, values));
         }
-        return editor.saveAndExit(createTrip(tripId, values), () =>
+        const outing = values.parkId === initialParkId ? params.outing : undefined;
+        return editor.saveAndExit(createTrip(tripId, values, outing), () =>
             navigation.replace('TripDetail', { tripId }),
         );
     }
@@ -74,7 +76,7 @@ export function TripEditor({
                     <TitleField />
                 </View>
                 <View onLayout={(event) => trackField('endDate', event)}>
-                    <DateFields />
+                    <DateFields isNew={isNew} />
                 </View>
                 <View onLayout={(event) => trackField('notes', event)}>
                     <ControlledTextField

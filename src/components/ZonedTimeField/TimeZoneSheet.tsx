@@ -39,13 +39,14 @@ export function TimeZoneSheet({
             <ListCard isMuted role="radiogroup">
                 {options.map((option) => {
                     const { title, equivalent } = formatTimeZoneOption(option, context, formatter);
+                    const isSelected = option === selectedOption;
                     return (
                         <RadioRow
                             key={option.kind}
                             title={title}
                             subtitle={equivalent}
-                            isSelected={option === selectedOption}
-                            onPress={() => onSelect(option.timeZone)}
+                            isSelected={isSelected}
+                            onPress={isSelected ? onClose : () => onSelect(option.timeZone)}
                         />
                     );
                 })}

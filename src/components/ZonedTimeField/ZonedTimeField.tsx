@@ -10,6 +10,7 @@ import { listTimeZoneOptions, type TimeZoneOption } from '../../domain/timeZoneO
 import { useAppSelector } from '../../store/hooks';
 import { selectTimeZone } from '../../store/locale.selectors';
 import { Button } from '../Button/Button';
+import { FieldError } from '../Form/FieldError';
 import { FormField } from '../Form/FormField';
 import { PickerField } from '../Form/PickerField';
 import { styles } from './style';
@@ -54,6 +55,10 @@ export function ZonedTimeField({
         setIsSheetOpen(isZoneUnknown && listOptions(changedDraft).length > 1);
     }
 
+    function clearDraft(): void {
+        field.onChange({ ...EMPTY_TIME_DRAFT, timeZone: name === 'at' ? draft.timeZone : null });
+    }
+
     function changeTimeZone(timeZone: string): void {
         field.onChange({ ...draft, timeZone });
         setIsSheetOpen(false);
@@ -63,7 +68,7 @@ export function ZonedTimeField({
         <FormField
             label={t(`reservationEditor.${name}.label`)}
             hint={t('common.optional')}
-            error={fieldState.invalid ? t('reservationEditor.timeRequired') : undefined}
+            isInvalid={fieldState.invalid}
         >
             <View style={styles.pickers}>
                 <View style={styles.datePicker}>
@@ -93,6 +98,11 @@ export function ZonedTimeField({
             </View>
             {draft.date !== null && (
                 <View style={styles.actions}>
+                    {fieldState.invalid && (
+                        <View style={styles.error}>
+                            <FieldError message={t('reservationEditor.timeRequired')} />
+                        </View>
+                    )}
                     {zonedTime && options.length > 1 && (
                         <TimeZoneChip
                             time={zonedTime}
@@ -106,7 +116,7 @@ export function ZonedTimeField({
                         icon="close"
                         label={t('reservationEditor.clear')}
                         aria-label={t(`reservationEditor.${name}.clear`)}
-                        onPress={() => field.onChange(EMPTY_TIME_DRAFT)}
+                        onPress={clearDraft}
                         style={styles.clearButton}
                     />
                 </View>

@@ -5,6 +5,13 @@ export const styles = StyleSheet.create({
     pickers: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
     datePicker: { flexGrow: 1, minWidth: '56%', maxWidth: '100%' },
     timePicker: { flexGrow: 1, minWidth: '38%', maxWidth: '100%' },
-    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 12, paddingTop: 2 },
+    actions: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        gap: 12,
+        paddingTop: 2,
+    },
+    error: { flexShrink: 1 },
     clearButton: { marginStart: 'auto', paddingHorizontal: 4 },
 });

@@ -1,0 +1,168 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
+import { buildComputedBooking } from '../../../test/support/computedBooking';
+import type { Phone, PhoneOptions } from '../../../test/support/phone';
+import {
+    enterText,
+    flushUpdates,
+    pickValue,
+    pressButton,
+    pressControl,
+} from '../../../test/support/renderApp';
+import { cabin, toPacificTime, trip } from '../../../test/support/tripScenario';
+import { renderTripDetail } from '../../../test/support/tripScreens';
+
+const ACADIA = { records: { trips: [{ ...trip, parkId: 'acad' }] } };
+
+async function openNewReservation(options: PhoneOptions = { records: { trips: [trip] } }) {
+    const phone = await renderTripDetail(options);
+    await pressButton('Add reservation');
+    await enterText('Name', 'Sunrise');
+    return phone;
+}
+
+async function saveAndRead(phone: Phone) {
+    await pressButton('Save reservation');
+    return (await phone.readRecords()).reservations;
+}
+
+test('stores every field', async () => {
+    const phone = await openNewReservation();
+    await pressControl('radio', 'Timed entry');
+    await enterText('Confirmation code', 'TE-1');
+    await pickValue(phone, /^Date,/, '2027-07-18');
+    await pickValue(phone, /^Time,/, '04:00');
+    await pressControl('checkbox', 'At time');
+    await enterText('Notes', 'Bring a jacket');
+    expect(await saveAndRead(phone)).toMatchObject([
+        {
+            type: 'timed_entry',
+            name: 'Sunrise',
+            confirmation: 'TE-1',
+            at: toPacificTime('2027-07-18T04:00'),
+            reminderOffsetsMin: [1440, 120, 0],
+            notes: 'Bring a jacket',
+        },
+    ]);
+});
+
+test('starts with the default offsets of the settings', async () => {
+    const phone = await openNewReservation({
+        records: { trips: [trip], settings: { defaultOffsetsMin: [10080] } },
+    });
+    expect(await saveAndRead(phone)).toMatchObject([{ reminderOffsetsMin: [10080] }]);
+});
+
+test('previews the time of each reminder', async () => {
+    const phone = await openNewReservation();
+    await pickValue(phone, /^Time,/, '14:00');
+    expect(screen.getByText('Fri, Jul 16, 2:00 PM')).toBeOnTheScreen();
+    expect(screen.getByText('Sat, Jul 17, 12:00 PM')).toBeOnTheScreen();
+});
+
+test('refuses a date without a time', async () => {
+    const phone = await openNewReservation();
+    await pickValue(phone, /^Date,/, '2027-07-18');
+    expect(await saveAndRead(phone)).toEqual([]);
+    expect(screen.getByText('Add a time, or clear the date.')).toBeOnTheScreen();
+});
+
+test('scrolls to the first invalid field', async () => {
+    await openNewReservation();
+    for (const [label, y] of Object.entries({ Notes: 600, 'Confirmation code': 216 })) {
+        await enterText(label, 'x'.repeat(2001));
+        fireEvent(screen.getByText(label), 'layout', { nativeEvent: { layout: { y } } });
+    }
+    await pressButton('Save reservation');
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 200 });
+});
+
+test('clears a stored time', async () => {
+    const phone = await renderTripDetail({ records: { trips: [trip], reservations: [cabin] } });
+    await pressButton('Cabin');
+    await pressButton('Clear date and time');
+    expect(await saveAndRead(phone)).toMatchObject([{ at: null }]);
+});
+
+test('deletes a reservation after a confirmation', async () => {
+    const phone = await renderTripDetail();
+    await pressButton('Tram tour');
+    await pressButton('Delete reservation');
+    await pressButton('Delete reservation');
+    expect((await phone.readRecords()).reservations).toEqual([cabin]);
+});
+
+test('keeps a computed opening that moved while the editor was open', async () => {
+    const booking = { ...buildComputedBooking(trip, 'yose-upper-pines-campground'), name: 'Tent' };
+    const phone = await renderTripDetail({ records: { trips: [trip], reservations: [booking] } });
+    await pressButton('Add confirmation code');
+    await flushUpdates(() => phone.reminders.tapReminder(phone.reminders.pending[0]!));
+    await pressButton('Edit trip');
+    await pickValue(phone, /^Start date/, '2027-08-20');
+    await pressButton('Save trip');
+    await pressButton('Back');
+    expect(await saveAndRead(phone)).toMatchObject([
+        { bookingRuleId: booking.bookingRuleId, opensAt: toPacificTime('2027-04-15T07:00') },
+    ]);
+});
+
+describe('on a device in Los Angeles for a trip to Acadia', () => {
+    test('shows a typed time in both zones', async () => {
+        const phone = await openNewReservation(ACADIA);
+        await pickValue(phone, /^Time,/, '04:00');
+        const parkOption = screen.getByRole('radio', { name: '4:00 AM at Acadia' });
+        expect(parkOption).toHaveTextContent(/1:00 AM your time/);
+    });
+
+    test('shows the date of an equivalent time on another day', async () => {
+        const phone = await openNewReservation(ACADIA);
+        await pickValue(phone, /^Time,/, '01:00');
+        expect(screen.getByText('Fri, Jul 16, 10:00 PM your time')).toBeOnTheScreen();
+    });
+
+    test('stores the chosen zone', async () => {
+        const phone = await openNewReservation(ACADIA);
+        await pickValue(phone, /^Time,/, '04:00');
+        await pressControl('radio', '4:00 AM at Acadia');
+        expect(await saveAndRead(phone)).toMatchObject([
+            { at: { dateTime: '2027-07-17T04:00', timeZone: 'America/New_York' } },
+        ]);
+    });
+
+    test('changes the zone from its chip', async () => {
+        const phone = await openNewReservation(ACADIA);
+        await pickValue(phone, /^Time,/, '04:00');
+        await pressControl('radio', '4:00 AM at Acadia');
+        await pressButton('Park time (EDT)');
+        await pressControl('radio', '4:00 AM your time');
+        expect(await saveAndRead(phone)).toMatchObject([{ at: toPacificTime('2027-07-17T04:00') }]);
+    });
+
+    test('reuses the zone for the next reservation without asking', async () => {
+        const phone = await openNewReservation(ACADIA);
+        await pickValue(phone, /^Time,/, '04:00');
+        await pressControl('radio', '4:00 AM at Acadia');
+        await pressButton('Save reservation');
+        await pressButton('Add reservation');
+        await pickValue(phone, /^Time,/, '09:00');
+        expect(screen.getByRole('button', { name: 'Park time (EDT)' })).toBeOnTheScreen();
+    });
+
+    test('asks again for each new opening hour', async () => {
+        const phone = await openNewReservation(ACADIA);
+        await pickValue(phone, /^Opening time,/, '10:00');
+        await pressControl('radio', '10:00 AM at Acadia');
+        await pickValue(phone, /^Opening time,/, '11:00');
+        expect(screen.getByText('Which time do you mean?')).toBeOnTheScreen();
+    });
+});
+
+test('reminds 15 minutes before an opening in US Eastern', async () => {
+    const phone = await openNewReservation();
+    await pickValue(phone, /^Opening date,/, '2027-04-15');
+    await pickValue(phone, /^Opening time,/, '10:00');
+    await pressControl('radio', '10:00 AM US Eastern');
+    await pressControl('checkbox', '15 minutes');
+    await pressButton('Save reservation');
+    expect(phone.reminders.pending.at(-1)?.fireAt).toEqual(new Date('2027-04-15T13:45:00Z'));
+});

@@ -1,0 +1,52 @@
+import { buildReservation } from '../../test/support/builders';
+import { cabin, toPacificTime, tour, trip } from '../../test/support/tripScenario';
+import { getDateToBook, isOutsideTripDates, sortReservations } from './tripReservations';
+
+const PARK_TIME_ZONE = 'America/Los_Angeles';
+const pendingBooking = buildReservation(trip, { opensOn: '2027-07-19', tripDayIndex: 3 });
+
+describe('sortReservations', () => {
+    test('lists pending bookings, then timed reservations, then the rest', () => {
+        const untimed = buildReservation(trip);
+        const sorted = sortReservations([untimed, tour, cabin, pendingBooking]);
+        expect(sorted).toEqual([pendingBooking, cabin, tour, untimed]);
+    });
+
+    test('compares times in different zones as instants', () => {
+        const flight = buildReservation(trip, {
+            at: { dateTime: '2027-07-17T18:00', timeZone: 'Europe/Berlin' },
+        });
+        expect(sortReservations([cabin, flight])).toEqual([flight, cabin]);
+    });
+
+    test('lists the pinned reservation first', () => {
+        expect(sortReservations([pendingBooking, cabin, tour], tour.id)[0]).toBe(tour);
+    });
+});
+
+describe('isOutsideTripDates', () => {
+    test.each([
+        ['2027-07-16T23:59', true],
+        ['2027-07-17T00:00', false],
+        ['2027-07-21T23:59', false],
+        ['2027-07-22T00:00', true],
+    ])('for %s returns %s', (dateTime, expected) => {
+        const at = toPacificTime(dateTime);
+        expect(isOutsideTripDates({ at }, trip, PARK_TIME_ZONE)).toBe(expected);
+    });
+
+    test('compares the date in the zone of the park', () => {
+        const at = { dateTime: '2027-07-22T01:00', timeZone: 'America/New_York' };
+        expect(isOutsideTripDates({ at }, trip, PARK_TIME_ZONE)).toBe(false);
+    });
+});
+
+describe('getDateToBook', () => {
+    test('returns the trip day of a pending booking', () => {
+        expect(getDateToBook(pendingBooking, trip)).toBe('2027-07-20');
+    });
+
+    test('returns null for a confirmed booking', () => {
+        expect(getDateToBook({ ...pendingBooking, confirmation: 'HD-1' }, trip)).toBeNull();
+    });
+});
