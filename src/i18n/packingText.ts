@@ -1,0 +1,21 @@
+import type { PackingEntry } from '../domain/packingList';
+import type { SuggestionReason } from '../domain/packingSuggestions';
+import { formatItemName } from './dayText';
+import type { Formatter } from './formatter';
+
+export function formatEntryName(entry: PackingEntry, formatter: Formatter): string {
+    return entry.gearId
+        ? formatter.t(`packing.gear.${entry.gearId}`)
+        : formatItemName(entry, formatter);
+}
+
+export function formatReason(reason: SuggestionReason, { t }: Formatter): string {
+    switch (reason.kind) {
+        case 'hike':
+            return reason.hikeName;
+        case 'activity':
+            return t(`parkFilters.activities.${reason.activity}`);
+        default:
+            return t(`packing.reasons.${reason.kind}`);
+    }
+}
