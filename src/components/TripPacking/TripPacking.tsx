@@ -1,6 +1,30 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
 import type { Trip } from '../../domain/trip';
+import { useAppSelector } from '../../store/hooks';
+import { selectPackingCategories } from '../../store/packing.selectors';
+import { EmptyPackingList } from './EmptyPackingList';
+import { PackingFooter } from './PackingFooter';
+import { PackingProgress } from './PackingProgress';
+import { PackingSection } from './PackingSection';
 
-export function TripPacking(_props: { trip: Trip }): ReactNode {
-    return null;
-}
+/** The Packing tab. Each part subscribes to its own data, so a tick renders only two of them. */
+export const TripPacking = memo(function TripPacking({ trip }: { trip: Trip }): ReactNode {
+    const categories = useAppSelector(
+        (state) => selectPackingCategories(state, trip),
+        shallowEqual,
+    );
+    return (
+        <>
+            {categories.length > 0 ? (
+                <PackingProgress trip={trip} />
+            ) : (
+                <EmptyPackingList tripId={trip.id} />
+            )}
+            {categories.map((category) => (
+                <PackingSection key={category} trip={trip} category={category} />
+            ))}
+            <PackingFooter trip={trip} />
+        </>
+    );
+});

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Daylight } from '../../domain/daylight';
+import { getLocalDate, getLocalTime, toZonedTime } from '../../domain/zonedTime';
+import { formatDuration } from '../../i18n/dayText';
+import { useFormatter, useIsLargeText } from '../../store/hooks';
+import { Text, type TextProps } from '../Text/Text';
+import { useStyles } from './style';
+
+export function SunTimes({ daylight }: { daylight: Daylight }): ReactNode {
+    const formatter = useFormatter();
+    const { t, formatTime } = formatter;
+    const styles = useStyles();
+    const isLargeText = useIsLargeText();
+    const { kind, date, timeZone, sunriseMs, sunsetMs, durationMin } = daylight;
+
+    if (kind !== 'regular') {
+        return (
+            <View accessible style={styles.polarText}>
+                <Text preset="heading">{t(`daylight.${kind}.title`)}</Text>
+                <Text preset="caption" color="textSecondary">
+                    {t(`daylight.${kind}.message`)}
+                </Text>
+            </View>
+        );
+    }
+
+    const sunrise = sunriseMs === null ? null : toZonedTime(sunriseMs, timeZone);
+    const sunset = sunsetMs === null ? null : toZonedTime(sunsetMs, timeZone);
+    const isAfterMidnight = sunset !== null && getLocalDate(sunset) > date;
+    return (
+        <View style={[styles.figures, !isLargeText && styles.figureColumns]}>
+            <Figure
+                label={t('daylight.sunrise')}
+                value={sunrise ? formatTime(getLocalTime(sunrise)) : t('daylight.noSunrise')}
+                preset={sunrise ? 'heading' : 'headline'}
+            />
+            <Figure
+                label={t('daylight.duration')}
+                value={formatDuration(durationMin, formatter)}
+                preset="headline"
+                align="center"
+            />
+            <Figure
+                label={t('daylight.sunset')}
+                value={sunset ? formatTime(getLocalTime(sunset)) : t('daylight.noSunset')}
+                note={isAfterMidnight ? t('daylight.afterMidnight') : undefined}
+                preset={sunset ? 'heading' : 'headline'}
+                align="end"
+            />
+        </View>
+    );
+}
+
+interface FigureProps extends Pick<TextProps, 'preset' | 'align'> {
+    label: string;
+    value: string;
+    note?: string;
+}
+
+function Figure({ label, value, note, preset, align }: FigureProps): ReactNode {
+    const styles = useStyles();
+    const isLargeText = useIsLargeText();
+    const textAlign = isLargeText ? undefined : align;
+    return (
+        <View accessible style={isLargeText ? styles.figureRow : styles.figureColumn}>
+            <Text preset="caption" color="textSecondary" align={textAlign}>
+                {label}
+            </Text>
+            <View style={styles.figureValue}>
+                <Text preset={isLargeText ? 'headline' : preset} align={textAlign}>
+                    {value}
+                </Text>
+            </View>
+            {note ? (
+                <Text preset="micro" color="textSecondary" align={textAlign}>
+                    {note}
+                </Text>
+            ) : null}
+        </View>
+    );
+}

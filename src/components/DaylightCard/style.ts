@@ -1,0 +1,35 @@
+import { createStyleHook } from '../../theme/createStyleHook';
+import { RADII } from '../../theme/layout';
+import { SCENE_HEIGHT, SCENE_WIDTH } from './landscapes';
+
+export const useStyles = createStyleHook(({ colors }) => ({
+    card: { padding: 0 },
+    picture: {
+        overflow: 'hidden',
+        width: '100%',
+        aspectRatio: SCENE_WIDTH / SCENE_HEIGHT,
+        borderTopStartRadius: RADII.card,
+        borderTopEndRadius: RADII.card,
+    },
+    polarText: { paddingHorizontal: 16, paddingVertical: 10 },
+    figures: { gap: 8, paddingHorizontal: 16, paddingVertical: 10 },
+    figureColumns: { flexDirection: 'row' },
+    figureColumn: { flexGrow: 1, flexShrink: 1 },
+    figureRow: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        columnGap: 12,
+    },
+    figureValue: { justifyContent: 'center', minHeight: 26 },
+    conditions: {
+        gap: 8,
+        marginHorizontal: 16,
+        paddingVertical: 12,
+        borderTopWidth: 1,
+        borderColor: colors.divider,
+    },
+    conditionRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+    conditionText: { flex: 1 },
+}));

@@ -1,0 +1,86 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useState, type ReactNode } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { packingFormSchema, type PackingForm } from '../../domain/packingList';
+import { MAX_NAME_LENGTH } from '../../domain/trip';
+import type { ScreenProps, StackRoutes } from '../../navigation/routes';
+import { useServices } from '../../providers/ServicesProvider';
+import { useShowToast } from '../../providers/ToastProvider';
+import { useSave } from '../../providers/useSave';
+import { useAppSelector } from '../../store/hooks';
+import { savePackingItem } from '../../store/packing.thunks';
+import { Button } from '../Button/Button';
+import { DeletedTripScreen } from '../DeletedTripScreen/DeletedTripScreen';
+import { EditorScreen } from '../EditorScreen/EditorScreen';
+import { useEditor } from '../EditorScreen/useEditor';
+import { ControlledTextField } from '../Form/ControlledTextField';
+import { CategoryField } from './CategoryField';
+
+export function PackingItemEditor({ route }: ScreenProps<'PackingItemEditor'>): ReactNode {
+    const hasTrip = useAppSelector((state) => route.params.tripId in state.trips);
+    return hasTrip ? <ItemForm params={route.params} /> : <DeletedTripScreen />;
+}
+
+function ItemForm({ params }: { params: StackRoutes['PackingItemEditor'] }): ReactNode {
+    const { t } = useTranslation();
+    const { createUuid, system } = useServices();
+    const save = useSave();
+    const showToast = useShowToast();
+    const [itemId, setItemId] = useState(() => params.itemId ?? createUuid());
+    const storedName = useAppSelector((state) => state.packingItems[itemId]?.name);
+    const isNew = params.itemId === undefined;
+    const form = useForm({
+        defaultValues: { name: storedName ?? '', category: params.category },
+        resolver: valibotResolver(packingFormSchema),
+    });
+    const editor = useEditor(form.formState.isDirty);
+
+    function submitForm(onValid: (values: PackingForm) => Promise<void>): void {
+        void form.handleSubmit(onValid, () => system.playHaptic('error'))();
+    }
+
+    function saveAndClose(values: PackingForm): Promise<void> {
+        return editor.saveAndExit(savePackingItem(params.tripId, itemId, values));
+    }
+
+    async function saveAndReset(values: PackingForm): Promise<void> {
+        if (await save(savePackingItem(params.tripId, itemId, values))) {
+            system.playHaptic('success');
+            showToast({ kind: 'success', title: t('packingEditor.added'), detail: values.name });
+            setItemId(createUuid());
+            form.reset({ name: '', category: values.category });
+        }
+    }
+
+    return (
+        <FormProvider {...form}>
+            <EditorScreen
+                editor={editor}
+                title={isNew ? t('packingEditor.newTitle') : t('packingEditor.editTitle')}
+                saveLabel={t('packingEditor.save')}
+                onSave={() => submitForm(saveAndClose)}
+            >
+                <ControlledTextField
+                    name="name"
+                    label={t('packingEditor.name')}
+                    placeholder={t('packingEditor.namePlaceholder')}
+                    characterLimit={MAX_NAME_LENGTH}
+                    requiredMessage={t('packingEditor.nameRequired')}
+                    autoFocus={isNew}
+                    enterKeyHint="done"
+                    onSubmitEditing={() => submitForm(saveAndClose)}
+                />
+                <CategoryField />
+                {isNew && (
+                    <Button
+                        variant="text"
+                        icon="plus"
+                        label={t('packingEditor.saveAndAdd')}
+                        onPress={() => submitForm(saveAndReset)}
+                    />
+                )}
+            </EditorScreen>
+        </FormProvider>
+    );
+}

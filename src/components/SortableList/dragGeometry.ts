@@ -1,0 +1,35 @@
+// Each of `rowHeights` includes the gap below its row.
+
+export interface RowMove {
+    fromIndex: number;
+    toIndex: number;
+}
+
+/** Returns the distance from the row at `index` to its position once `move` is applied. */
+export function getRowOffset(rowHeights: number[], index: number, move: RowMove): number {
+    'worklet';
+    const { fromIndex, toIndex } = move;
+    const direction = toIndex > fromIndex ? 1 : -1;
+    const minIndex = Math.min(fromIndex, toIndex);
+    const maxIndex = Math.max(fromIndex, toIndex);
+    if (minIndex === maxIndex || index < minIndex || index > maxIndex) {
+        return 0;
+    }
+    const movedHeight = rowHeights[fromIndex] ?? 0;
+    if (index !== fromIndex) {
+        return -direction * movedHeight;
+    }
+    const rangeHeight = rowHeights
+        .slice(minIndex, maxIndex + 1)
+        .reduce((sum, height) => sum + height, 0);
+    return direction * (rangeHeight - movedHeight);
+}
+
+/** Returns the index nearest to the row at `fromIndex` after a drag by `dragOffset`. */
+export function findDropIndex(rowHeights: number[], fromIndex: number, dragOffset: number): number {
+    'worklet';
+    const distances = rowHeights.map((_, toIndex) =>
+        Math.abs(getRowOffset(rowHeights, fromIndex, { fromIndex, toIndex }) - dragOffset),
+    );
+    return distances.indexOf(Math.min(...distances));
+}

@@ -1,0 +1,48 @@
+import { createStyleHook } from '../../theme/createStyleHook';
+import { CARD_GAP, RADII } from '../../theme/layout';
+import { getCardSurface } from '../Card/style';
+
+const CARD_HEIGHT = 62;
+
+export const useStyles = createStyleHook((theme) => ({
+    fill: { flex: 1 },
+    picker: { paddingTop: 14 },
+    entries: { paddingTop: CARD_GAP },
+    emptyDay: { marginBottom: 8, paddingVertical: 6 },
+    entryRow: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
+    timeColumn: { justifyContent: 'center', width: 66, minHeight: CARD_HEIGHT },
+    narrowTimeColumn: { width: 48 },
+    card: { ...getCardSurface(theme), flexGrow: 1, flexShrink: 1 },
+    cardRow: { flexDirection: 'row' },
+    cardButton: {
+        flex: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 12,
+        minHeight: CARD_HEIGHT,
+        paddingStart: 12,
+        paddingEnd: 4,
+        paddingVertical: 10,
+    },
+    reservationFacts: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: 8,
+        marginTop: 1,
+    },
+    code: { flexShrink: 1 },
+    warning: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 6,
+        paddingHorizontal: 12,
+        paddingVertical: 9,
+        borderBottomStartRadius: RADII.card,
+        borderBottomEndRadius: RADII.card,
+        backgroundColor: theme.colors.warningSurface,
+    },
+    addButtons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 20 },
+    unscheduledItems: { gap: 8 },
+    moveButton: { marginHorizontal: 12, marginBottom: 12 },
+}));
