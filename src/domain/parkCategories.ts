@@ -1,7 +1,10 @@
 import type { Activity, Park } from './park';
 import { matchesFilters, NO_FILTERS, type ParkFilters } from './parkFilters';
 
-/** Each activity with the park whose poster depicts it. Nearly all parks offer the other two. */
+/**
+ * Each activity with a park whose poster depicts it. Hiking and camping have no category, because
+ * nearly all parks offer them.
+ */
 const ACTIVITY_COVERS: [Activity, string][] = [
     ['wildlife', 'katm'],
     ['stargazing', 'jotr'],
@@ -29,23 +32,23 @@ interface CategoryDefinition {
     coverParkId?: string;
 }
 
-/** Returns the categories that have a park in `month`. */
+/** Omits empty categories. The default cover is the busiest park that no other category shows. */
 export function buildParkCategories(parks: readonly Park[], month: number): ParkCategory[] {
     const busiestFirst = [...parks].sort(
         (first, second) => second.annualVisitors - first.annualVisitors,
     );
     const categories: ParkCategory[] = [];
-    const isUnusedCover = (park: Park): boolean =>
-        categories.every(({ coverParkId }) => coverParkId !== park.id);
+    const usedCoverIds = new Set(ACTIVITY_COVERS.map(([, parkId]) => parkId));
 
     for (const definition of defineCategories(month)) {
         const filters = { ...NO_FILTERS, ...definition.filters };
         const members = busiestFirst.filter((park) => matchesFilters(park, filters, false));
         const cover =
             members.find(({ id }) => id === definition.coverParkId) ??
-            members.find(isUnusedCover) ??
+            members.find(({ id }) => !usedCoverIds.has(id)) ??
             members[0];
         if (cover) {
+            usedCoverIds.add(cover.id);
             const parkCount = members.length;
             categories.push({ id: definition.id, filters, parkCount, coverParkId: cover.id });
         }

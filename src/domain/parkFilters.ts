@@ -1,10 +1,11 @@
+import { getMonthProfile } from './monthProfile';
 import type { Activity, Park } from './park';
 
 export const VISIT_STATUSES = ['all', 'visited', 'unvisited'] as const;
 export type VisitStatus = (typeof VISIT_STATUSES)[number];
 
-/** Shares of the busiest month's visitors. Below `min`, a park is usually closed or snowed in. */
-const QUIET_SHARE = { min: 0.1, max: 0.5 };
+/** Fractions of the busiest month's visitors. Below `min`, most of a park is usually closed. */
+const QUIET_CROWD_LEVEL = { min: 0.1, max: 0.5 };
 
 export interface ParkFilters {
     visitStatus: VisitStatus;
@@ -49,7 +50,7 @@ export function countActiveFilters(filters: ParkFilters): number {
     return activeFlags.filter(Boolean).length + filters.activities.length;
 }
 
-function isQuietMonth({ monthlyVisitors }: Park, month: number): boolean {
-    const share = (monthlyVisitors[month - 1] ?? 0) / Math.max(...monthlyVisitors);
-    return share >= QUIET_SHARE.min && share <= QUIET_SHARE.max;
+function isQuietMonth(park: Park, month: number): boolean {
+    const { crowdLevel } = getMonthProfile(park, month);
+    return crowdLevel >= QUIET_CROWD_LEVEL.min && crowdLevel <= QUIET_CROWD_LEVEL.max;
 }

@@ -27,7 +27,7 @@ export function buildSearchIndex(
     getStateNames: (stateCode: string) => string[],
 ): ParkEntry[] {
     return parks.map((park) => {
-        const stateNames = park.states.flatMap(getStateNames);
+        const stateNames = new Set(park.states.flatMap(getStateNames));
         return {
             park,
             words: getWords([park.name, ...stateNames].join(' ')),

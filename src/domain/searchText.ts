@@ -2,6 +2,7 @@
 // and Thai tone marks. Devanagari and Thai vowel signs are part of the spelling, so they remain.
 const OPTIONAL_MARKS =
     /[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7\u064b-\u065f\u0670\u093c\u0e47-\u0e4c\u0640]/g;
+const NON_ASCII_RUNS = /[\u0080-\uffff]+/g;
 // Includes the Hawaiian okina and the Hebrew geresh.
 const APOSTROPHES = /['`´‘’ʻʼ\u05f3]/g;
 // Whitespace and the ASCII, Latin-1, Hebrew, Arabic, general and CJK punctuation.
@@ -29,13 +30,19 @@ const KATAKANA_OFFSET = 0x60;
 export function normalizeSearchText(text: string): string {
     return text
         .replace(APOSTROPHES, '')
+        .replace(NON_ASCII_RUNS, foldCharacters)
+        .toLowerCase()
+        .replace(SEPARATORS, ' ')
+        .trim();
+}
+
+function foldCharacters(text: string): string {
+    return text
         .normalize('NFKD')
         .toLowerCase()
         .replace(OPTIONAL_MARKS, '')
         .replace(VARIANT_LETTERS, getBaseLetter)
-        .replace(HIRAGANA, convertToKatakana)
-        .replace(SEPARATORS, ' ')
-        .trim();
+        .replace(HIRAGANA, convertToKatakana);
 }
 
 function getBaseLetter(letter: string): string {

@@ -3,7 +3,16 @@ import { MAP, MAP_MARKERS } from '../../src/catalog/map';
 import { getButton, scrollContent } from '../browser/preview';
 import { defineScreenshots, t } from './capture';
 
-const getChip = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
+const SEPTEMBER_INDEX = 8;
+const SHEET_ANIMATION_MS = 900;
+
+// A click on a moving sheet makes Playwright scroll the sheet's container.
+async function openSheet(page: Page, buttonName: string | RegExp) {
+    await page.getByRole('dialog').waitFor({ state: 'detached' });
+    await page.getByRole('button', { name: buttonName, exact: true }).click();
+    await page.getByRole('dialog').waitFor();
+    await page.waitForTimeout(SHEET_ANIMATION_MS);
+}
 
 async function openMap(page: Page) {
     await page.getByLabel(t('parks.viewModes.map'), { exact: true }).click();
@@ -32,23 +41,23 @@ defineScreenshots('parks list', { scenario: 'sample', ad: 'sample' }, async (pag
 });
 
 defineScreenshots('parks filters', { scenario: 'sample' }, async (page, capture) => {
-    const sheet = page.getByRole('dialog');
-    await getButton(page, t('parks.sortedBy', { order: t('parkFilters.sortOrders.name') })).click();
+    await openSheet(page, t('parks.sortedBy', { order: t('parkFilters.sortOrders.name') }));
     await capture('parks-sort-sheet');
     await page.getByRole('radio', { name: t('parkFilters.sortOrders.visitors') }).click();
 
-    await page.getByRole('button', { name: t('parkFilters.month'), exact: true }).click();
+    await openSheet(page, t('parkFilters.month'));
     await capture('parks-month-sheet');
-    await sheet.getByRole('checkbox').nth(8).click();
+    await page.getByRole('dialog').getByRole('checkbox').nth(SEPTEMBER_INDEX).click();
 
-    await page.getByRole('button', { name: t('parkFilters.activity'), exact: true }).click();
-    await getChip(page, t('parkFilters.activities.stargazing')).click();
+    await openSheet(page, t('parkFilters.activity'));
+    await page.getByRole('checkbox', { name: t('parkFilters.activities.stargazing') }).click();
     await capture('parks-activity-sheet');
     await getButton(page, t('common.close')).click();
 
-    await getButton(page, t('parkFilters.title')).click();
+    await openSheet(page, new RegExp(`^${t('parkFilters.title')}`));
     await page.getByRole('radio', { name: t('parkFilters.visitStatuses.unvisited') }).click();
     await capture('parks-filter-sheet');
+    await page.getByRole('switch').click();
     await scrollContent(page, 2000);
     await capture('parks-filter-sheet-end');
     await getButton(page, t('common.close')).click();

@@ -37,6 +37,7 @@ export function ActivityField({ filters: { activities }, onChange }: FilterField
                     style={styles.iconChip}
                 />
             ))}
+            <View style={styles.lastRowSpacer} />
         </View>
     );
 }

@@ -8,18 +8,22 @@ import { useStyles } from './style';
 
 /** Below this window width, six chips of the minimum touch size do not fit in a row. */
 const MIN_SIX_COLUMN_WIDTH = 360;
+/** Some languages, such as Arabic and Vietnamese, have longer abbreviations. */
+const MAX_SHORT_LABEL_LENGTH = 5;
 
 export function MonthField({ filters, onChange }: FilterFieldProps): ReactNode {
     const { formatMonth } = useFormatter();
     const styles = useStyles();
     const isLargeText = useIsLargeText();
     const { width } = useWindowDimensions();
-    const regularColumnCount = width < MIN_SIX_COLUMN_WIDTH ? 4 : 6;
-    const columnCount = isLargeText ? 3 : regularColumnCount;
+    const options = MONTHS.map((month) => ({ month, label: formatMonth(month, 'monthShort') }));
+    const hasLongLabels = options.some(({ label }) => label.length > MAX_SHORT_LABEL_LENGTH);
+    const regularColumnCount = hasLongLabels || width < MIN_SIX_COLUMN_WIDTH ? 4 : 6;
+    const columnCount = isLargeText ? regularColumnCount / 2 : regularColumnCount;
 
     return (
         <View style={styles.monthGrid}>
-            {MONTHS.map((month) => {
+            {options.map(({ month, label }) => {
                 const isSelected = month === filters.bestMonth;
                 return (
                     <View
@@ -30,7 +34,7 @@ export function MonthField({ filters, onChange }: FilterFieldProps): ReactNode {
                         ]}
                     >
                         <Chip
-                            label={formatMonth(month, 'monthShort')}
+                            label={label}
                             aria-label={formatMonth(month)}
                             isMuted
                             isSelected={isSelected}

@@ -30,7 +30,9 @@ export const useStyles = createStyleHook(({ colors }) => ({
     monthCell: { flexGrow: 1, paddingHorizontal: 3 },
     monthChip: { paddingHorizontal: 2 },
     chipGroup: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8, columnGap: 6 },
-    iconChip: { paddingHorizontal: 12 },
+    iconChip: { flexGrow: 1, gap: 5, paddingHorizontal: 10 },
+    // Takes the free space of the last row, so that its chips keep their natural width.
+    lastRowSpacer: { flexGrow: 20 },
     footer: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: 8 },
     clearButton: { flexGrow: 1, maxWidth: '100%' },
     showButton: { flexGrow: 8, maxWidth: '100%' },

@@ -16,6 +16,8 @@ import { useStyles } from './style';
 
 /** In map units. */
 const CALLOUT_OFFSET = 16;
+/** In dp. A longer movement is a swipe. */
+const MAX_TAP_MOVEMENT = 10;
 
 export interface ParkMapProps {
     /** The parks to draw. The default is all of them. Visited parks are read from the store. */
@@ -50,6 +52,7 @@ export function ParkMap({ parkIds, selectedParkId, onSelectPark }: ParkMapProps)
     const tapGesture = Gesture.Tap()
         .withTestId('parkMapTap')
         .enabled(onSelectPark !== undefined)
+        .maxDistance(MAX_TAP_MOVEMENT)
         .runOnJS(true)
         .onStart(selectNearestPark);
 

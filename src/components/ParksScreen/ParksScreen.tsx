@@ -1,5 +1,4 @@
 import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { countActiveFilters, NO_FILTERS, type ParkFilters } from '../../domain/parkFilters';
 import type { ParkSortOrder } from '../../domain/parkSort';
@@ -8,18 +7,17 @@ import { ParkCategories } from '../ParkCategories/ParkCategories';
 import { FilterButton } from '../ParkFilters/FilterButton';
 import { FilterSheet, type FilterSheetScope } from '../ParkFilters/FilterSheet';
 import { QuickFilters } from '../ParkFilters/QuickFilters';
-import { SearchField } from '../SearchField/SearchField';
 import { NoResults } from './NoResults';
 import { ResultList } from './ResultList';
 import { ResultMap } from './ResultMap';
 import { ResultRow } from './ResultRow';
+import { SearchRow } from './SearchRow';
 import { SortButton } from './SortButton';
 import { useStyles } from './style';
 import { useParkResults } from './useParkResults';
 import { ViewModeToggle, type ViewMode } from './ViewModeToggle';
 
 export function ParksScreen(): ReactNode {
-    const { t } = useTranslation();
     const styles = useStyles();
     const isLargeText = useIsLargeText();
     const [viewMode, setViewMode] = useState<ViewMode>('list');
@@ -48,15 +46,9 @@ export function ParksScreen(): ReactNode {
 
     const controls = (
         <View>
-            <View style={styles.searchRow}>
-                <SearchField
-                    placeholder={t(isLargeText ? 'parks.searchShort' : 'parks.search')}
-                    value={query}
-                    onChangeText={setQuery}
-                    style={styles.searchField}
-                />
+            <SearchRow query={query} onChangeQuery={setQuery}>
                 <FilterButton filterCount={filterCount} onPress={() => setSheetScope('all')} />
-            </View>
+            </SearchRow>
             <QuickFilters filters={filters} onChange={changeFilters} onOpenSheet={setSheetScope} />
             {hasCategories && <ParkCategories onSelect={setFilters} />}
             {isList && results.length > 0 && (

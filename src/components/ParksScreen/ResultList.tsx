@@ -60,8 +60,9 @@ export function ResultList({
                 ListHeaderComponent={controls}
                 ListHeaderComponentStyle={styles.listHeader}
                 ListEmptyComponent={emptyState}
-                ListFooterComponent={isAfterFirstFrame && results.length > 0 ? AdBanner : null}
-                ListFooterComponentStyle={styles.listFooter}
+                ListFooterComponent={isAfterFirstFrame ? AdBanner : null}
+                // Hidden, not unmounted: a new banner can open the consent sheet over the filters.
+                ListFooterComponentStyle={results.length > 0 ? styles.listFooter : styles.hidden}
                 contentContainerStyle={{ paddingHorizontal: sideMargin + GRID_PADDING }}
             />
         </>

@@ -16,6 +16,7 @@ export const useStyles = createStyleHook(({ colors }) => ({
     searchField: { flex: 1 },
     listHeader: { marginHorizontal: -GRID_PADDING },
     listFooter: { paddingHorizontal: CARD_GAP / 2, paddingBottom: TAB_CONTENT_BOTTOM_PADDING },
+    hidden: { display: 'none' },
     cell: { flexGrow: 1, paddingHorizontal: CARD_GAP / 2, paddingBottom: CARD_GAP },
     resultRow: {
         flexDirection: 'row',
