@@ -2,7 +2,7 @@ import NativePicker, { DateTimePickerAndroid } from '@react-native-community/dat
 import { render, screen } from '@testing-library/react-native';
 import { describeOnPlatform } from '../../../test/support/platform';
 import type { InlinePickerProps, PickerOptions } from '../dateTimePicker.service';
-import { deviceDateTimePicker } from './dateTimePicker';
+import { androidPicker, iosPicker } from './dateTimePicker';
 
 // The iOS component runs as it is. The Android code needs its native modules at import.
 jest.mock('@react-native-community/datetimepicker', () =>
@@ -19,10 +19,7 @@ describeOnPlatform('android', () => {
     const CHANGE_EVENT = { nativeEvent: { timestamp: 0, utcOffset: 0 } };
 
     function openDialog(options: Partial<PickerOptions> = {}) {
-        if (deviceDateTimePicker.kind !== 'dialog') {
-            throw new Error(`Unexpected picker kind "${deviceDateTimePicker.kind}"`);
-        }
-        const result = deviceDateTimePicker.openDialog({
+        const result = androidPicker.openDialog({
             ...DATE_OPTIONS,
             confirmLabel: 'Fertig',
             cancelLabel: 'Abbrechen',
@@ -89,11 +86,8 @@ describeOnPlatform('android', () => {
 describeOnPlatform('ios', () => {
     /** Returns the props that the library's component receives. */
     function renderPicker(props: Partial<InlinePickerProps> = {}) {
-        if (deviceDateTimePicker.kind !== 'inline') {
-            throw new Error(`Unexpected picker kind "${deviceDateTimePicker.kind}"`);
-        }
         render(
-            <deviceDateTimePicker.InlinePicker
+            <iosPicker.InlinePicker
                 {...DATE_OPTIONS}
                 locale="th-TH"
                 isDark

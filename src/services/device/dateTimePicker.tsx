@@ -1,13 +1,19 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { Platform } from 'react-native';
 import type { DateTimePicker, PickerDialogOptions } from '../dateTimePicker.service';
 import { IosInlinePicker } from './IosInlinePicker';
 import { toNativePickerProps } from './pickerValues';
 
-export const deviceDateTimePicker: DateTimePicker =
-    Platform.OS === 'android'
-        ? { kind: 'dialog', openDialog: openAndroidDialog }
-        : { kind: 'inline', InlinePicker: (props) => <IosInlinePicker {...props} /> };
+// A `Platform.OS` branch here would make Metro evaluate the unused branch's imports at start-up.
+
+export const androidPicker = {
+    kind: 'dialog',
+    openDialog: openAndroidDialog,
+} satisfies DateTimePicker;
+
+export const iosPicker = {
+    kind: 'inline',
+    InlinePicker: (props) => <IosInlinePicker {...props} />,
+} satisfies DateTimePicker;
 
 /** The library's Android component would reopen its dialog whenever a callback changes. */
 function openAndroidDialog(options: PickerDialogOptions): Promise<string | null> {

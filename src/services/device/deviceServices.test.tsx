@@ -111,6 +111,12 @@ test('supplies no map when only the other platform has a key', () => {
     expect(createDeviceServices(noAdSlot).MapView).toBeNull();
 });
 
+test('supplies a picker dialog on Android and an inline picker on iOS', () => {
+    const { dateTimePicker } = createDeviceServices(noAdSlot);
+
+    expect(dateTimePicker.kind).toBe(Platform.OS === 'android' ? 'dialog' : 'inline');
+});
+
 test('DirectionView sets the direction style', () => {
     const { DirectionView } = createDeviceServices(noAdSlot);
 

@@ -7,7 +7,7 @@ import type { Database } from '../../storage/database';
 import type { AdSlot } from '../adSlot.service';
 import type { Services } from '../services';
 import { deviceCalendar } from './calendar';
-import { deviceDateTimePicker } from './dateTimePicker';
+import { androidPicker, iosPicker } from './dateTimePicker';
 import { DeviceDirectionView } from './DeviceDirectionView';
 import { DeviceMapView } from './DeviceMapView';
 import { DeviceWebView } from './DeviceWebView';
@@ -43,7 +43,7 @@ export function createDeviceServices(adSlot: AdSlot): Services {
         files: createDeviceFiles(),
         system: createDeviceSystem(logError),
         adSlot,
-        dateTimePicker: deviceDateTimePicker,
+        dateTimePicker: Platform.OS === 'android' ? androidPicker : iosPicker,
         DirectionView: DeviceDirectionView,
         WebView: (props) => <DeviceWebView {...props} />,
         MapView: hasGoogleMapsKey() ? (props) => <DeviceMapView {...props} /> : null,
