@@ -1,11 +1,11 @@
 require('tsx/cjs');
 const { default: rootConfig } = require('../app.config.ts');
 
-// The dev server builds no native project, so it needs neither plugins nor the adaptive icon,
-// whose paths are relative to the repository root.
+// Plugin and icon paths are relative to the repository root. The dev server builds no native
+// project and serves no icon from outside this directory, so both are omitted.
 module.exports = {
     ...rootConfig,
-    icon: '../assets/icon.png',
+    icon: undefined,
     android: { ...rootConfig.android, adaptiveIcon: undefined },
     plugins: [],
 };
