@@ -15,7 +15,7 @@ const ASSUMED_GAIN_FT_PER_MILE: Record<Difficulty, number> = {
 };
 
 /** The hikes whose `summary` states a longer duration than their distance and gain imply. */
-export const STATED_DURATIONS_MIN: Record<string, number> = {
+const STATED_DURATIONS_MIN: Record<string, number> = {
     'cany-horseshoe-canyon-to-the-great-gallery': 5 * 60,
     'cave-slaughter-canyon-trail': 14 * 60,
     'grsa-star-dune': 9 * 60,

@@ -1,5 +1,5 @@
 import { getMoonIllumination, getMoonTimes } from 'suncalc';
-import { addDays, compareIsoStrings, type LocalDate, type LocalTime } from './dates';
+import { addDays, compareIsoStrings, MS_PER_DAY, type LocalDate, type LocalTime } from './dates';
 import { roundToMinute, type ParkLocation } from './daylight';
 import {
     createZonedTime,
@@ -46,7 +46,7 @@ export function getMoon(location: ParkLocation, date: LocalDate): Moon {
         phase: startPhase === endPhase ? FOLLOWING_PHASES[startPhase] : endPhase,
         illuminatedFraction: fraction,
         isWaxing: waxing,
-        events: listMoonEvents(location, date, startMs, endMs),
+        events: listMoonEvents(location, date, endMs),
     };
 }
 
@@ -61,13 +61,12 @@ function getLatestPrincipalPhase(epochMs: number): PrincipalPhase {
 function listMoonEvents(
     { lat, lon, timeZone }: ParkLocation,
     date: LocalDate,
-    startMs: number,
     endMs: number,
 ): MoonEvent[] {
     // suncalc scans 24 hours at a fixed offset. The previous scan covers the first hour of a
     // 25-hour day, and an event that rounds up to midnight.
     const offsetMin = getUtcOffsetMin(timeZone, endMs);
-    const scans = [startMs - 1, endMs - 1].map((epochMs) =>
+    const scans = [endMs - MS_PER_DAY - 1, endMs - 1].map((epochMs) =>
         getMoonTimes(new Date(epochMs), lat, lon, offsetMin),
     );
     const events: MoonEvent[] = [];

@@ -12,7 +12,7 @@ import type { TripDates } from './trip';
 import { getTripClimate, type TripClimate } from './tripClimate';
 
 const HOT_HIGH_F = 80;
-const WARM_HIGH_F = 60;
+const MILD_HIGH_F = 60;
 const COOL_LOW_F = 60;
 const FREEZING_F = 32;
 const WET_MONTH_PRECIPITATION_IN = 2;
@@ -23,7 +23,7 @@ type Condition =
     | 'park_guide'
     | 'campsite'
     | 'hot_days'
-    | 'warm_days'
+    | 'mild_days'
     | 'cool_nights'
     | 'freezing_nights'
     | 'wet_weather';
@@ -80,7 +80,7 @@ export function suggestGear(
 function listClimateRules({ highF, lowF, precipitationIn }: TripClimate): Rule[] {
     return [
         [highF >= HOT_HIGH_F && { kind: 'hot_days' }, ['sun_hat', 'sunscreen']],
-        [highF >= WARM_HIGH_F && { kind: 'warm_days' }, ['sunscreen']],
+        [highF >= MILD_HIGH_F && { kind: 'mild_days' }, ['sunscreen']],
         [
             lowF <= FREEZING_F && { kind: 'freezing_nights' },
             ['warm_layer', 'winter_coat', 'hat_and_gloves'],
@@ -93,14 +93,14 @@ function listClimateRules({ highF, lowF, precipitationIn }: TripClimate): Rule[]
 function listActivityRules({ activities }: Park, { highF, lowF }: TripClimate): Rule[] {
     const getReason = (activity: Activity): SuggestionReason | false =>
         activities.includes(activity) && { kind: 'activity', activity };
-    const isWarm = highF >= WARM_HIGH_F;
+    const isMild = highF >= MILD_HIGH_F;
     return [
         [getReason('hiking'), ['hiking_shoes', 'daypack', 'first_aid_kit']],
         [getReason('wildlife'), ['binoculars']],
         [getReason('stargazing'), ['red_flashlight']],
         [getReason('snorkeling'), ['snorkel_gear', 'swimsuit']],
-        [isWarm && getReason('paddling'), ['dry_bag']],
-        [!isWarm && lowF <= FREEZING_F && getReason('winter_sports'), ['snow_boots']],
+        [isMild && getReason('paddling'), ['dry_bag']],
+        [!isMild && lowF <= FREEZING_F && getReason('winter_sports'), ['snow_boots']],
     ];
 }
 

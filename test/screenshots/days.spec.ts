@@ -52,18 +52,18 @@ defineScreenshots('days: plan', { scenario: 'sample' }, async (page, capture) =>
 
 defineScreenshots('days: daylight', { now: '2027-06-20T23:00:00Z' }, async (page, capture) => {
     const trips = [
-        { parkId: 'dena', startDate: '2027-06-01', endDate: '2027-07-30' },
-        { parkId: 'gaar', startDate: '2027-07-14', endDate: '2027-07-16' },
-        { parkId: 'kova', startDate: '2027-07-13', endDate: '2027-07-14' },
-        { parkId: 'npsa', startDate: '2027-09-05', endDate: '2027-09-05' },
-        { parkId: 'arch', startDate: '2027-11-07', endDate: '2027-11-14' },
-        { parkId: 'gaar', startDate: '2027-12-20', endDate: '2027-12-23' },
-        { parkId: 'jeff', startDate: '2028-02-29', endDate: '2028-03-01' },
-    ].map((fields) => buildTrip({ ...fields, title: `${fields.parkId}-${fields.startDate}` }));
+        { title: 'Denali', parkId: 'dena', startDate: '2027-06-01', endDate: '2027-07-30' },
+        { title: 'Arctic summer', parkId: 'gaar', startDate: '2027-07-14', endDate: '2027-07-16' },
+        { title: 'Kobuk Valley', parkId: 'kova', startDate: '2027-07-13', endDate: '2027-07-14' },
+        { title: 'Samoa', parkId: 'npsa', startDate: '2027-09-05', endDate: '2027-09-05' },
+        { title: 'Arches', parkId: 'arch', startDate: '2027-11-07', endDate: '2027-11-14' },
+        { title: 'Arctic winter', parkId: 'gaar', startDate: '2027-12-20', endDate: '2027-12-23' },
+        { title: 'Leap day', parkId: 'jeff', startDate: '2028-02-29', endDate: '2028-03-01' },
+    ].map((fields) => buildTrip(fields));
     await importRecords(page, { trips });
-    for (const { title } of trips) {
+    for (const { title, parkId, startDate } of trips) {
         await openTripTab(page, title, 'days');
-        await capture(`days-daylight-${title}`);
+        await capture(`days-daylight-${parkId}-${startDate}`);
         await getButton(page, t('common.back')).click();
     }
 });
@@ -80,7 +80,7 @@ defineScreenshots('days: shortened trip', { now: '2027-03-12T18:00Z' }, async (p
     const reservations = [buildReservation(trip, { tripDayIndex: 0, opensOn: '2027-07-01' })];
     await importRecords(page, { trips: [trip], planItems, reservations });
     await openTripTab(page, trip.title, 'days');
-    await scrollContent(page, 400);
+    await getButton(page, /^Angels Landing/).scrollIntoViewIfNeeded();
     await capture('days-untimed');
     await scrollContent(page, END_DISTANCE);
     await capture('days-unscheduled');

@@ -57,6 +57,7 @@ defineScreenshots('packing: complete and empty', NOW, async (page, capture) => {
     for (const checkbox of checkboxes) {
         await checkbox.dispatchEvent('click');
     }
+    await page.getByText(t('packing.complete')).waitFor();
     await capture('packing-complete');
 
     for (const category of [ESSENTIALS.category, t('packing.categories.clothing')]) {

@@ -18,7 +18,7 @@ const TREE_LINE = Array.from({ length: 52 }, (_, index) => {
     return `M${index * 7 - 4} 104l5 ${-height.toFixed(1)}l5 ${height.toFixed(1)}Z`;
 }).join('');
 
-const WAVES = `M0 100${'q9 3 18 -1'.concat('q9 4 18 1').repeat(10)}V104H0Z`;
+const WAVES = `M0 100${'q9 3 18 -1q9 4 18 1'.repeat(10)}V104H0Z`;
 
 const MOUNTAINS: Landscape = {
     paletteName: 'green',
@@ -29,7 +29,7 @@ const MOUNTAINS: Landscape = {
     foreground: TREE_LINE,
 };
 
-const TUNDRA: Landscape = { ...MOUNTAINS, foreground: LOW_FOREGROUND };
+const BARE_MOUNTAINS: Landscape = { ...MOUNTAINS, foreground: LOW_FOREGROUND };
 
 const FOREST: Landscape = {
     paletteName: 'green',
@@ -56,15 +56,16 @@ const COAST: Landscape = {
     foreground: WAVES,
 };
 
-const PARK_LANDSCAPES: [parkIds: string, landscape: Landscape][] = [
-    ['arch badl bibe blca brca cany care cave deva grca grsa', DESERT],
-    ['gumo jotr meve pefo pinn sagu thro whsa zion', DESERT],
-    ['acad cong cuva grsm hosp isro jeff maca neri redw shen voya wica', FOREST],
-    ['bisc chis drto ever indu npsa viis', COAST],
-    ['dena gaar hale havo kova', TUNDRA],
+const PARK_LANDSCAPES: [parkIds: string[], landscape: Landscape][] = [
+    [['arch', 'badl', 'bibe', 'blca', 'brca', 'cany', 'care', 'cave', 'deva', 'grca'], DESERT],
+    [['grsa', 'gumo', 'jotr', 'meve', 'pefo', 'pinn', 'sagu', 'thro', 'whsa', 'zion'], DESERT],
+    [['acad', 'cong', 'cuva', 'grsm', 'hosp', 'isro', 'jeff'], FOREST],
+    [['maca', 'neri', 'redw', 'shen', 'voya', 'wica'], FOREST],
+    [['bisc', 'chis', 'drto', 'ever', 'indu', 'npsa', 'viis'], COAST],
+    [['dena', 'gaar', 'hale', 'havo', 'kova'], BARE_MOUNTAINS],
 ];
 
 export function getLandscape(parkId: string): Landscape {
-    const match = PARK_LANDSCAPES.find(([parkIds]) => parkIds.split(' ').includes(parkId));
+    const match = PARK_LANDSCAPES.find(([parkIds]) => parkIds.includes(parkId));
     return match?.[1] ?? MOUNTAINS;
 }

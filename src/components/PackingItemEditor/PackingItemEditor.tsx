@@ -2,11 +2,11 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { packingFormSchema, type PackingForm } from '../../domain/packingList';
 import { MAX_NAME_LENGTH } from '../../domain/trip';
-import type { ScreenProps, StackRoutes } from '../../navigation/routes';
+import { useAppNavigation, type ScreenProps, type StackRoutes } from '../../navigation/routes';
 import { useServices } from '../../providers/ServicesProvider';
-import { useShowToast } from '../../providers/ToastProvider';
 import { useSave } from '../../providers/useSave';
 import { useAppSelector } from '../../store/hooks';
 import { savePackingItem } from '../../store/packing.thunks';
@@ -25,8 +25,10 @@ export function PackingItemEditor({ route }: ScreenProps<'PackingItemEditor'>): 
 function ItemForm({ params }: { params: StackRoutes['PackingItemEditor'] }): ReactNode {
     const { t } = useTranslation();
     const { createUuid, system } = useServices();
+    const navigation = useAppNavigation();
     const save = useSave();
-    const showToast = useShowToast();
+    // With the keyboard open, a toast would cover the form.
+    const [confirmation, setConfirmation] = useState<string>();
     const [itemId, setItemId] = useState(() => params.itemId ?? createUuid());
     const storedName = useAppSelector((state) => state.packingItems[itemId]?.name);
     const isNew = params.itemId === undefined;
@@ -34,7 +36,9 @@ function ItemForm({ params }: { params: StackRoutes['PackingItemEditor'] }): Rea
         defaultValues: { name: storedName ?? '', category: params.category },
         resolver: valibotResolver(packingFormSchema),
     });
-    const editor = useEditor(form.formState.isDirty);
+    const { isDirty, dirtyFields } = form.formState;
+    const isEverythingSaved = confirmation !== undefined && !dirtyFields.name;
+    const editor = useEditor(isDirty && !isEverythingSaved);
 
     function submitForm(onValid: (values: PackingForm) => Promise<void>): void {
         void form.handleSubmit(onValid, () => system.playHaptic('error'))();
@@ -47,9 +51,19 @@ function ItemForm({ params }: { params: StackRoutes['PackingItemEditor'] }): Rea
     async function saveAndReset(values: PackingForm): Promise<void> {
         if (await save(savePackingItem(params.tripId, itemId, values))) {
             system.playHaptic('success');
-            showToast({ kind: 'success', title: t('packingEditor.added'), detail: values.name });
+            const message = t('packingEditor.added', { name: values.name });
+            AccessibilityInfo.announceForAccessibility(message);
+            setConfirmation(message);
             setItemId(createUuid());
             form.reset({ name: '', category: values.category });
+        }
+    }
+
+    function finishEditing(): void {
+        if (isEverythingSaved) {
+            navigation.goBack();
+        } else {
+            submitForm(saveAndClose);
         }
     }
 
@@ -58,18 +72,19 @@ function ItemForm({ params }: { params: StackRoutes['PackingItemEditor'] }): Rea
             <EditorScreen
                 editor={editor}
                 title={isNew ? t('packingEditor.newTitle') : t('packingEditor.editTitle')}
-                saveLabel={t('packingEditor.save')}
-                onSave={() => submitForm(saveAndClose)}
+                saveLabel={isEverythingSaved ? t('common.done') : t('packingEditor.save')}
+                onSave={finishEditing}
             >
                 <ControlledTextField
                     name="name"
                     label={t('packingEditor.name')}
+                    hint={confirmation}
                     placeholder={t('packingEditor.namePlaceholder')}
                     characterLimit={MAX_NAME_LENGTH}
                     requiredMessage={t('packingEditor.nameRequired')}
                     autoFocus={isNew}
                     enterKeyHint="done"
-                    onSubmitEditing={() => submitForm(saveAndClose)}
+                    onSubmitEditing={finishEditing}
                 />
                 <CategoryField />
                 {isNew && (

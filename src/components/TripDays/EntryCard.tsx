@@ -36,7 +36,11 @@ export function EntryCard({
         <View style={styles.card}>
             <View style={styles.cardRow}>
                 <Touchable {...touchableProps} style={styles.cardButton}>
-                    {!isLargeText && <IconTile icon={icon} tone={tone} />}
+                    {!isLargeText && (
+                        <View style={styles.cardIcon}>
+                            <IconTile icon={icon} tone={tone} />
+                        </View>
+                    )}
                     <View style={styles.fill}>
                         {time && (
                             <Text preset="label" color="textSecondary">

@@ -24,6 +24,7 @@ export const useStyles = createStyleHook((theme) => ({
         paddingEnd: 4,
         paddingVertical: 10,
     },
+    cardIcon: { alignSelf: 'flex-start', marginTop: 3 },
     reservationFacts: {
         flexDirection: 'row',
         flexWrap: 'wrap',
