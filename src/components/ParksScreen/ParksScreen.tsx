@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { countActiveFilters, NO_FILTERS, type ParkFilters } from '../../domain/parkFilters';
 import type { ParkSortOrder } from '../../domain/parkSort';
@@ -26,12 +26,11 @@ export function ParksScreen(): ReactNode {
     const [sortOrder, setSortOrder] = useState<ParkSortOrder>('name');
     const [sheetScope, setSheetScope] = useState<FilterSheetScope | null>(null);
 
-    // The field shows a keystroke before the cards for it render.
-    const searchedQuery = useDeferredValue(query.trim());
-    const results = useParkResults(searchedQuery, filters, sortOrder);
+    const trimmedQuery = query.trim();
+    const results = useParkResults(trimmedQuery, filters, sortOrder);
     const filterCount = countActiveFilters(filters);
     const isList = viewMode === 'list';
-    const hasCategories = isList && !isLargeText && searchedQuery === '' && filterCount === 0;
+    const hasCategories = isList && !isLargeText && trimmedQuery === '' && filterCount === 0;
     const ResultView = isList ? ResultList : ResultMap;
 
     const changeFilters = useCallback(
@@ -67,7 +66,7 @@ export function ParksScreen(): ReactNode {
                 controls={controls}
                 emptyState={
                     <NoResults
-                        query={searchedQuery}
+                        query={trimmedQuery}
                         filterCount={filterCount}
                         onClear={clearSearchAndFilters}
                     />

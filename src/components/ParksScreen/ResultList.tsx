@@ -7,7 +7,7 @@ import type { ParkResult } from '../../domain/parkSearch';
 import { useIsLargeText } from '../../store/hooks';
 import { MAX_CONTENT_WIDTH } from '../../theme/layout';
 import { AdBanner } from '../AdBanner/AdBanner';
-import { GridCell } from '../GridCell/GridCell';
+import { ListCell } from '../ListCell/ListCell';
 import { ParkCard } from '../ParkCard/ParkCard';
 import { TabHeader } from '../Screen/TabHeader';
 import { useTabScroll } from '../Screen/useTabScroll';
@@ -54,7 +54,7 @@ export function ResultList({
                 keyExtractor={getParkId}
                 renderItem={renderCard}
                 numColumns={columnCount}
-                CellRendererComponent={GridCell}
+                CellRendererComponent={ListCell}
                 // Following the first visible card through a new sort would scroll the search away.
                 maintainVisibleContentPosition={{ disabled: true }}
                 ListHeaderComponent={controls}
