@@ -1,5 +1,7 @@
 import type { AdSlot } from '../src/services/adSlot.service';
 
-export const noAdSlot: AdSlot = { load: async () => null };
-
-export const sampleAdSlot: AdSlot = noAdSlot;
+export const noAdSlot: AdSlot = {
+    consent: 'not_applicable',
+    load: async () => [],
+    render: () => null,
+};
