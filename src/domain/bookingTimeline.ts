@@ -24,6 +24,7 @@ export interface Timeline {
     rows: TimelineRow[];
     /** The subset of `rows` that is listed before "Show all". */
     primaryRows: TimelineRow[];
+    /** The next entry reservation to open, or else the next booking. */
     nextRow: TimelineRow | undefined;
 }
 
@@ -40,7 +41,9 @@ export function buildTimeline(
         row.status !== 'closed' &&
         listRowOpenings(row).some((opening) => isStillNeeded(opening, reservations));
 
-    const nextRow = rows.find((row) => row.status === 'upcoming' && isActionable(row));
+    const upcomingRows = rows.filter((row) => row.status === 'upcoming' && isActionable(row));
+    const [nextRow] = upcomingRows;
+    const [earliestRow] = [...upcomingRows].sort(compareOpeningTimes);
     const highDemandRows = rowsByDemand
         .filter((row) => !row.isEntryReservation && isActionable(row))
         .filter(
@@ -49,7 +52,7 @@ export function buildTimeline(
         .slice(0, HIGH_DEMAND_ROW_COUNT);
     const primaryRows = rows.filter(
         (row) =>
-            row === nextRow ||
+            row === earliestRow ||
             highDemandRows.includes(row) ||
             (row.isEntryReservation && isActionable(row)) ||
             listRowOpenings(row).some(({ reservation }) => reservation),
@@ -114,6 +117,10 @@ function compareRows(first: TimelineRow, second: TimelineRow): number {
     return (
         Number(second.isEntryReservation) - Number(first.isEntryReservation) ||
         Number(first.status === 'closed') - Number(second.status === 'closed') ||
-        compareWindows(first.opening.window, second.opening.window)
+        compareOpeningTimes(first, second)
     );
+}
+
+function compareOpeningTimes(first: TimelineRow, second: TimelineRow): number {
+    return compareWindows(first.opening.window, second.opening.window);
 }

@@ -45,7 +45,7 @@ export function isEstimated(rule: BookingRule, release: BookingRelease, year: nu
     return rule.needsRecheck || isFromOtherYear(release, year);
 }
 
-export function getScheduleKind(release: BookingRelease): ScheduleKind {
+function getScheduleKind(release: BookingRelease): ScheduleKind {
     return release.kind === 'lottery' ? requireOperand(release, 'schedule') : release.kind;
 }
 

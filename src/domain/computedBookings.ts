@@ -1,10 +1,10 @@
 import { listDayOpenings, listFirstOpenings, type BookingOpening } from './bookingOpenings';
 import type { BookingRelease, BookingRule } from './bookingRule';
-import { toInstant, type Instant } from './dates';
+import { countDaysBetween, toInstant, type Instant } from './dates';
 import type { ReminderOffsetMin } from './reminderOffsets';
 import { planReminders } from './reminders';
 import type { Reservation, ReservationType } from './reservation';
-import { countTripDays, type Trip } from './trip';
+import { countTripDays, type Trip, type TripDates } from './trip';
 
 // A computed booking is a reservation whose booking window derives from a booking rule.
 
@@ -75,6 +75,31 @@ export function hasUserInput(reservation: Reservation, rule: BookingRule): boole
 export function isPausedBooking(reservation: Reservation): boolean {
     const { bookingRuleId, opensOn } = reservation;
     return bookingRuleId !== null && opensOn === null && !hasConfirmation(reservation);
+}
+
+/** Returns `reservation` without its rule and its booking window. */
+export function detachBooking(reservation: Reservation): Reservation {
+    return { ...reservation, ...NO_BOOKING_RULE, opensAt: null };
+}
+
+/**
+ * A booking moves with its trip from `previousDates`. A confirmed one-day booking keeps its calendar
+ * date instead, and is detached when the trip no longer includes that date.
+ */
+export function moveBooking(
+    reservation: Reservation,
+    previousDates: TripDates,
+    trip: Trip,
+    parkRules: BookingRule[],
+): Reservation {
+    if (!hasConfirmation(reservation) || reservation.tripDayIndex === null) {
+        return recomputeBooking(reservation, trip, parkRules);
+    }
+    const movedDayCount = countDaysBetween(previousDates.startDate, trip.startDate);
+    const tripDayIndex = reservation.tripDayIndex - movedDayCount;
+    return tripDayIndex >= 0 && tripDayIndex < countTripDays(trip)
+        ? recomputeBooking({ ...reservation, tripDayIndex }, trip, parkRules)
+        : detachBooking(reservation);
 }
 
 /**

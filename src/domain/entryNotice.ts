@@ -1,4 +1,4 @@
-import { hasConfirmation, isPausedBooking } from './computedBookings';
+import { isPausedBooking } from './computedBookings';
 import { getYear, isInMonthDayRange } from './dates';
 import type { EntryRule, ParkReservation } from './park';
 import { isPendingBooking, type Reservation } from './reservation';

@@ -3,13 +3,13 @@ import { shallowEqual } from 'react-redux';
 import { hasBookingRule, listBookableRules } from '../catalog/bookingRules';
 import { findOpeningReservation, type BookingOpening } from '../domain/bookingOpenings';
 import { groupByKey } from '../domain/collections';
-import { recomputeBooking } from '../domain/computedBookings';
+import { moveBooking } from '../domain/computedBookings';
 import type { LocalDate } from '../domain/dates';
 import { findNextBooking, listBookingCandidates } from '../domain/nextBooking';
 import type { Reservation } from '../domain/reservation';
 import type { Trip } from '../domain/trip';
 import { selectNowMs, selectToday } from './locale.selectors';
-import { selectTripReservations, selectTrips } from './records.selectors';
+import { requireTrip, selectTripReservations, selectTrips } from './records.selectors';
 import type { RootState } from './store';
 
 /** The trips that have not ended, earliest first. */
@@ -24,7 +24,8 @@ export function selectMovedBookings(state: RootState, editedTrip: Trip): Reserva
             return [];
         }
         const rules = listBookableRules(editedTrip.parkId);
-        const movedBooking = recomputeBooking(reservation, editedTrip, rules);
+        const storedTrip = requireTrip(state, editedTrip.id);
+        const movedBooking = moveBooking(reservation, storedTrip, editedTrip, rules);
         return JSON.stringify(movedBooking) === JSON.stringify(reservation) ? [] : [movedBooking];
     });
 }

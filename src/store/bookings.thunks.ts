@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { getBookingRule } from '../catalog/bookingRules';
 import type { BookingOpening } from '../domain/bookingOpenings';
-import { createComputedBooking, hasUserInput, NO_BOOKING_RULE } from '../domain/computedBookings';
+import { createComputedBooking, detachBooking, hasUserInput } from '../domain/computedBookings';
 import { reservationSchema } from '../domain/reservation';
 import { selectOpeningReservation, selectOutdatedBookings } from './bookingWindows.selectors';
 import { commitChanges } from './commit.thunks';
@@ -37,7 +37,7 @@ export function removeBookingReminder(reservationId: string): AppThunk {
             return { deletedReservationIds: [reservationId] };
         }
         return {
-            reservations: [{ ...reservation, ...NO_BOOKING_RULE, opensAt: null, updatedAt: now }],
+            reservations: [{ ...detachBooking(reservation), updatedAt: now }],
         };
     });
 }

@@ -79,6 +79,32 @@ defineScreenshots('booking: few rules', EMPTY, async (page, capture) => {
     await capture('booking-none');
 });
 
+defineScreenshots(
+    'booking: inactive reminders',
+    { ...EMPTY, notifications: 'denied' },
+    async (page, capture) => {
+        await openTrips(page);
+        await createTrip(page, 'Acadia', '2027-07-14');
+        await getButton(page, t('booking.remindMe')).click();
+        await capture('booking-reminders-off');
+        await getButton(page, t('common.dismiss')).click();
+        await getButton(page, t('tripDetail.edit')).click();
+        await pickValue(page, t('tripEditor.startDate'), '2027-12-10');
+        await getButton(page, t('tripEditor.save')).click();
+        await capture('booking-paused');
+    },
+);
+
+defineScreenshots('booking: campground rules', EMPTY, async (page, capture) => {
+    await page.getByRole('searchbox').fill('Yosemite');
+    await getButton(page, 'Yosemite').click();
+    await page
+        .getByText(t('booking.summary.confirmed', { schedules: '' }).trim())
+        .nth(1)
+        .scrollIntoViewIfNeeded();
+    await capture('booking-rule-summary');
+});
+
 defineScreenshots('booking: entrance cost', EMPTY, async (page, capture) => {
     await openTrips(page);
     await createTrip(page, 'Bryce Canyon', '2027-10-20');
@@ -88,6 +114,7 @@ defineScreenshots('booking: entrance cost', EMPTY, async (page, capture) => {
     await scrollToSection(page, t('entranceCost.title'));
     await capture('cost-unanswered');
     await getButton(page, t('party.title')).click();
+    await capture('cost-party');
     await getButton(page, t('party.save')).click();
     await capture('cost-party-error');
     await page

@@ -6,6 +6,7 @@ import { getOpeningStatus } from '../../domain/bookingStatus';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectNowMs } from '../../store/locale.selectors';
 import { OpeningStatusText } from '../BookingTimeline/OpeningStatusText';
+import { OpeningTimeText } from '../BookingTimeline/OpeningTimeText';
 import { REMINDER_APPEARANCE } from '../BookingTimeline/reminderAppearance';
 import type { BookingActions } from '../BookingTimeline/useBookingActions';
 import { useBookingText } from '../BookingTimeline/useBookingText';
@@ -51,7 +52,8 @@ export function ReleaseCard({ opening, actions }: ReleaseCardProps): ReactNode {
                     </Text>
                 )}
             </View>
-            <OpeningStatusText opening={opening} status={status} />
+            <OpeningStatusText preset="headline" opening={opening} status={status} />
+            <OpeningTimeText opening={opening} status={status} />
             {remarks.map((remark) => (
                 <Prose key={remark} preset="caption" color="textSecondary">
                     {remark}

@@ -18,7 +18,13 @@ export const useStyles = createStyleHook(({ colors }) => ({
         columnGap: 8,
         paddingBottom: 2,
     },
-    releaseActions: { ...WRAPPING_ROW, columnGap: 8, rowGap: 12, paddingTop: 10 },
+    releaseActions: {
+        ...WRAPPING_ROW,
+        justifyContent: 'space-between',
+        columnGap: 8,
+        rowGap: 12,
+        paddingTop: 10,
+    },
     releaseButton: { maxWidth: '100%' },
     shrinkingText: { flexShrink: 1 },
 }));

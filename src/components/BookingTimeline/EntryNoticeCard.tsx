@@ -71,6 +71,10 @@ function NoticeIcon({ notice }: { notice: EntryNotice }): ReactNode {
 function EntryRuleText({ rule }: { rule: EntryRule }): ReactNode {
     const { t, formatDateRange, formatTime, joinFacts } = useFormatter();
     const { area, startDate, endDate, startTime, endTime } = rule;
+    const isAllYear = startDate.endsWith('-01-01') && endDate.endsWith('-12-31');
+    const dates = isAllYear
+        ? t('entryNotice.allYear')
+        : formatDateRange(startDate, endDate, 'dayMonth');
     const hours =
         startTime &&
         endTime &&
@@ -79,7 +83,7 @@ function EntryRuleText({ rule }: { rule: EntryRule }): ReactNode {
         <View>
             <Prose preset="caption">{area}</Prose>
             <Text preset="caption" color="textSecondary">
-                {joinFacts(formatDateRange(startDate, endDate, 'dayMonth'), hours)}
+                {joinFacts(dates, hours)}
             </Text>
         </View>
     );

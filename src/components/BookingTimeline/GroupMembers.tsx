@@ -52,8 +52,7 @@ export function GroupMembers({ row, actions, onShowDetails }: GroupMembersProps)
                         onPress={() => onShowDetails(opening)}
                         style={styles.groupMemberName}
                     >
-                        <Text style={styles.shrinkingText}>{opening.rule.name}</Text>
-                        <Icon name="chevron-right" size={16} color="textSecondary" />
+                        <Text>{opening.rule.name}</Text>
                     </Touchable>
                     {isOpeningBooked(opening) && (
                         <Pill tone="positive" label={t('booking.status.booked')} />

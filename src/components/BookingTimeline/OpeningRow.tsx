@@ -9,6 +9,7 @@ import { GroupMembers } from './GroupMembers';
 import { NextOpeningPanel } from './NextOpeningPanel';
 import { OpeningAction } from './OpeningAction';
 import { OpeningStatusText } from './OpeningStatusText';
+import { OpeningTimeText } from './OpeningTimeText';
 import { TimelineItem } from './TimelineItem';
 import type { BookingActions } from './useBookingActions';
 import { useBookingText } from './useBookingText';
@@ -41,14 +42,17 @@ export function OpeningRow({ row, isNext, isLast, ...handlers }: OpeningRowProps
             title={formatTitle(opening)}
             captions={
                 <>
+                    {!isExpanded && (
+                        <OpeningStatusText preset="caption" opening={opening} status={status} />
+                    )}
                     {facts !== '' && (
                         <Text preset="caption" color="textSecondary">
                             {facts}
                         </Text>
                     )}
-                    {!isExpanded && <OpeningStatusText opening={opening} status={status} />}
                 </>
             }
+            time={!isExpanded && <OpeningTimeText opening={opening} status={status} />}
             trailing={
                 isExpanded ? (
                     <Pill tone="attention" label={formatCountdown(opening)} />

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { BookingOpening } from '../../domain/bookingOpenings';
 import type { OpeningStatus } from '../../domain/bookingStatus';
 import { isOpeningBooked } from '../../domain/computedBookings';
-import { useFormatter } from '../../store/hooks';
 import type { ColorName } from '../../theme/colors';
 import { Text } from '../Text/Text';
+import { useStyles } from './style';
 import { useBookingText } from './useBookingText';
 
 const STATUS_COLORS: Record<OpeningStatus, ColorName> = {
@@ -16,31 +17,22 @@ const STATUS_COLORS: Record<OpeningStatus, ColorName> = {
 interface OpeningStatusTextProps {
     opening: BookingOpening;
     status: OpeningStatus;
+    preset: 'caption' | 'headline';
 }
 
-/** The status, above the time at which the window opens or closes. */
-export function OpeningStatusText({ opening, status }: OpeningStatusTextProps): ReactNode {
-    const { t } = useFormatter();
-    const { formatStatus, formatOpeningTime, formatClosingTime } = useBookingText();
-    if (isOpeningBooked(opening)) {
-        return (
-            <Text preset="label" color="positiveText">
-                {t('booking.status.booked')}
-            </Text>
-        );
-    }
-
-    const time = status === 'upcoming' ? formatOpeningTime(opening) : formatClosingTime(opening);
+export function OpeningStatusText({ opening, status, preset }: OpeningStatusTextProps): ReactNode {
+    const { t } = useTranslation();
+    const { formatStatus } = useBookingText();
+    const styles = useStyles();
+    const isBooked = isOpeningBooked(opening);
     return (
-        <>
-            <Text preset="label" color={STATUS_COLORS[status]}>
-                {formatStatus(opening, status)}
-            </Text>
-            {time !== null && (
-                <Text preset="caption" color="textSecondary">
-                    {status === 'open' ? t('booking.status.closesOn', { date: time }) : time}
-                </Text>
-            )}
-        </>
+        <Text
+            isBold
+            preset={preset}
+            color={isBooked ? 'positiveText' : STATUS_COLORS[status]}
+            style={styles.shrinkingText}
+        >
+            {isBooked ? t('booking.status.booked') : formatStatus(opening, status)}
+        </Text>
     );
 }

@@ -9,11 +9,15 @@ import { Touchable } from '../Touchable/Touchable';
 import { SUMMARY_HEIGHT, useStyles } from './style';
 import { TimelineNode, type NodeKind } from './TimelineNode';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface TimelineItemProps {
     nodeKind: NodeKind;
     isLast: boolean;
     title: string;
     captions: ReactNode;
+    /** Spans the full width below the captions. */
+    time?: ReactNode;
     trailing: ReactNode;
     onPress(): void;
 }
@@ -24,6 +28,7 @@ export function TimelineItem({
     isLast,
     title,
     captions,
+    time,
     trailing,
     onPress,
     children,
@@ -35,30 +40,30 @@ export function TimelineItem({
         <View style={styles.item}>
             <TimelineNode kind={nodeKind} isLast={isLast} />
             <View style={styles.itemBody}>
-                <View style={isLargeText ? styles.stackedItemHeader : styles.itemHeader}>
-                    <Touchable
-                        accessibilityHint={t('booking.showDetails')}
-                        hitSlop={getHitSlop(SUMMARY_HEIGHT)}
-                        onPress={onPress}
-                        style={[
-                            styles.summary,
-                            isLargeText ? styles.stackedSummary : styles.inlineSummary,
-                        ]}
-                    >
-                        <View style={styles.title}>
+                <View style={styles.itemText}>
+                    <View style={styles.itemHeader}>
+                        <Touchable
+                            accessibilityHint={t('booking.showDetails')}
+                            hitSlop={getHitSlop(SUMMARY_HEIGHT)}
+                            onPress={onPress}
+                            style={styles.summary}
+                        >
                             <Text
                                 preset="headline"
+                                aria-label={title}
                                 color={nodeKind === 'closed' ? 'textSecondary' : 'textPrimary'}
-                                style={styles.shrinkingText}
                             >
                                 {title}
+                                {NO_BREAK_SPACE}
+                                <Icon name="information-outline" size={14} color="textSecondary" />
                             </Text>
-                            <Icon name="chevron-right" size={16} color="textSecondary" />
-                        </View>
-                        {captions}
-                    </Touchable>
-                    {trailing}
+                            <View style={styles.captions}>{captions}</View>
+                        </Touchable>
+                        {!isLargeText && trailing}
+                    </View>
+                    {time}
                 </View>
+                {isLargeText && <View style={styles.stackedTrailing}>{trailing}</View>}
                 {children}
             </View>
         </View>

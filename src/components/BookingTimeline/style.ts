@@ -31,17 +31,16 @@ export const useStyles = createStyleHook(({ colors }) => ({
     line: { flex: 1, width: 2, marginVertical: 3, backgroundColor: colors.divider },
     itemBody: { flex: 1, gap: 6, paddingBottom: 16 },
     itemHeader: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
-    stackedItemHeader: { alignItems: 'flex-start', gap: 8 },
-    summary: { gap: 1, minHeight: SUMMARY_HEIGHT, paddingTop: 1 },
-    inlineSummary: { flex: 1 },
-    stackedSummary: { alignSelf: 'stretch' },
-    title: { ...ROW, gap: 2 },
+    itemText: { gap: 2 },
+    summary: { flex: 1, gap: 4, minHeight: SUMMARY_HEIGHT, paddingTop: 1 },
+    captions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+    stackedTrailing: { alignItems: 'flex-start' },
 
     groupMember: { ...ROW, gap: 8, borderTopWidth: 1, borderTopColor: colors.divider },
-    groupMemberName: { ...ROW, flex: 1, gap: 2, minHeight: 56, paddingVertical: 6 },
+    groupMemberName: { justifyContent: 'center', flex: 1, minHeight: 56, paddingVertical: 6 },
 
     panel: {
-        gap: 8,
+        gap: 10,
         padding: 12,
         paddingBottom: 4,
         borderRadius: RADII.panel,

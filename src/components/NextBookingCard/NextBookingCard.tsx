@@ -55,7 +55,7 @@ export function NextBookingCard(): ReactNode {
             </Touchable>
             <View style={groupStyle}>
                 <View accessible style={textStyle}>
-                    <Text preset="label" color="onBrand">
+                    <Text isBold preset="caption" color="onBrand">
                         {isHourKnown
                             ? formatDeviceTime(earliestTime, isUsualHour)
                             : formatOpeningTime(opening)}

@@ -11,6 +11,7 @@ export const styles = StyleSheet.create({
         justifyContent: 'space-between',
         columnGap: 8,
         minHeight: SOURCE_LINK_HEIGHT,
+        paddingVertical: 6,
     },
     link: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 2 },
     text: { flexShrink: 1 },

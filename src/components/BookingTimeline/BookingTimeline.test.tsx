@@ -1,0 +1,86 @@
+import { screen } from '@testing-library/react-native';
+import { buildComputedBooking, UPPER_PINES } from '../../../test/support/bookings';
+import { buildTrip } from '../../../test/support/builders';
+import type { PhoneOptions } from '../../../test/support/phone';
+import { openTab, pressButton, pressControl, renderApp } from '../../../test/support/renderApp';
+import type { Reservation } from '../../domain/reservation';
+import type { Trip } from '../../domain/trip';
+
+const yosemiteTrip = buildTrip();
+
+async function openTrip(trip: Trip, reservations: Reservation[] = [], options: PhoneOptions = {}) {
+    const phone = await renderApp({ records: { trips: [trip], reservations }, ...options });
+    await openTab('Trips');
+    await pressButton(new RegExp(trip.title));
+    return phone;
+}
+
+test('shows the next opening in the time of the user and of the booking site', async () => {
+    await openTrip(yosemiteTrip, [], {
+        device: { timeZone: 'Europe/Berlin', is24HourClock: true },
+    });
+    expect(screen.getByText('15:00')).toBeOnTheScreen();
+    expect(screen.getByText('07:00')).toBeOnTheScreen();
+});
+
+test('one tap on Remind me schedules the booking reminders', async () => {
+    const phone = await openTrip(yosemiteTrip);
+    await pressButton('Remind me: Upper Pines Campground');
+    expect(phone.reminders.pending).toHaveLength(3);
+});
+
+test('Undo cancels the reminders', async () => {
+    const phone = await openTrip(yosemiteTrip);
+    await pressButton('Remind me: Upper Pines Campground');
+    await pressButton('Undo');
+    expect(phone.reminders.pending).toEqual([]);
+});
+
+test('says that reminders are off when permission is denied', async () => {
+    await openTrip(yosemiteTrip, [], { notifications: 'denied' });
+    await pressButton('Remind me: Upper Pines Campground');
+    expect(screen.getByText('Saved, but reminders are off')).toBeOnTheScreen();
+});
+
+test('reports a failed write', async () => {
+    const phone = await openTrip(yosemiteTrip);
+    phone.storage.remainingWriteCount = 0;
+    await pressButton('Remind me: Upper Pines Campground');
+    expect(screen.getByText('Couldn’t save')).toBeOnTheScreen();
+});
+
+test('Show all reveals the remaining bookings', async () => {
+    await openTrip(yosemiteTrip);
+    expect(screen.queryByText(/^Camp 4/)).toBeNull();
+    await pressButton(/^Show all/);
+    expect(screen.getByText(/^Camp 4/)).toBeOnTheScreen();
+});
+
+test('sets the reminder of a one-day booking for the selected trip day', async () => {
+    const phone = await openTrip(buildTrip({ parkId: 'arch', title: 'Moab weekend' }));
+    await pressButton(/^Fiery Furnace/);
+    await pressControl('radio', 'Mon, Jul 19');
+    await pressButton('Remind me');
+    expect((await phone.readRecords()).reservations).toMatchObject([
+        { tripDayIndex: 2, opensOn: '2027-07-12' },
+    ]);
+});
+
+test('Apply opens the booking site of an open lottery', async () => {
+    await openTrip(yosemiteTrip);
+    await pressButton('Apply: Half Dome');
+    expect(screen.getByTestId('webView').props.url).toBe(
+        'https://www.recreation.gov/permits/234652',
+    );
+});
+
+test('says that a trip in a reservation season has no timed entry', async () => {
+    await openTrip(buildTrip({ parkId: 'hale', title: 'Maui' }));
+    expect(screen.getByText('You have no timed entry reservation yet')).toBeOnTheScreen();
+});
+
+test('explains a reminder whose rule no longer applies', async () => {
+    const booking = buildComputedBooking(UPPER_PINES, yosemiteTrip);
+    await openTrip({ ...yosemiteTrip, parkId: 'zion' }, [booking]);
+    expect(screen.getByText(/reminders are paused: Upper Pines Campground/)).toBeOnTheScreen();
+});

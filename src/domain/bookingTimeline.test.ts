@@ -1,0 +1,92 @@
+import { buildComputedBooking, HALF_DOME } from '../../test/support/bookings';
+import { buildReservation, buildTrip } from '../../test/support/builders';
+import { listBookableRules } from '../catalog/bookingRules';
+import { getPark } from '../catalog/parks';
+import { listRuleOpenings } from './bookingOpenings';
+import { buildTimeline, type TimelineRow } from './bookingTimeline';
+import type { Reservation } from './reservation';
+import type { Trip } from './trip';
+
+const yosemiteTrip = buildTrip();
+
+function getTimeline(trip: Trip, reservations: Reservation[] = [], today = '2027-03-12') {
+    const openings = listBookableRules(trip.parkId).flatMap((rule) =>
+        listRuleOpenings(rule, trip, reservations, today),
+    );
+    return buildTimeline(
+        openings,
+        reservations,
+        getPark(trip.parkId).reservation.rules,
+        Date.parse(today),
+    );
+}
+
+const listNames = (rows: TimelineRow[]) => rows.map(({ opening }) => opening.rule.name);
+
+test('leads with the three bookings that are most in demand, by opening time', () => {
+    expect(listNames(getTimeline(yosemiteTrip).primaryRows)).toEqual([
+        'Yosemite Lodges',
+        'Half Dome',
+        'Upper Pines Campground',
+    ]);
+});
+
+test('groups the campgrounds that open together', () => {
+    expect(getTimeline(yosemiteTrip).nextRow?.otherOpenings.map(({ rule }) => rule.name)).toEqual([
+        'Lower Pines Campground',
+        'North Pines Campground',
+        'Wawona Campground',
+        'Hodgdon Meadow Campground',
+    ]);
+});
+
+test('lists entry reservations before bookings that open earlier', () => {
+    const { primaryRows } = getTimeline(buildTrip({ parkId: 'acad' }));
+    expect(listNames(primaryRows).slice(0, 3)).toEqual([
+        'Cadillac Summit Road',
+        'Cadillac Summit Road',
+        'Blackwoods Campground',
+    ]);
+});
+
+test('lists a closed lottery last', () => {
+    expect(getTimeline(yosemiteTrip).rows.at(-1)).toMatchObject({
+        status: 'closed',
+        opening: { release: { id: 'weekly-lottery' } },
+    });
+});
+
+test('leads with the next opening whatever its demand', () => {
+    expect(listNames(getTimeline(yosemiteTrip, [], '2027-05-01').primaryRows)).toContain(
+        'Tuolumne Meadows Campground',
+    );
+});
+
+test('leads with the next opening also when an entry reservation opens later', () => {
+    const { primaryRows } = getTimeline(buildTrip({ parkId: 'romo' }), [], '2027-06-20');
+    expect(primaryRows.map(({ opening }) => opening.window.opensOn)).toContain('2027-07-03');
+});
+
+test('leads with a booking that has a reminder whatever its demand', () => {
+    const reservation = buildComputedBooking('yose-camp-4', yosemiteTrip);
+    expect(listNames(getTimeline(yosemiteTrip, [reservation]).primaryRows)).toContain('Camp 4');
+});
+
+test('leads with no campground once a campsite is confirmed', () => {
+    const campsite = buildReservation(yosemiteTrip, { type: 'campsite', confirmation: 'A1' });
+    expect(listNames(getTimeline(yosemiteTrip, [campsite]).primaryRows)).toEqual([
+        'Yosemite Lodges',
+        'Half Dome',
+        'Wilderness Permit',
+    ]);
+});
+
+test('skips the later release of a permit that is confirmed', () => {
+    const permit = buildComputedBooking(HALF_DOME, yosemiteTrip, { confirmation: 'A1' });
+    expect(getTimeline(yosemiteTrip, [permit], '2027-07-13').nextRow).toBeUndefined();
+});
+
+test('skips a permit that was confirmed under the name of its rule', () => {
+    const permit = buildReservation(yosemiteTrip, { name: 'Half Dome', confirmation: 'A1' });
+    expect(listNames(getTimeline(yosemiteTrip, [permit]).primaryRows)).not.toContain('Half Dome');
+});
