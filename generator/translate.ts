@@ -2,7 +2,6 @@ import { parseArgs } from 'node:util';
 
 import * as v from 'valibot';
 
-import type { Park } from '../src/domain/park';
 import { buildParks } from './catalog/buildParks';
 import { readReferenceData } from './catalog/referenceData';
 import { ContentError } from './common/ContentError';
@@ -13,27 +12,32 @@ import { runCommand } from './common/runCommand';
 import { textSchema } from './schemas/primitives';
 import { type ExportScope, exportTexts } from './translations/exportTexts';
 import { getParkIds, importTexts } from './translations/importTexts';
-import { TARGET_LANGUAGES } from './translations/translationFiles';
+import {
+    collectParkTexts,
+    type ParkTexts,
+    TARGET_LANGUAGES,
+} from './translations/translationFiles';
 
 const USAGE = [
     'Usage: npm run --silent content:translate -- export <language> [--summary-only] [<park id>...]',
     '       npm run content:translate -- import <language> <file>',
 ];
 
-/** Builds the parks in `parkIds`, or all parks when it is empty. */
-function readParks(parkIds: string[]): Park[] {
+/** Reads the texts of the parks in `parkIds`, or of all parks when it is empty. */
+function readParkTexts(parkIds: string[]): ParkTexts[] {
     const data = readReferenceData(PROJECT_ROOT);
-    return buildParks(PROJECT_ROOT, selectParkIds(data.official.registry.records, parkIds), data);
+    const selectedIds = selectParkIds(data.official.registry.records, parkIds);
+    return collectParkTexts(buildParks(PROJECT_ROOT, selectedIds, data), data.bookingRules);
 }
 
 function runExport(language: string, parkIds: string[], scope: ExportScope): void {
-    const texts = exportTexts(PROJECT_ROOT, language, readParks(parkIds), scope);
+    const texts = exportTexts(PROJECT_ROOT, language, readParkTexts(parkIds), scope);
     process.stdout.write(formatJson(texts));
 }
 
 function runImport(language: string, filePath: string): void {
     const texts = readJson(process.cwd(), filePath, v.record(v.string(), textSchema));
-    const filePaths = importTexts(PROJECT_ROOT, language, readParks(getParkIds(texts)), texts);
+    const filePaths = importTexts(PROJECT_ROOT, language, readParkTexts(getParkIds(texts)), texts);
     console.log(`Imported ${Object.keys(texts).length} texts into ${filePaths.length} files.`);
 }
 

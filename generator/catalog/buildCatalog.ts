@@ -7,7 +7,7 @@ import { buildMap } from '../map/buildMap';
 import { findUnrenderedParkIds } from '../pictures/manifest';
 import { readPosters } from '../pictures/poster';
 import { buildProse } from '../translations/buildProse';
-import { TARGET_LANGUAGES } from '../translations/translationFiles';
+import { collectParkTexts, TARGET_LANGUAGES } from '../translations/translationFiles';
 import { buildParks } from './buildParks';
 import { getContentDate, readReferenceData } from './referenceData';
 import { countByEvidence, formatStatistics } from './statistics';
@@ -45,8 +45,9 @@ function buildMeta(parks: Park[], bookingRules: BookingRule[], contentDate: stri
 export function buildCatalog(rootDirectory: string): Catalog {
     const data = readReferenceData(rootDirectory);
     const parks = buildParks(rootDirectory, Object.keys(data.official.registry.records), data);
+    const parkTexts = collectParkTexts(parks, data.bookingRules);
     const proseTables = TARGET_LANGUAGES.map((language) =>
-        buildProse(rootDirectory, language, parks),
+        buildProse(rootDirectory, language, parkTexts),
     );
 
     const files: Record<string, string> = {

@@ -1,7 +1,7 @@
 import type { BookingRule } from '../../src/domain/bookingRule';
 import type { Evidence, Park } from '../../src/domain/park';
 import type { Prose } from '../translations/buildProse';
-import { getEnglishTexts } from '../translations/translationFiles';
+import { collectParkTexts } from '../translations/translationFiles';
 
 export function countByEvidence(entries: { evidence: Evidence }[]): Record<Evidence, number> {
     return {
@@ -26,7 +26,9 @@ export function formatStatistics(
     bookingRules: BookingRule[],
     proseTables: Prose[],
 ): string[] {
-    const textCount = parks.flatMap((park) => Object.keys(getEnglishTexts(park))).length;
+    const textCount = collectParkTexts(parks, bookingRules).flatMap(({ englishTexts }) =>
+        Object.keys(englishTexts),
+    ).length;
     const coverage = proseTables.map(
         ({ language, texts }) => `${language} ${Object.keys(texts).length}`,
     );

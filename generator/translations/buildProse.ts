@@ -1,6 +1,5 @@
-import type { Park } from '../../src/domain/park';
 import {
-    getEnglishTexts,
+    type ParkTexts,
     isTranslationCurrent,
     readTranslations,
     type TextTable,
@@ -13,11 +12,10 @@ export interface Prose {
     staleTextIds: string[];
 }
 
-export function buildProse(rootDirectory: string, language: string, parks: Park[]): Prose {
+export function buildProse(rootDirectory: string, language: string, parks: ParkTexts[]): Prose {
     const prose: Prose = { language, texts: {}, staleTextIds: [] };
-    for (const park of parks) {
-        const englishTexts = getEnglishTexts(park);
-        const translations = readTranslations(rootDirectory, language, park.id);
+    for (const { id, englishTexts } of parks) {
+        const translations = readTranslations(rootDirectory, language, id);
         for (const [textId, translation] of Object.entries(translations)) {
             if (isTranslationCurrent(translation, englishTexts[textId])) {
                 prose.texts[textId] = translation.text;

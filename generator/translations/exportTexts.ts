@@ -1,6 +1,5 @@
-import type { Park } from '../../src/domain/park';
 import {
-    getEnglishTexts,
+    type ParkTexts,
     isTranslationCurrent,
     readTranslations,
     type TextTable,
@@ -13,7 +12,7 @@ export type ExportScope = 'summary' | 'guide';
 export function exportTexts(
     rootDirectory: string,
     language: string,
-    parks: Park[],
+    parks: ParkTexts[],
     scope: ExportScope,
 ): TextTable {
     const pendingTexts: TextTable = {};
@@ -21,7 +20,7 @@ export function exportTexts(
     for (const park of parks) {
         const translations = readTranslations(rootDirectory, language, park.id);
         const summaryTextIds = [`${park.id}.summary`, `${park.id}.reservation.details`];
-        for (const [textId, englishText] of Object.entries(getEnglishTexts(park))) {
+        for (const [textId, englishText] of Object.entries(park.englishTexts)) {
             const isInScope = scope === 'guide' || summaryTextIds.includes(textId);
             const isPending = !isTranslationCurrent(translations[textId], englishText);
             if (isInScope && isPending && !seenTexts.has(englishText)) {

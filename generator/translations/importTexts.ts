@@ -1,10 +1,9 @@
-import type { Park } from '../../src/domain/park';
 import { ContentError, mapCollectingProblems } from '../common/ContentError';
 import { type FileMap, formatJson, writeFiles } from '../common/files';
 import { hashText } from '../common/hash';
 import { getTranslationPath } from '../common/paths';
 import {
-    getEnglishTexts,
+    type ParkTexts,
     readTranslations,
     type TextTable,
     type Translation,
@@ -15,8 +14,8 @@ export function getParkIds(texts: TextTable): string[] {
     return [...new Set(Object.keys(texts).map((textId) => textId.replace(/\..*/, '')))];
 }
 
-function indexByEnglishText(translatedTexts: TextTable, parks: Park[]): Map<string, string> {
-    const englishTexts = new Map(parks.flatMap((park) => Object.entries(getEnglishTexts(park))));
+function indexByEnglishText(translatedTexts: TextTable, parks: ParkTexts[]): Map<string, string> {
+    const englishTexts = new Map(parks.flatMap((park) => Object.entries(park.englishTexts)));
     const entries = mapCollectingProblems(Object.entries(translatedTexts), ([textId, text]) => {
         const englishText = englishTexts.get(textId);
         if (englishText === undefined) {
@@ -35,7 +34,7 @@ function indexByEnglishText(translatedTexts: TextTable, parks: Park[]): Map<stri
 export function importTexts(
     rootDirectory: string,
     language: string,
-    parks: Park[],
+    parks: ParkTexts[],
     translatedTexts: TextTable,
 ): string[] {
     const textsByEnglish = indexByEnglishText(translatedTexts, parks);
@@ -45,7 +44,7 @@ export function importTexts(
     for (const park of parks.filter(({ id }) => parkIds.includes(id))) {
         const storedTranslations = readTranslations(rootDirectory, language, park.id);
         const translations: Record<string, Translation> = {};
-        for (const [textId, englishText] of Object.entries(getEnglishTexts(park))) {
+        for (const [textId, englishText] of Object.entries(park.englishTexts)) {
             const text = translatedTexts[textId] ?? textsByEnglish.get(englishText);
             const storedTranslation = storedTranslations[textId];
             if (text !== undefined) {

@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 
+import type { BookingRule } from '../../src/domain/bookingRule';
 import { LANGUAGES } from '../../src/domain/language';
 import type { Park } from '../../src/domain/park';
-import { mapParkProse } from '../../src/domain/parkProse';
+import { mapBookingRuleProse, mapParkProse, type ProseTransform } from '../../src/domain/parkProse';
 import { hasFile, readJson } from '../common/files';
 import { hashText } from '../common/hash';
 import { getTranslationPath } from '../common/paths';
@@ -19,13 +20,25 @@ export type Translation = v.InferOutput<typeof translationSchema>;
 /** Texts keyed by text id. */
 export type TextTable = Record<string, string>;
 
-export function getEnglishTexts(park: Park): TextTable {
-    const texts: TextTable = {};
-    mapParkProse(park, (textId, englishText) => {
-        texts[textId] = englishText;
-        return englishText;
+/** The translatable texts of one park and of its booking rules. */
+export interface ParkTexts {
+    id: string;
+    englishTexts: TextTable;
+}
+
+export function collectParkTexts(parks: Park[], bookingRules: BookingRule[]): ParkTexts[] {
+    return parks.map((park) => {
+        const englishTexts: TextTable = {};
+        const collectText: ProseTransform = (textId, englishText) => {
+            englishTexts[textId] = englishText;
+            return englishText;
+        };
+        mapParkProse(park, collectText);
+        for (const rule of bookingRules.filter(({ parkId }) => parkId === park.id)) {
+            mapBookingRuleProse(rule, collectText);
+        }
+        return { id: park.id, englishTexts };
     });
-    return texts;
 }
 
 /** Returns the stored translations of one park, keyed by text id. */

@@ -2,24 +2,36 @@ import { buildProjectParks, CAMPGROUND, createProject, writeGuide } from '../tes
 import { buildProse, type Prose } from './buildProse';
 import { type ExportScope, exportTexts } from './exportTexts';
 import { importTexts } from './importTexts';
-import type { TextTable } from './translationFiles';
+import { collectParkTexts, type TextTable } from './translationFiles';
 
 const SAME_SEASON_CAMPGROUNDS = [
     { ...CAMPGROUND, id: 'exme-east' },
     { ...CAMPGROUND, id: 'exme-west' },
 ];
 
+function readParkTexts(rootDirectory: string) {
+    return collectParkTexts(buildProjectParks(rootDirectory), []);
+}
+
 function exportGerman(rootDirectory: string, scope: ExportScope): TextTable {
-    return exportTexts(rootDirectory, 'de', buildProjectParks(rootDirectory), scope);
+    return exportTexts(rootDirectory, 'de', readParkTexts(rootDirectory), scope);
 }
 
 function importGerman(rootDirectory: string, texts: TextTable): void {
-    importTexts(rootDirectory, 'de', buildProjectParks(rootDirectory), texts);
+    importTexts(rootDirectory, 'de', readParkTexts(rootDirectory), texts);
 }
 
 function buildGerman(rootDirectory: string): Prose {
-    return buildProse(rootDirectory, 'de', buildProjectParks(rootDirectory));
+    return buildProse(rootDirectory, 'de', readParkTexts(rootDirectory));
 }
+
+test('collectParkTexts includes the notes of the park’s booking rules', () => {
+    const rule = { id: 'exme-camp', parkId: 'exme', note: 'Fills early.', releases: [] };
+
+    const [{ englishTexts }] = collectParkTexts(buildProjectParks(createProject()), [rule]);
+
+    expect(englishTexts['exme.bookingRules.exme-camp.note']).toBe('Fills early.');
+});
 
 describe('exportTexts', () => {
     test('limits the summary scope to the summary and reservation details', () => {

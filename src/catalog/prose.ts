@@ -1,7 +1,8 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import type { BookingRule } from '../domain/bookingRule';
 import type { Language } from '../domain/language';
 import type { Park } from '../domain/park';
-import { mapParkProse } from '../domain/parkProse';
+import { mapBookingRuleProse, mapParkProse, type ProseTransform } from '../domain/parkProse';
 import { getPark } from './parks';
 
 /** Translations by text id. */
@@ -36,12 +37,17 @@ const PROSE_LOADERS: Record<Exclude<Language, 'en'>, () => ProseTable> = {
     'zh-Hant': () => require('./data/prose/zh-Hant.json'),
 };
 
-/** A text without a translation stays in English. Equal arguments return the same object. */
-export const getLocalizedPark = weakMapMemoize((parkId: string, language: Language): Park => {
-    const park = getPark(parkId);
-    if (language === 'en') {
-        return park;
-    }
-    const translations = PROSE_LOADERS[language]();
-    return mapParkProse(park, (textId, englishText) => translations[textId] ?? englishText);
-});
+/** Equal arguments return the same object. */
+export const getLocalizedPark = weakMapMemoize((parkId: string, language: Language): Park =>
+    mapParkProse(getPark(parkId), createProseTransform(language)),
+);
+
+export function localizeBookingRule(rule: BookingRule, language: Language): BookingRule {
+    return mapBookingRuleProse(rule, createProseTransform(language));
+}
+
+/** A text without a translation stays in English. */
+function createProseTransform(language: Language): ProseTransform {
+    const translations = language === 'en' ? {} : PROSE_LOADERS[language]();
+    return (textId, englishText) => translations[textId] ?? englishText;
+}

@@ -1,3 +1,4 @@
+import type { BookingRule } from './bookingRule';
 import type { Park, ParkReservation } from './park';
 
 /** Returns the replacement for `englishText`. A `textId` looks like `yose.practicalTips.0`. */
@@ -36,6 +37,7 @@ export function mapParkProse(park: Park, transform: ProseTransform): Park {
                 transform,
             ),
         ),
+        picture: mapFields(park.picture, `${id}.picture`, ['altText'], transform),
         emptySections: mapFields(
             park.emptySections,
             `${id}.emptySections`,
@@ -47,6 +49,17 @@ export function mapParkProse(park: Park, transform: ProseTransform): Park {
         ),
         practicalTips: park.practicalTips.map((text, index) =>
             transform(`${id}.practicalTips.${index}`, text),
+        ),
+    };
+}
+
+/** The counterpart of `mapParkProse` for a booking rule. Its name is the booking site's own. */
+export function mapBookingRuleProse(rule: BookingRule, transform: ProseTransform): BookingRule {
+    const idPrefix = `${rule.parkId}.bookingRules.${rule.id}`;
+    return {
+        ...mapFields(rule, idPrefix, ['note'], transform),
+        releases: rule.releases.map((release) =>
+            mapFields(release, `${idPrefix}.${release.id}`, ['note', 'results'], transform),
         ),
     };
 }

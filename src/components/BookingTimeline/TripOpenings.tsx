@@ -1,11 +1,13 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { listBookableRules } from '../../catalog/bookingRules';
+import { localizeBookingRule } from '../../catalog/prose';
 import { getPark } from '../../catalog/parks';
 import { listRuleOpenings, listUndatedRules } from '../../domain/bookingOpenings';
 import type { BookingRule } from '../../domain/bookingRule';
 import { buildTimeline } from '../../domain/bookingTimeline';
 import type { Reservation } from '../../domain/reservation';
 import type { Trip } from '../../domain/trip';
+import { useTextEnvironment } from '../../providers/TextEnvironmentProvider';
 import { useAppSelector } from '../../store/hooks';
 import { selectNowMs, selectToday } from '../../store/locale.selectors';
 import { BookingDetailSheet } from '../BookingDetailSheet/BookingDetailSheet';
@@ -26,7 +28,11 @@ export function TripOpenings({ trip, reservations }: TripOpeningsProps): ReactNo
     const [detailRule, setDetailRule] = useState<BookingRule | null>(null);
     const [dayIndexByRuleId, setDayIndexByRuleId] = useState<Record<string, number>>({});
 
-    const rules = useMemo(() => listBookableRules(trip.parkId), [trip.parkId]);
+    const { language } = useTextEnvironment();
+    const rules = useMemo(
+        () => listBookableRules(trip.parkId).map((rule) => localizeBookingRule(rule, language)),
+        [language, trip.parkId],
+    );
     const openings = useMemo(
         () =>
             rules.flatMap((rule) =>
