@@ -6,6 +6,12 @@ import { isTimeZone } from './zonedTime';
 
 const INSTANT_PATTERN = /^.{10}T\d{2}:\d{2}(:\d{2}(\.\d+)?)?(Z|[+-]\d{2}:\d{2})$/;
 
+/** Accepts a space for `T` and a UTC offset without a colon, as other tools write them. */
+const dateTimeTextSchema = v.pipe(
+    v.string(),
+    v.transform((text) => text.replace(' ', 'T').replace(/([+-]\d{2})(\d{2})$/, '$1:$2')),
+);
+
 export const idSchema = v.pipe(v.string(), v.uuid('invalidId'), v.toLowerCase());
 
 export const indexSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
@@ -18,7 +24,7 @@ export const partialDateSchema = v.pipe(v.string(), v.check(isPartialDate, 'inva
 
 /** Accepts any UTC offset and normalizes it, so that instants compare as strings. */
 export const instantSchema = v.pipe(
-    v.string(),
+    dateTimeTextSchema,
     v.regex(INSTANT_PATTERN, 'invalidDate'),
     v.check((text) => startsWithDate(text) && !Number.isNaN(Date.parse(text)), 'invalidDate'),
     v.transform((text) => toInstant(Date.parse(text))),
@@ -28,7 +34,7 @@ export const instantSchema = v.pipe(
 
 export const zonedTimeSchema = v.object({
     dateTime: v.pipe(
-        v.string(),
+        dateTimeTextSchema,
         v.regex(/^.{10}T([01]\d|2[0-3]):[0-5]\d$/, 'invalidDate'),
         v.check(startsWithDate, 'invalidDate'),
     ),
