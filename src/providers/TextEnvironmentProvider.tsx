@@ -8,11 +8,19 @@ interface TextEnvironment {
     language: Language;
 }
 
+interface TextEnvironmentProviderProps {
+    /** Replaces the device's font scale, for content of a fixed size. */
+    fixedFontScale?: number;
+}
+
 const TextEnvironmentContext = createContext<TextEnvironment>({ fontScale: 1, language: 'en' });
 
 /** Holds one store subscription for all text elements instead of one for each. */
-export function TextEnvironmentProvider({ children }: PropsWithChildren): ReactNode {
-    const fontScale = useAppSelector((state) => state.environment.fontScale);
+export function TextEnvironmentProvider({
+    fixedFontScale,
+    children,
+}: PropsWithChildren<TextEnvironmentProviderProps>): ReactNode {
+    const fontScale = useAppSelector((state) => fixedFontScale ?? state.environment.fontScale);
     const language = useAppSelector(selectLanguage);
     const environment = useMemo(() => ({ fontScale, language }), [fontScale, language]);
     return <TextEnvironmentContext value={environment}>{children}</TextEnvironmentContext>;

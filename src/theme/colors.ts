@@ -13,6 +13,7 @@ const SHARED_COLORS = {
     heroScrim: 'rgba(7, 48, 58, 0.86)',
     heroScrimMedium: 'rgba(7, 48, 58, 0.66)',
     heroScrimClear: 'rgba(7, 48, 58, 0)',
+    statusBarScrim: 'rgba(7, 48, 58, 0.45)',
     modalScrim: 'rgba(11, 47, 59, 0.58)',
     toastSurface: '#12242B',
     toastError: '#FFA69E',

@@ -1,11 +1,12 @@
 import { Platform, type TextStyle } from 'react-native';
 
 export const DISPLAY_FONT = 'NationalPark_800ExtraBold';
+export const MAX_FONT_SCALE = 2;
 
 interface PresetStyle extends TextStyle {
     fontSize: number;
     lineHeight: number;
-    /** The largest font scale that applies. The default is 2. */
+    /** The largest font scale that applies. The default is `MAX_FONT_SCALE`. */
     maxScale?: number;
 }
 
@@ -45,7 +46,7 @@ export function createTextStyle(
     fontScale: number,
     language: string,
 ): TextStyle {
-    const { maxScale = 2, ...style }: PresetStyle = TEXT_PRESETS[preset];
+    const { maxScale = MAX_FONT_SCALE, ...style }: PresetStyle = TEXT_PRESETS[preset];
     const scale = Math.min(fontScale, maxScale);
     const lineHeightScale = TALL_SCRIPT_LANGUAGES.includes(language) ? 1.15 : 1;
     const isUppercase = preset === 'overline' && !CASELESS_LANGUAGES.includes(language);

@@ -42,7 +42,7 @@ export function Hero({ parkId, altText, height, caption, scrollOffset }: HeroPro
                 />
             </Animated.View>
             <LinearGradient
-                colors={[colors.heroScrimMedium, colors.heroScrimClear]}
+                colors={[colors.statusBarScrim, colors.heroScrimClear]}
                 style={{ height: insets.top + HEADER_HEIGHT }}
             />
             <View>

@@ -12,7 +12,7 @@ export const useStyles = createStyleHook(({ colors }) => ({
         borderBottomStartRadius: RADII.sheet,
         borderBottomEndRadius: RADII.sheet,
     },
-    scrimFade: { height: 72 },
+    scrimFade: { height: 60 },
     caption: { ...CENTERED_COLUMN, marginTop: -10, paddingHorizontal: 20, paddingBottom: 16 },
     column: { ...CENTERED_COLUMN, paddingHorizontal: SCREEN_MARGIN },
     summary: { gap: CARD_GAP, paddingTop: CARD_GAP, paddingBottom: 4 },

@@ -34,7 +34,7 @@ export function ReminderOffsetChips({
                             toggleItem(value, offsetMin).sort((first, second) => second - first),
                         )
                     }
-                    style={styles.chip}
+                    style={[styles.chip, options.length > 4 && styles.twoRowChip]}
                 />
             ))}
         </View>

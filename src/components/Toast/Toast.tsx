@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,6 +28,7 @@ export function Toast({ message, onDismiss }: ToastProps): ReactNode {
     const { t } = useTranslation();
     const styles = useStyles();
     const insets = useSafeAreaInsets();
+    const { height } = useWindowDimensions();
     const { kind, title, detail, action } = message;
 
     useEffect(() => {
@@ -58,16 +59,21 @@ export function Toast({ message, onDismiss }: ToastProps): ReactNode {
                     <Icon name="check-circle" size={22} color="brandHighlight" />
                 )}
                 <View style={styles.body}>
-                    <View accessible role="alert" style={styles.text}>
-                        <Text preset="label" color="onBrand">
-                            {title}
-                        </Text>
-                        {detail ? (
-                            <Text preset="caption" color="onBrandMuted">
-                                {detail}
+                    <ScrollView
+                        alwaysBounceVertical={false}
+                        style={[styles.text, { maxHeight: height / 2 }]}
+                    >
+                        <View accessible role="alert">
+                            <Text preset="label" color="onBrand">
+                                {title}
                             </Text>
-                        ) : null}
-                    </View>
+                            {detail ? (
+                                <Text preset="caption" color="onBrandMuted">
+                                    {detail}
+                                </Text>
+                            ) : null}
+                        </View>
+                    </ScrollView>
                     {action && (
                         <Touchable onPress={runAction} style={styles.button}>
                             <Text preset="label" color="brandHighlight">

@@ -27,7 +27,7 @@ export const useStyles = createStyleHook(({ colors, shadows, dark }) => ({
         columnGap: 12,
         paddingStart: 12,
     },
-    text: { flexShrink: 1, paddingVertical: 8 },
+    text: { flexGrow: 0, marginVertical: 8 },
     button: {
         minWidth: MIN_TOUCH_SIZE,
         maxWidth: '100%',
