@@ -1,8 +1,9 @@
 import { registerApp } from '../src/registerApp';
 import { createFakes, DEFAULT_NOW } from '../test/fakes/fakes';
-import { noAdSlot, sampleAdSlot } from './adSlots';
+import { noAdSlot } from './adSlots';
 import { openPreviewDatabase } from './previewDatabase';
 import { parsePreviewOptions } from './previewOptions';
+import { sampleAdSlot } from './sampleAdSlot';
 import { PreviewDirectionView } from './standIns/PreviewDirectionView';
 import { createPreviewMapView } from './standIns/PreviewMapView';
 import { PreviewPicker } from './standIns/PreviewPicker';

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { getPark } from '../src/catalog/parks';
 import type { UserData } from '../src/domain/changeSet';
+import { getTimeSortIndex } from '../src/domain/dayEntries';
 import { planItemSchema } from '../src/domain/planItem';
 import { reservationSchema } from '../src/domain/reservation';
 import { tripSchema, type Trip } from '../src/domain/trip';
@@ -78,14 +79,14 @@ export function createSampleData(): UserData {
         visits: Object.entries(VISIT_DATES).map(([parkId, visitedOn]) =>
             v.parse(visitSchema, { parkId, visitedOn, ...TIMESTAMPS }),
         ),
-        planItems: plannedHikes.map(({ hike, startTime }, sortIndex) =>
+        planItems: plannedHikes.map(({ hike, startTime }) =>
             v.parse(planItemSchema, {
                 id: crypto.randomUUID(),
                 kind: 'hike',
                 catalogId: hike?.id,
                 name: hike?.name,
                 dayIndex: 1,
-                sortIndex,
+                sortIndex: getTimeSortIndex(startTime),
                 startTime,
                 ...childFields,
             }),

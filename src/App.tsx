@@ -5,6 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider as StoreProvider } from 'react-redux';
 import { Startup } from './components/Startup/Startup';
 import { RootNavigator } from './navigation/RootNavigator';
+import { AdProvider } from './providers/AdProvider';
 import { AppearanceProvider } from './providers/AppearanceProvider';
 import { ServicesProvider } from './providers/ServicesProvider';
 import { ToastProvider } from './providers/ToastProvider';
@@ -21,9 +22,11 @@ export function App({ services }: { services: Services }): ReactNode {
                         <KeyboardProvider>
                             <AppearanceProvider>
                                 <ToastProvider>
-                                    <Startup>
-                                        <RootNavigator />
-                                    </Startup>
+                                    <AdProvider>
+                                        <Startup>
+                                            <RootNavigator />
+                                        </Startup>
+                                    </AdProvider>
                                 </ToastProvider>
                             </AppearanceProvider>
                         </KeyboardProvider>

@@ -13,6 +13,7 @@ export const planItemSchema = v.object({
     tripId: idSchema,
     /** Days after the trip's start. It can exceed the last day after the trip is shortened. */
     dayIndex: indexSchema,
+    /** Orders the item among the items and reservations of its day; see dayEntries.ts. */
     sortIndex: indexSchema,
     kind: v.picklist(['hike', 'drive', 'note']),
     /** The id of the hike or drive; `null` for a note. */

@@ -1,19 +1,25 @@
 import { useEffect } from 'react';
 import { MS_PER_MINUTE } from '../domain/dates';
 import { updateEnvironment } from '../reducer/environment.reducer';
+import { refreshComputedBookings } from '../store/bookings.thunks';
 import { useAppDispatch } from '../store/hooks';
 import { refreshClock, resumeApp } from '../store/lifecycle.thunks';
 import { useServices } from './ServicesProvider';
 
 /** Keeps the clock, connection, reminders and calendar current while the app is open. */
 export function useEnvironmentSync(): void {
-    const { clock, device, network } = useServices();
+    const { clock, device, logError, network } = useServices();
     const dispatch = useAppDispatch();
 
     useEffect(() => {
         void dispatch(resumeApp());
         return device.subscribeToForeground(() => void dispatch(resumeApp()));
     }, [device, dispatch]);
+
+    // An app update can change the booking rule of a stored reservation.
+    useEffect(() => {
+        dispatch(refreshComputedBookings()).catch(logError);
+    }, [dispatch, logError]);
 
     useEffect(
         () => network.subscribeToChanges((isOnline) => dispatch(updateEnvironment({ isOnline }))),
