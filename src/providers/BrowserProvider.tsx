@@ -12,10 +12,8 @@ import { NeedsConnectionSheet } from '../components/NeedsConnection/NeedsConnect
 import { isHttpsUrl } from '../domain/links';
 import type { BrowserPage } from '../navigation/parkRoutes';
 import { useAppNavigation } from '../navigation/routes';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { refreshConnection } from '../store/lifecycle.thunks';
+import { useAppSelector } from '../store/hooks';
 import { useShowToast } from './ToastProvider';
-import { useSystemActions } from './useSystemActions';
 
 type OpenBrowser = (page: BrowserPage) => void;
 
@@ -24,8 +22,6 @@ const BrowserContext = createContext<OpenBrowser | null>(null);
 export function BrowserProvider({ children }: PropsWithChildren): ReactNode {
     const { t } = useTranslation();
     const { dismissAll: dismissAllSheets } = useBottomSheetModal();
-    const { reportFailure } = useSystemActions();
-    const dispatch = useAppDispatch();
     const navigation = useAppNavigation();
     const showToast = useShowToast();
     const isOnline = useAppSelector((state) => state.environment.isOnline);
@@ -58,21 +54,13 @@ export function BrowserProvider({ children }: PropsWithChildren): ReactNode {
         [isOnline, navigateToPage, showToast, t],
     );
 
-    async function retryPage(page: BrowserPage): Promise<void> {
-        if (await dispatch(refreshConnection())) {
-            navigateToPage(page);
-        } else {
-            showToast({ kind: 'error', title: t('browser.stillOffline') });
-        }
-    }
-
     return (
         <BrowserContext value={openBrowser}>
             {children}
             {offlinePage && (
                 <NeedsConnectionSheet
                     page={offlinePage}
-                    onRetry={() => void retryPage(offlinePage).catch(reportFailure)}
+                    onConnect={() => navigateToPage(offlinePage)}
                     onClose={() => setOfflinePage(null)}
                 />
             )}

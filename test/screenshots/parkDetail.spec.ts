@@ -41,7 +41,8 @@ for (const [parkId, name] of Object.entries(GUIDE_PARKS)) {
     defineScreenshots(`park guide ${parkId}`, { scenario: 'sample' }, async (page, capture) => {
         await openPark(page, name);
         await capture(`park-${parkId}-0-hero`);
-        await scrollContent(page, 540);
+        const cardTitle = await page.getByText(t('parkEntry.title', { year: 2026 })).boundingBox();
+        await scrollContent(page, cardTitle!.y - 140);
         await capture(`park-${parkId}-1-reservations`);
         for (const [index, section] of SECTIONS.entries()) {
             await openSection(page, section);
@@ -77,15 +78,20 @@ defineScreenshots('park names', { scenario: 'sample' }, async (page, capture) =>
 
 defineScreenshots('park states', { scenario: 'sample', ad: 'sample' }, async (page, capture) => {
     await openPark(page, 'Glacier');
+    await getButton(page, t('parkMonths.peakCrowds')).click();
+    await capture('park-state-month');
     await openSection(page, 'hikes');
     await getButton(page, /Grinnell Glacier/).click();
     await capture('park-state-hike');
+    await getButton(page, t('parkOutings.evidence.secondary')).click();
+    await capture('park-state-hike-source');
     await getButton(page, t('common.close')).click();
     await openSection(page, 'drives');
     await getButton(page, /^Going-to-the-Sun/).click();
     await capture('park-state-drive');
     await getButton(page, t('common.close')).click();
     await openSection(page, 'fees');
+    await page.getByText(t('parkFees.forResidents')).scrollIntoViewIfNeeded();
     await capture('park-state-seasonal-fees');
     await openSection(page, 'camping');
     await page.getByRole('button', { expanded: false }).click();
@@ -102,6 +108,9 @@ defineScreenshots('park offline', { network: 'offline' }, async (page, capture) 
     await capture('browser-offline');
     await getButton(page, t('common.tryAgain')).click();
     await capture('browser-still-offline');
+    await page.evaluate('fakes.network.setOnline(true)');
+    await getButton(page, t('common.tryAgain')).click();
+    await capture('browser-reconnected');
 });
 
 for (const network of ['online', 'slow', 'failing']) {
@@ -122,3 +131,10 @@ for (const network of ['online', 'slow', 'failing']) {
         }
     });
 }
+
+defineScreenshots('browser from a trip', { scenario: 'sample' }, async (page, capture) => {
+    await page.getByRole('tab', { name: t('tabs.trips') }).click();
+    await getButton(page, /^Summer in Yosemite/).click();
+    await getButton(page, t('booking.apply')).click();
+    await capture('browser-trip');
+});

@@ -10,7 +10,9 @@ import { useSystemActions } from '../../providers/useSystemActions';
 import { useFormatter } from '../../store/hooks';
 import { useAppTheme } from '../../theme/theme';
 import { IconButton } from '../Button/IconButton';
+import { ContourLines } from '../ContourLines/ContourLines';
 import { LoadingBar } from '../LoadingBar/LoadingBar';
+import { Pill } from '../Pill/Pill';
 import { CompactHeader } from '../Screen/CompactHeader';
 import { HEADER_HEIGHT } from '../Screen/style';
 import { MapFailure } from './MapFailure';
@@ -72,6 +74,12 @@ export function GoogleMap({ route }: ScreenProps<'GoogleMap'>): ReactNode {
                     onTilesLoad={markLoaded}
                 />
             </View>
+            {status === 'loading' && (
+                <View aria-hidden style={styles.placeholder}>
+                    <ContourLines color="positiveText" />
+                    <Pill tone="surface" icon="map-marker-outline" label={t('googleMap.loading')} />
+                </View>
+            )}
             <BlurView intensity={100} tint={isDark ? 'dark' : 'light'}>
                 {header}
                 {status === 'loading' && <LoadingBar label={t('googleMap.loading')} />}

@@ -15,7 +15,7 @@ type AxisLabel = keyof typeof AXIS_ICONS;
 
 const AXIS_LABELS = Object.keys(AXIS_ICONS) as AxisLabel[];
 const MAX_WORD_LENGTH = 5;
-const MIN_WINDOW_WIDTH_FOR_WORDS = 360;
+const MIN_WINDOW_WIDTH_FOR_WORDS = 375;
 
 /** Icons replace the words where those would leave the 12 columns too narrow for their values. */
 export function ChartAxis(): ReactNode {

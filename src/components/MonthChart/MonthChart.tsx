@@ -3,9 +3,10 @@ import { getMonth } from '../../domain/dates';
 import { getMonthProfile, listMonthProfiles } from '../../domain/monthProfile';
 import type { Climate, Park } from '../../domain/park';
 import type { Formatter } from '../../i18n/formatter';
-import { useAppSelector, useFormatter, useIsLargeText } from '../../store/hooks';
+import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectToday } from '../../store/locale.selectors';
 import { Card } from '../Card/Card';
+import { useIsStackedLayout } from '../ParkDetail/useIsStackedLayout';
 import { Prose } from '../Prose/Prose';
 import { Text } from '../Text/Text';
 import { ChartLegend } from './ChartLegend';
@@ -18,7 +19,7 @@ import { useStyles } from './style';
 export function MonthChart({ park }: { park: Park }): ReactNode {
     const formatter = useFormatter();
     const styles = useStyles();
-    const isLargeText = useIsLargeText();
+    const isStacked = useIsStackedLayout();
     const today = useAppSelector(selectToday);
     const [selectedMonth, setSelectedMonth] = useState(getMonth(today));
     const listProps = {
@@ -30,7 +31,7 @@ export function MonthChart({ park }: { park: Park }): ReactNode {
     return (
         <Card style={styles.card}>
             <Prose style={styles.paragraph}>{park.bestMonthsReason}</Prose>
-            {isLargeText ? (
+            {isStacked ? (
                 <MonthRows {...listProps} />
             ) : (
                 <>
@@ -50,8 +51,8 @@ export function MonthChart({ park }: { park: Park }): ReactNode {
 }
 
 function describeClimateSource(climate: Climate, { t, formatElevation }: Formatter): string {
-    const values = { period: climate.period, elevation: formatElevation(climate.elevationFt) };
+    const elevation = formatElevation(climate.elevationFt);
     return climate.stationName === null
-        ? t('parkMonths.estimate', values)
-        : t('parkMonths.station', { ...values, name: climate.stationName });
+        ? t('parkMonths.estimate', { elevation })
+        : t('parkMonths.station', { elevation, name: climate.stationName });
 }

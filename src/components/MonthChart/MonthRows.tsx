@@ -9,7 +9,7 @@ import type { MonthListProps } from './MonthColumns';
 import { describeMonth, getMonthLabel } from './monthText';
 import { useStyles } from './style';
 
-/** The chart's layout for large text. The selected row also shows its remaining figures. */
+/** The chart for large text or a narrow window. The selected row shows all its figures. */
 export function MonthRows({ profiles, selectedMonth, onSelect }: MonthListProps): ReactNode {
     const formatter = useFormatter();
     const { colors } = useAppTheme();

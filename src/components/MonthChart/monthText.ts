@@ -1,6 +1,9 @@
 import type { MonthProfile } from '../../domain/monthProfile';
 import type { Formatter } from '../../i18n/formatter';
 
+/** The counts are medians of estimates, so further digits carry no information. */
+const VISITOR_COUNT_DIGITS = 3;
+
 export interface MonthText {
     name: string;
     /** Empty for a month that is neither a best month nor a peak. */
@@ -25,7 +28,9 @@ export function describeMonth(profile: MonthProfile, formatter: Formatter): Mont
         precipitation: t('parkMonths.precipitation', {
             amount: formatPrecipitation(profile.precipitationIn),
         }),
-        visitors: t('parkMonths.visitors', { count: profile.visitorCount }),
+        visitors: t('parkMonths.visitors', {
+            count: Number(profile.visitorCount.toPrecision(VISITOR_COUNT_DIGITS)),
+        }),
     };
 }
 

@@ -1,13 +1,11 @@
 import { StyleSheet } from 'react-native';
-
-const ICON_COLUMN_WIDTH = 48;
+import { SMALL_BUTTON_HEIGHT } from '../Button/style';
 
 export const styles = StyleSheet.create({
     toggle: { paddingHorizontal: 0 },
-    row: { gap: 4, paddingVertical: 12 },
-    header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-    stackedHeader: { alignItems: 'flex-start', gap: 8 },
-    fill: { flex: 1 },
-    status: { maxWidth: '30%' },
-    indented: { paddingStart: ICON_COLUMN_WIDTH },
+    row: { flexDirection: 'row', gap: 12, paddingVertical: 12 },
+    body: { flex: 1, gap: 2 },
+    header: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: SMALL_BUTTON_HEIGHT },
+    stackedHeader: { alignItems: 'flex-start', gap: 6, marginBottom: 4 },
+    name: { flex: 1 },
 });

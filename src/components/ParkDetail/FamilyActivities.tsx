@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { FamilyActivityKind, Park } from '../../domain/park';
-import { useIsLargeText } from '../../store/hooks';
 import { Card } from '../Card/Card';
 import type { IconName } from '../Icon/Icon';
 import { IconTile } from '../Icon/IconTile';
 import { Prose } from '../Prose/Prose';
 import { SectionHeader } from '../SectionHeader/SectionHeader';
 import { useStyles } from './style';
+import { useIsStackedLayout } from './useIsStackedLayout';
 
 const KIND_ICONS: Record<FamilyActivityKind, IconName> = {
     ranger: 'star-circle-outline',
@@ -26,7 +26,7 @@ const KIND_ICONS: Record<FamilyActivityKind, IconName> = {
 export function FamilyActivities({ park }: { park: Park }): ReactNode {
     const { t } = useTranslation();
     const styles = useStyles();
-    const isLargeText = useIsLargeText();
+    const isStacked = useIsStackedLayout();
     return (
         <>
             <SectionHeader title={t('parkDetail.familyTitle')} />
@@ -34,7 +34,7 @@ export function FamilyActivities({ park }: { park: Park }): ReactNode {
                 {park.familyActivities.map((activity, index) => (
                     <Card
                         key={activity}
-                        style={[styles.familyTile, isLargeText && styles.wideFamilyTile]}
+                        style={[styles.familyTile, isStacked && styles.wideFamilyTile]}
                     >
                         <IconTile
                             icon={KIND_ICONS[park.familyActivityKinds[index]!]}

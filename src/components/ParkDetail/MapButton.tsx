@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Park } from '../../domain/park';
+import { useFormatter, useIsLargeText } from '../../store/hooks';
 import { IconButton } from '../Button/IconButton';
 import { useOpenMap } from '../GoogleMap/useOpenMap';
 import { Icon } from '../Icon/Icon';
@@ -9,7 +9,8 @@ import { Text } from '../Text/Text';
 import { useStyles } from './style';
 
 export function MapButton({ park }: { park: Park }): ReactNode {
-    const { t } = useTranslation();
+    const { t, joinFacts } = useFormatter();
+    const isLargeText = useIsLargeText();
     const styles = useStyles();
     const { isAvailable, openMap } = useOpenMap(park);
 
@@ -25,12 +26,20 @@ export function MapButton({ park }: { park: Park }): ReactNode {
     }
     // A disabled `Touchable` is translucent, which would make the reason illegible on the picture.
     return (
-        <View accessible role="button" aria-disabled style={styles.unavailableMap}>
+        <View
+            accessible
+            role="button"
+            aria-disabled
+            aria-label={joinFacts(t('googleMap.open'), t('browser.needsConnection'))}
+            style={styles.unavailableMap}
+        >
             <Icon name="map-marker-off-outline" color="onBrandMuted" />
             <View style={styles.shrink}>
-                <Text preset="micro" color="onBrand">
-                    {t('googleMap.open')}
-                </Text>
+                {!isLargeText && (
+                    <Text preset="micro" color="onBrand">
+                        {t('googleMap.open')}
+                    </Text>
+                )}
                 <Text preset="micro" color="onBrandMuted">
                     {t('browser.needsConnection')}
                 </Text>

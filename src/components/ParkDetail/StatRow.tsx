@@ -1,23 +1,19 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Language } from '../../domain/language';
 import type { Park } from '../../domain/park';
 import { listStandardRates } from '../../domain/rateGroups';
 import type { Formatter } from '../../i18n/formatter';
-import { useTextEnvironment } from '../../providers/TextEnvironmentProvider';
 import { useFormatter, useIsLargeText } from '../../store/hooks';
 import { Card } from '../Card/Card';
 import { Text } from '../Text/Text';
 import { useStyles } from './style';
 
 const MILLION = 1_000_000;
-/** These languages count in ten thousands or in lakhs, so they show the whole number. */
-const LANGUAGES_WITHOUT_MILLIONS: Language[] = ['hi', 'ja', 'ko', 'zh-Hans', 'zh-Hant'];
+const TEN_THOUSAND = 10_000;
 
 export function StatRow({ park }: { park: Park }): ReactNode {
     const formatter = useFormatter();
     const { t, formatUsd } = formatter;
-    const { language } = useTextEnvironment();
     const styles = useStyles();
     const isLargeText = useIsLargeText();
     const align = isLargeText ? undefined : 'center';
@@ -25,7 +21,7 @@ export function StatRow({ park }: { park: Park }): ReactNode {
     const stats = [
         { value: String(park.established), label: t('parkDetail.established') },
         {
-            value: formatVisitorCount(park.annualVisitors, language, formatter),
+            value: formatVisitorCount(park.annualVisitors, formatter),
             label: t('parkDetail.visitors', { year: park.visitorYear }),
         },
         mainRate
@@ -53,13 +49,14 @@ export function StatRow({ park }: { park: Park }): ReactNode {
     );
 }
 
-// Hermes has no compact notation on iOS, so the abbreviation is a translation.
-function formatVisitorCount(
-    count: number,
-    language: Language,
-    { t, formatNumber }: Formatter,
-): string {
-    return count < MILLION || LANGUAGES_WITHOUT_MILLIONS.includes(language)
-        ? formatNumber(count)
-        : t('parkDetail.millions', { value: formatNumber(count / MILLION, 1) });
+// Hermes has no compact notation on iOS, so the abbreviation is a translation. Chinese, Japanese
+// and Korean use `tenThousands`.
+function formatVisitorCount(count: number, { t, formatNumber }: Formatter): string {
+    if (count < MILLION) {
+        return formatNumber(count);
+    }
+    return t('parkDetail.millions', {
+        millions: formatNumber(count / MILLION, 1),
+        tenThousands: formatNumber(count / TEN_THOUSAND),
+    });
 }

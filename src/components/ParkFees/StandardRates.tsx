@@ -19,13 +19,14 @@ const MODE_ICONS: Record<EntryMode, IconName> = {
 export function StandardRates({ rates }: { rates: EntryRate[] }): ReactNode {
     const { t, formatUsd } = useFormatter();
     const styles = useStyles();
+    const isLargeText = useIsLargeText();
     const [firstRate] = rates;
     const age = FEE_RULES.freeUnderAge;
 
     if (!firstRate) {
         return (
             <Headline
-                icon="gate-open"
+                icon="currency-usd-off"
                 title={t('parkFees.freeTitle')}
                 detail={t('parkFees.freeDetail')}
             />
@@ -49,7 +50,12 @@ export function StandardRates({ rates }: { rates: EntryRate[] }): ReactNode {
                     usd,
                 }))}
             />
-            <Text preset="caption" color="textSecondary" align="center" style={styles.ratesNote}>
+            <Text
+                preset="caption"
+                color="textSecondary"
+                align={isLargeText ? undefined : 'center'}
+                style={styles.ratesNote}
+            >
                 {t('parkFees.personRateDetail', { age })}
             </Text>
         </>

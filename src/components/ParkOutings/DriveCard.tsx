@@ -1,7 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { View, type ImageStyle } from 'react-native';
 import type { Drive } from '../../domain/park';
-import { useFormatter, useIsLargeText } from '../../store/hooks';
+import { useFormatter } from '../../store/hooks';
+import { useIsStackedLayout } from '../ParkDetail/useIsStackedLayout';
 import { ParkImage } from '../ParkImage/ParkImage';
 import { Prose } from '../Prose/Prose';
 import { Text } from '../Text/Text';
@@ -32,11 +33,11 @@ export const DriveCard = memo(function DriveCard({
 }: DriveCardProps): ReactNode {
     const { formatDistance } = useFormatter();
     const styles = useStyles();
-    const isLargeText = useIsLargeText();
+    const isStacked = useIsStackedLayout();
     return (
         <Touchable
             onPress={() => onSelect(drive)}
-            style={[styles.driveCard, isLargeText && styles.stackedDriveCard]}
+            style={[styles.driveCard, isStacked && styles.stackedDriveCard]}
         >
             <View style={styles.drivePicture}>
                 <ParkImage
@@ -46,15 +47,15 @@ export const DriveCard = memo(function DriveCard({
                 />
             </View>
             <View style={styles.driveText}>
-                <View style={styles.wrappingRow}>
-                    <Text preset="headline" style={styles.shrink}>
+                <View style={!isStacked && styles.titleRow}>
+                    <Text preset="headline" style={!isStacked && styles.fill}>
                         {drive.name}
                     </Text>
-                    <Text preset="label" color="positiveText">
+                    <Text preset="label" color="positiveText" style={styles.titleValue}>
                         {formatDistance(drive.lengthMi)}
                     </Text>
                 </View>
-                <Prose preset="caption" color="textSecondary" numberOfLines={2}>
+                <Prose preset="caption" color="textSecondary">
                     {drive.summary}
                 </Prose>
                 <Prose preset="micro">{drive.season}</Prose>

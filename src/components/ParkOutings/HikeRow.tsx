@@ -1,8 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Hike } from '../../domain/park';
-import { useFormatter, useIsLargeText } from '../../store/hooks';
+import { useFormatter } from '../../store/hooks';
 import { DifficultyMeter } from '../DifficultyMeter/DifficultyMeter';
+import { useIsStackedLayout } from '../ParkDetail/useIsStackedLayout';
 import { Pill } from '../Pill/Pill';
 import { Prose } from '../Prose/Prose';
 import { Text } from '../Text/Text';
@@ -17,11 +18,11 @@ interface HikeRowProps {
 export const HikeRow = memo(function HikeRow({ hike, onSelect }: HikeRowProps): ReactNode {
     const { t, formatDistance, formatDistanceValue, getDistanceUnit } = useFormatter();
     const styles = useStyles();
-    const isLargeText = useIsLargeText();
+    const isStacked = useIsStackedLayout();
     const isOneWay = hike.route === 'one_way';
     return (
         <Touchable onPress={() => onSelect(hike)} style={styles.hikeRow}>
-            {!isLargeText && (
+            {!isStacked && (
                 <View style={styles.distanceTile}>
                     <Text preset="headline" isBold>
                         {formatDistanceValue(hike.distanceMi)}
@@ -32,14 +33,16 @@ export const HikeRow = memo(function HikeRow({ hike, onSelect }: HikeRowProps): 
                 </View>
             )}
             <View style={styles.hikeText}>
-                {isLargeText && <Text preset="headline">{hike.name}</Text>}
-                <View style={styles.wrappingRow}>
-                    <Text preset={isLargeText ? 'label' : 'headline'} style={styles.shrink}>
-                        {isLargeText ? formatDistance(hike.distanceMi) : hike.name}
+                <View style={!isStacked && styles.titleRow}>
+                    <Text preset="headline" style={!isStacked && styles.fill}>
+                        {hike.name}
                     </Text>
-                    <DifficultyMeter difficulty={hike.difficulty} />
+                    <View style={[styles.wrappingRow, styles.titleValue]}>
+                        {isStacked && <Text preset="label">{formatDistance(hike.distanceMi)}</Text>}
+                        <DifficultyMeter difficulty={hike.difficulty} />
+                    </View>
                 </View>
-                <Prose preset="caption" color="textSecondary" numberOfLines={2}>
+                <Prose preset="caption" color="textSecondary">
                     {hike.summary}
                 </Prose>
                 {(isOneWay || hike.isPermitRequired) && (

@@ -15,12 +15,17 @@ export const useStyles = createStyleHook((theme) => ({
     shrink: { flexShrink: 1 },
     fill: { flex: 1 },
     wrappingRow: WRAPPING_ROW,
-    titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
+    titleRow: {
+        flexDirection: 'row',
+        alignItems: 'flex-start',
+        justifyContent: 'space-between',
+        gap: 8,
+    },
     titleValue: { paddingTop: 2 },
 
     hikeRow: {
         flexDirection: 'row',
-        alignItems: 'center',
+        alignItems: 'flex-start',
         gap: 12,
         minHeight: 72,
         paddingVertical: 12,

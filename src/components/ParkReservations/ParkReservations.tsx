@@ -27,9 +27,7 @@ export function ParkReservations({ park }: { park: Park }): ReactNode {
                     <ReservationBadge reservation={reservation} />
                 </View>
                 <Text role="heading" preset="heading">
-                    {reservation.status === 'required'
-                        ? t('parkEntry.required')
-                        : t('parkEntry.notRequired')}
+                    {t(`parkEntry.answers.${reservation.status}`)}
                 </Text>
                 <Prose color="textSecondary">{reservation.details}</Prose>
                 {reservation.rules.map((rule, index) => (
