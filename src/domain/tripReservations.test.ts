@@ -1,6 +1,11 @@
 import { buildReservation } from '../../test/support/builders';
 import { cabin, toPacificTime, tour, trip } from '../../test/support/tripScenario';
-import { getDateToBook, isOutsideTripDates, sortReservations } from './tripReservations';
+import {
+    getBookingUrl,
+    getDateToBook,
+    isOutsideTripDates,
+    sortReservations,
+} from './tripReservations';
 
 const PARK_TIME_ZONE = 'America/Los_Angeles';
 const pendingBooking = buildReservation(trip, { opensOn: '2027-07-19', tripDayIndex: 3 });
@@ -48,5 +53,17 @@ describe('getDateToBook', () => {
 
     test('returns null for a confirmed booking', () => {
         expect(getDateToBook({ ...pendingBooking, confirmation: 'HD-1' }, trip)).toBeNull();
+    });
+});
+
+describe('getBookingUrl without a stored url', () => {
+    const park = { reserveUrl: 'https://example.com/park' };
+
+    test('returns the reservation page of the park for a tour', () => {
+        expect(getBookingUrl(tour, park)).toBe(park.reserveUrl);
+    });
+
+    test('returns null for lodging', () => {
+        expect(getBookingUrl(cabin, park)).toBeNull();
     });
 });

@@ -1,6 +1,7 @@
 import type { BookingRelease } from './bookingRule';
 import type { OpeningSchedule } from './bookingStatus';
 import { addDays, compareIsoStrings, type LocalDate } from './dates';
+import type { Park } from './park';
 import { isPendingBooking, type Reservation } from './reservation';
 import type { TripDates } from './trip';
 import { convertToZone, getLocalDate, toEpochMs } from './zonedTime';
@@ -42,6 +43,14 @@ export function getDateToBook(reservation: Reservation, trip: TripDates): LocalD
         return null;
     }
     return addDays(trip.startDate, tripDayIndex);
+}
+
+/** The default is the park's reservation page, for the types that it sells. */
+export function getBookingUrl(
+    { url, type }: Reservation,
+    park: Pick<Park, 'reserveUrl'>,
+): string | null {
+    return url ?? (type === 'lodging' || type === 'other' ? null : park.reserveUrl);
 }
 
 /** Returns `null` unless `reservation` is still to book. A typed opening has no `release`. */

@@ -1,17 +1,9 @@
+import { buildComputedBooking, buildParty, UPPER_PINES } from '../../test/support/bookings';
 import { buildPlanItem, buildTrip } from '../../test/support/builders';
 import { cabin, toPacificTime, startTripScenario, trip } from '../../test/support/tripScenario';
-import { buildComputedBooking } from '../../test/support/computedBooking';
-import type { Party } from '../domain/trip';
 import { createTrip, updateTrip } from './trips.thunks';
 
 const AUGUST_DATES = { startDate: '2027-08-20', endDate: '2027-08-23' };
-const PARTY: Party = {
-    adultCount: 2,
-    childCount: 0,
-    isUsResident: false,
-    entryMode: 'vehicle',
-    hasPass: false,
-};
 
 describe('createTrip', () => {
     test('stores the park name as the title when the title is blank', async () => {
@@ -22,13 +14,13 @@ describe('createTrip', () => {
 
     test('copies the party of the most recently updated trip that has one', async () => {
         const trips = [
-            buildTrip({ party: { ...PARTY, adultCount: 5 }, updatedAt: '2027-01-01T00:00:00Z' }),
-            buildTrip({ party: PARTY, updatedAt: '2027-02-01T00:00:00Z' }),
+            buildTrip({ party: buildParty({ adultCount: 5 }), updatedAt: '2027-01-01T00:00:00Z' }),
+            buildTrip({ party: buildParty(), updatedAt: '2027-02-01T00:00:00Z' }),
             buildTrip({ party: null, updatedAt: '2027-03-01T00:00:00Z' }),
         ];
         const { store } = await startTripScenario({ records: { trips } });
         await store.dispatch(createTrip(trip.id, trip));
-        expect(store.getState().trips[trip.id]?.party).toEqual(PARTY);
+        expect(store.getState().trips[trip.id]?.party).toEqual(buildParty());
     });
 
     test('plans the given outing for the first day', async () => {
@@ -42,7 +34,7 @@ describe('createTrip', () => {
 });
 
 describe('updateTrip', () => {
-    const booking = buildComputedBooking(trip, 'yose-upper-pines-campground');
+    const booking = buildComputedBooking(UPPER_PINES, trip);
     const records = { trips: [trip], reservations: [booking] };
 
     test('moves a computed booking opening with the dates', async () => {

@@ -75,6 +75,9 @@ defineScreenshots('trips: editor', SAMPLE, async (page, capture) => {
     await capture('trip-editor-error');
     await getButton(page, t('tripDeletion.delete')).click();
     await capture('trip-delete');
+    await page.getByRole('dialog').getByRole('button').last().click();
+    await getHeading(page, t('tabs.trips')).waitFor();
+    await capture('trips-list-after-deletion');
 });
 
 defineScreenshots(
@@ -122,7 +125,7 @@ defineScreenshots(
         await openTrip(page);
         await getButton(page, t('tripDetail.addReservation')).click();
         await capture('reservation-editor-new');
-        await pickValue(page, t('reservationEditor.at.date'), '2027-07-22');
+        await pickValue(page, t('reservationEditor.dateLabels.at'), '2027-07-22');
         await getButton(page, t('reservationEditor.save')).click();
         await capture('reservation-editor-errors');
         await page.getByRole('textbox').first().fill('Upper Pines');
@@ -130,8 +133,8 @@ defineScreenshots(
         await getButton(page, t('timeZoneChoice.chip.park', { zone: 'PDT' })).click();
         await capture('reservation-time-zone');
         await page.getByRole('dialog').getByRole('radio').first().click();
-        await pickValue(page, t('reservationEditor.opensAt.date'), '2027-03-15');
-        await pickValue(page, t('reservationEditor.opensAt.time'), '10:00');
+        await pickValue(page, t('reservationEditor.dateLabels.opensAt'), '2027-03-15');
+        await pickValue(page, t('reservationEditor.timeLabels.opensAt'), '10:00');
         await capture('reservation-opening-time-zone');
         await page.getByRole('dialog').getByRole('radio').last().click();
         await capture('reservation-editor');
@@ -167,4 +170,11 @@ defineScreenshots('trips: computed booking', SAMPLE, async (page, capture) => {
     await getButton(page, t('reservationTicket.addCode')).click();
     await scrollContent(page, 10_000);
     await capture('reservation-editor-computed');
+});
+
+defineScreenshots('trips: large data set', { scenario: 'large' }, async (page, capture) => {
+    await openTrips(page);
+    await capture('trips-list-large');
+    await scrollContent(page, 100_000);
+    await capture('trips-list-large-end');
 });

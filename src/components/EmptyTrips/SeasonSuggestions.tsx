@@ -12,7 +12,7 @@ import { useStyles } from './style';
 const SUGGESTION_COUNT = 5;
 
 export function SeasonSuggestions(): ReactNode {
-    const { t, formatMonthRanges, formatStates, joinFacts } = useFormatter();
+    const { t, formatMonthRanges } = useFormatter();
     const styles = useStyles();
     const navigation = useAppNavigation();
     const season = getComingSeason(useAppSelector(selectToday));
@@ -22,12 +22,12 @@ export function SeasonSuggestions(): ReactNode {
         <View>
             <SectionHeader title={t(`trips.bestInSeason.${season}`)} />
             <View style={styles.suggestions}>
-                {parks.map(({ id, name, states, bestMonths }) => (
+                {parks.map(({ id, name, bestMonths }) => (
                     <PictureRow
                         key={id}
                         parkId={id}
                         title={name}
-                        subtitle={joinFacts(formatStates(states), formatMonthRanges(bestMonths))}
+                        subtitle={t('parks.bestMonths', { months: formatMonthRanges(bestMonths) })}
                         onPress={() => navigation.navigate('ParkDetail', { parkId: id })}
                     />
                 ))}

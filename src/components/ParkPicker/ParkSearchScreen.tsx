@@ -9,6 +9,7 @@ import type { ParkResult } from '../../domain/parkSearch';
 import { useIsLargeText } from '../../store/hooks';
 import { Button } from '../Button/Button';
 import { EmptyState } from '../EmptyState/EmptyState';
+import { ListCell } from '../ListCell/ListCell';
 import { useParkSearch } from '../ParkSearch/useParkSearch';
 import { CompactHeader } from '../Screen/CompactHeader';
 import { SearchField } from '../SearchField/SearchField';
@@ -65,6 +66,7 @@ export function ParkSearchScreen({
             <FlashList
                 ref={listRef}
                 data={items}
+                CellRendererComponent={ListCell}
                 keyExtractor={({ park }) => park.id}
                 keyboardDismissMode="on-drag"
                 keyboardShouldPersistTaps="handled"

@@ -59,7 +59,9 @@ export function ReminderField({ reservation }: { reservation: Reservation }): Re
                 {reminders.length === 0 && (
                     <FieldNote
                         icon="bell-off-outline"
-                        text={t(`reservationEditor.noReminders.${getReason(editedReservation)}`)}
+                        text={t(
+                            `reservationEditor.noReminders.${getNoReminderReason(editedReservation)}`,
+                        )}
                     />
                 )}
                 {reminders.length > 0 && areRemindersOff && (
@@ -74,8 +76,8 @@ export function ReminderField({ reservation }: { reservation: Reservation }): Re
     );
 }
 
-/** Returns why a reservation that has no future reminder has none. */
-function getReason(reservation: Reservation): 'noOffsets' | 'noTime' | 'passed' {
+/** `reservation` must have no future reminder. */
+function getNoReminderReason(reservation: Reservation): 'noOffsets' | 'noTime' | 'passed' {
     if (reservation.reminderOffsetsMin.length === 0) {
         return 'noOffsets';
     }

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
-import { buildComputedBooking } from '../../../test/support/computedBooking';
+import { buildComputedBooking, UPPER_PINES } from '../../../test/support/bookings';
 import type { Phone, PhoneOptions } from '../../../test/support/phone';
 import {
     enterText,
@@ -53,6 +53,15 @@ test('starts with the default offsets of the settings', async () => {
     expect(await saveAndRead(phone)).toMatchObject([{ reminderOffsetsMin: [10080] }]);
 });
 
+test('is prefilled from the page in the browser', async () => {
+    const phone = await renderTripDetail({ records: { trips: [trip] } });
+    await pressButton('Apply: Half Dome');
+    await pressButton('Add reservation');
+    expect(await saveAndRead(phone)).toMatchObject([
+        { type: 'permit', name: 'Half Dome', url: expect.stringContaining('recreation.gov') },
+    ]);
+});
+
 test('previews the time of each reminder', async () => {
     const phone = await openNewReservation();
     await pickValue(phone, /^Time,/, '14:00');
@@ -93,7 +102,7 @@ test('deletes a reservation after a confirmation', async () => {
 });
 
 test('keeps a computed opening that moved while the editor was open', async () => {
-    const booking = { ...buildComputedBooking(trip, 'yose-upper-pines-campground'), name: 'Tent' };
+    const booking = buildComputedBooking(UPPER_PINES, trip);
     const phone = await renderTripDetail({ records: { trips: [trip], reservations: [booking] } });
     await pressButton('Add confirmation code');
     await flushUpdates(() => phone.reminders.tapReminder(phone.reminders.pending[0]!));

@@ -7,7 +7,7 @@ import type { BookingRelease } from '../../domain/bookingRule';
 import { getOpeningStatus } from '../../domain/bookingStatus';
 import type { Reservation } from '../../domain/reservation';
 import type { Trip } from '../../domain/trip';
-import { getPendingSchedule } from '../../domain/tripReservations';
+import { getBookingUrl, getPendingSchedule } from '../../domain/tripReservations';
 import { useOpenBrowser } from '../../providers/BrowserProvider';
 import { useAppSelector } from '../../store/hooks';
 import { selectNowMs, selectToday } from '../../store/locale.selectors';
@@ -41,23 +41,32 @@ export function PendingBooking({ trip, reservation }: PendingBookingProps): Reac
 
     const closingTime = formatClosingTime(schedule);
     const action = release?.kind === 'lottery' ? t('booking.apply') : t('booking.book');
-    const page = {
-        url: reservation.url ?? park.reserveUrl,
-        title: reservation.name,
-        tripId: trip.id,
-        reservationId: reservation.id,
-    };
+    const url = getBookingUrl(reservation, park);
+    const isOpen = status === 'open';
+    const { id: reservationId, name } = reservation;
+    const bookButton = url !== null && (
+        <Button
+            variant={isOpen ? 'primary' : 'tonal'}
+            label={action}
+            aria-label={t('booking.actionLabel', { action, name })}
+            trailingIcon="arrow-top-right"
+            isSmall={!isOpen}
+            onPress={() => openBrowser({ url, title: name, tripId: trip.id, reservationId })}
+            style={isOpen ? styles.wideButton : styles.inlineButton}
+        />
+    );
     return (
         <View style={styles.pending}>
             <View style={styles.pendingStatus}>
                 <Pill tone="attention" label={t('reservationTicket.toBook')} />
                 <Text
                     preset="label"
-                    color={status === 'open' ? 'positiveText' : 'textPrimary'}
+                    color={isOpen ? 'positiveText' : 'textPrimary'}
                     style={styles.shrink}
                 >
                     {formatStatus(schedule, status)}
                 </Text>
+                {!isOpen && bookButton}
             </View>
             {status === 'upcoming' && (
                 <Text preset="caption" color="textSecondary">
@@ -69,15 +78,7 @@ export function PendingBooking({ trip, reservation }: PendingBookingProps): Reac
                     {t('booking.status.closesOn', { date: closingTime })}
                 </Text>
             )}
-            <Button
-                variant={status === 'open' ? 'primary' : 'tonal'}
-                label={action}
-                aria-label={t('booking.actionLabel', { action, name: reservation.name })}
-                trailingIcon="arrow-top-right"
-                isSmall={status !== 'open'}
-                onPress={() => openBrowser(page)}
-                style={styles.bookButton}
-            />
+            {isOpen && bookButton}
         </View>
     );
 }

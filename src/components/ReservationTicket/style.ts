@@ -20,7 +20,8 @@ export const useStyles = createStyleHook(({ colors }) => ({
         borderColor: colors.divider,
     },
     pendingStatus: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
-    bookButton: { marginTop: 4 },
+    wideButton: { marginTop: 4 },
+    inlineButton: { marginStart: 'auto' },
     row: {
         flexDirection: 'row',
         alignItems: 'center',

@@ -23,7 +23,7 @@ export const RouteStop = memo(function RouteStop({
 }: RouteStopProps): ReactNode {
     const { t, formatDateRange, formatNumber, joinFacts } = useFormatter();
     const styles = useStyles();
-    const { title, bookingCountText, openTrip } = useTripSummary(trip);
+    const { title, parkName, bookingCountText, openTrip } = useTripSummary(trip);
     const phase = getTripPhase(trip, useAppSelector(selectToday));
     const isCurrent = phase === 'in_progress';
 
@@ -46,6 +46,7 @@ export const RouteStop = memo(function RouteStop({
                 <Text preset="headline">{title}</Text>
                 <Text preset="caption" color="textSecondary">
                     {joinFacts(
+                        parkName,
                         formatDateRange(trip.startDate, trip.endDate, 'dayMonth'),
                         bookingCountText ?? t('trips.noBookings'),
                     )}

@@ -14,7 +14,7 @@ import { useTripSummary } from './useTripSummary';
 export const TripCard = memo(function TripCard({ trip }: { trip: Trip }): ReactNode {
     const formatter = useFormatter();
     const styles = useStyles();
-    const { title, bookingCountText, openTrip } = useTripSummary(trip);
+    const { title, parkName, bookingCountText, openTrip } = useTripSummary(trip);
     return (
         <Touchable onPress={openTrip} style={styles.card}>
             <ParkImage parkId={trip.parkId} size="card" style={styles.picture} />
@@ -23,6 +23,7 @@ export const TripCard = memo(function TripCard({ trip }: { trip: Trip }): ReactN
                     <Text preset="headline">{title}</Text>
                     <Text preset="caption" color="textSecondary">
                         {formatter.joinFacts(
+                            parkName,
                             formatter.formatDateRange(trip.startDate, trip.endDate),
                             formatTripLength(trip, formatter),
                         )}

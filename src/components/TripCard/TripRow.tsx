@@ -9,14 +9,14 @@ import { TripStatus } from './TripStatus';
 import { useTripSummary } from './useTripSummary';
 
 export const TripRow = memo(function TripRow({ trip }: { trip: Trip }): ReactNode {
-    const { t, formatDateRange } = useFormatter();
+    const { t, formatDateRange, joinFacts } = useFormatter();
     const styles = useStyles();
-    const { title, bookingCountText, openTrip } = useTripSummary(trip);
+    const { title, parkName, bookingCountText, openTrip } = useTripSummary(trip);
     return (
         <PictureRow
             parkId={trip.parkId}
             title={title}
-            subtitle={formatDateRange(trip.startDate, trip.endDate)}
+            subtitle={joinFacts(parkName, formatDateRange(trip.startDate, trip.endDate))}
             onPress={openTrip}
         >
             <View style={styles.facts}>

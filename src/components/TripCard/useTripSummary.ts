@@ -9,6 +9,8 @@ import { selectTripReservations } from '../../store/records.selectors';
 
 interface TripSummary {
     title: string;
+    /** `null` when `title` contains it. */
+    parkName: string | null;
     /** `null` when the trip has no reservations. */
     bookingCountText: string | null;
     openTrip(): void;
@@ -22,8 +24,11 @@ export function useTripSummary(trip: Trip): TripSummary {
         (state) => selectTripReservations(state, trip.id),
         shallowEqual,
     );
+    const park = getPark(trip.parkId);
+    const title = resolveTripTitle(trip.title, park);
     return {
-        title: resolveTripTitle(trip.title, getPark(trip.parkId)),
+        title,
+        parkName: title.includes(park.name) ? null : park.name,
         bookingCountText: formatBookingCount(reservations, formatter),
         openTrip: () => navigation.navigate('TripDetail', { tripId: trip.id }),
     };

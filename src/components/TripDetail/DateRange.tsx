@@ -15,7 +15,7 @@ export function DateRange({ dates }: { dates: TripDates }): ReactNode {
     return (
         <View style={[styles.dateRange, isLargeText ? styles.stack : styles.dateRow]}>
             <LabeledDate label={formatter.t('tripDetail.arrive')} date={dates.startDate} />
-            <View style={styles.length}>
+            <View style={[styles.length, !isLargeText && styles.inlineLength]}>
                 <View style={styles.connector}>
                     <View style={[styles.endpoint, styles.filledEndpoint]} />
                     <View style={styles.line} />

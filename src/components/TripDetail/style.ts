@@ -8,7 +8,8 @@ export const useStyles = createStyleHook(({ colors }) => ({
     cardAction: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 0 },
     dateRange: { paddingVertical: 12 },
     dateRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-    length: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 4 },
+    length: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+    inlineLength: { flex: 1, minWidth: 72 },
     connector: { flex: 1, overflow: 'hidden', flexDirection: 'row', alignItems: 'center' },
     line: { flex: 1, height: 2, backgroundColor: colors.progressFill },
     endpoint: {

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { addDays, countDaysBetween, type LocalDate } from '../../domain/dates';
 import { countTripDays, MAX_TRIP_DAYS, type TripForm } from '../../domain/trip';
-import { useFormatter, useIsLargeText } from '../../store/hooks';
+import { useFormatter } from '../../store/hooks';
 import { FieldError } from '../Form/FieldError';
 import { FormField } from '../Form/FormField';
 import { PickerField } from '../Form/PickerField';
@@ -12,7 +12,6 @@ import { useStyles } from './style';
 export function DateFields({ isNew }: { isNew: boolean }): ReactNode {
     const { t, formatDate } = useFormatter();
     const styles = useStyles();
-    const isLargeText = useIsLargeText();
     const { field: start } = useController<TripForm, 'startDate'>({
         name: 'startDate',
         rules: { deps: 'endDate' },
@@ -39,7 +38,7 @@ export function DateFields({ isNew }: { isNew: boolean }): ReactNode {
 
     return (
         <View style={styles.dates}>
-            <View style={isLargeText ? styles.dateStack : styles.dateRow}>
+            <View style={styles.dateRow}>
                 <DateField
                     label={t('tripEditor.startDate')}
                     value={start.value}
@@ -79,10 +78,9 @@ interface DateFieldProps {
 
 function DateField(props: DateFieldProps): ReactNode {
     const styles = useStyles();
-    const isLargeText = useIsLargeText();
     const { label, value, isInvalid } = props;
     return (
-        <FormField label={label} isInvalid={isInvalid} style={!isLargeText && styles.fill}>
+        <FormField label={label} isInvalid={isInvalid} style={styles.dateField}>
             <PickerField {...props} mode="date" defaultValue={value} />
         </FormField>
     );

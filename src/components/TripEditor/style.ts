@@ -24,7 +24,7 @@ export const useStyles = createStyleHook((theme) => ({
         backgroundColor: theme.colors.positiveSurface,
     },
     dates: { gap: 8 },
-    dateRow: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
-    dateStack: { gap: 16 },
+    dateRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 16 },
+    dateField: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
     contentRow: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 13 },
 }));

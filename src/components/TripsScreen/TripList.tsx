@@ -8,6 +8,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useIsLargeText } from '../../store/hooks';
 import { AdBanner } from '../AdBanner/AdBanner';
 import { AddButton } from '../Button/AddButton';
+import { ListCell } from '../ListCell/ListCell';
 import { NextBookingCard } from '../NextBookingCard/NextBookingCard';
 import { RouteCard } from '../RouteCard/RouteCard';
 import { TabHeader } from '../Screen/TabHeader';
@@ -48,6 +49,7 @@ export function TripList({ sections }: { sections: RouteSection[] }): ReactNode 
                 keyExtractor={(item) => item.key}
                 getItemType={(item) => item.type}
                 renderItem={renderItem}
+                CellRendererComponent={ListCell}
                 // By default, a trip inserted at the top would be scrolled out of view.
                 maintainVisibleContentPosition={{ disabled: true }}
                 ListHeaderComponent={NextBookingCard}

@@ -29,3 +29,8 @@ test('shows consecutive trips as one road trip with its total dates', async () =
     expect(screen.getByRole('heading', { name: 'Road trip · 2 stops' })).toBeOnTheScreen();
     expect(screen.getByText('Jul 17 – Jul 24, 2027 · 7 nights')).toBeOnTheScreen();
 });
+
+test('names the park of a trip whose title does not', async () => {
+    await renderTripList({ records: { trips: [{ ...trip, title: 'Anniversary' }] } });
+    expect(screen.getByRole('button', { name: 'Anniversary' })).toHaveTextContent(/Yosemite/);
+});

@@ -8,7 +8,6 @@ import { selectTimeZone } from '../../store/locale.selectors';
 import { ListCard } from '../Card/ListCard';
 import { RadioRow } from '../RadioRow/RadioRow';
 import { Sheet } from '../Sheet/Sheet';
-import { Text } from '../Text/Text';
 
 interface TimeZoneSheetProps {
     time: ZonedTime;
@@ -35,7 +34,6 @@ export function TimeZoneSheet({
 
     return (
         <Sheet title={formatter.t('timeZoneChoice.title')} onClose={onClose}>
-            <Text color="textSecondary">{formatter.t('timeZoneChoice.message')}</Text>
             <ListCard isMuted role="radiogroup">
                 {options.map((option) => {
                     const { title, equivalent } = formatTimeZoneOption(option, context, formatter);

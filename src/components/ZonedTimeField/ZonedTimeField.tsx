@@ -66,7 +66,7 @@ export function ZonedTimeField({
 
     return (
         <FormField
-            label={t(`reservationEditor.${name}.label`)}
+            label={t(`reservationEditor.fieldLabels.${name}`)}
             hint={t('common.optional')}
             isInvalid={fieldState.invalid}
         >
@@ -74,7 +74,7 @@ export function ZonedTimeField({
                 <View style={styles.datePicker}>
                     <PickerField
                         mode="date"
-                        label={t(`reservationEditor.${name}.date`)}
+                        label={t(`reservationEditor.dateLabels.${name}`)}
                         placeholder={t('reservationEditor.addDate')}
                         dateStyle="weekdayDayMonthYear"
                         value={draft.date}
@@ -85,7 +85,7 @@ export function ZonedTimeField({
                 <View style={styles.timePicker}>
                     <PickerField
                         mode="time"
-                        label={t(`reservationEditor.${name}.time`)}
+                        label={t(`reservationEditor.timeLabels.${name}`)}
                         placeholder={t('reservationEditor.addTime')}
                         value={draft.time}
                         defaultValue={DEFAULT_TIME}
@@ -115,7 +115,7 @@ export function ZonedTimeField({
                         isSmall
                         icon="close"
                         label={t('reservationEditor.clear')}
-                        aria-label={t(`reservationEditor.${name}.clear`)}
+                        aria-label={t(`reservationEditor.clearLabels.${name}`)}
                         onPress={clearDraft}
                         style={styles.clearButton}
                     />
