@@ -55,7 +55,7 @@ test('says what a pass saves across the planned trips', async () => {
     await openPartySheet([yosemiteTrip, zionTrip]);
     await answerResidency('No');
     await pressButton('Save');
-    expect(screen.getByText('An annual pass saves you $220')).toBeOnTheScreen();
+    expect(screen.getByText('The all-parks annual pass saves you $220')).toBeOnTheScreen();
 });
 
 test('stores the first party on all upcoming trips', async () => {
@@ -92,7 +92,7 @@ describe('a road trip', () => {
 
     test('shows its total cost with and without a pass', async () => {
         await openTrips([{ ...zionTrip, party }, bryceTrip]);
-        expect(screen.getByText('Entrance: $470, or $250 with a pass')).toBeOnTheScreen();
+        expect(screen.getByText('Entrance: $470, or $250 with the all-parks pass')).toBeOnTheScreen();
     });
 
     test('shows no cost while a stop has no party', async () => {
