@@ -1,5 +1,5 @@
-import type { ComponentType, PropsWithChildren } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { ComponentType } from 'react';
+import type { ViewProps } from 'react-native';
 import type { Direction } from '../domain/language';
 import type { Database } from '../storage/database';
 import type { AdSlot } from './adSlot.service';
@@ -12,10 +12,9 @@ import type { Reminders } from './reminders.service';
 import type { System } from './system.service';
 import type { WebViewProps } from './webView.service';
 
-export type DirectionViewProps = PropsWithChildren<{
+export interface DirectionViewProps extends ViewProps {
     direction: Direction;
-    style?: StyleProp<ViewStyle>;
-}>;
+}
 
 /** Everything that depends on the platform. Each entry point supplies an implementation. */
 export interface Services {

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { View, type LayoutRectangle } from 'react-native';
+import { View } from 'react-native';
 import type { LocalDate } from '../../domain/dates';
 import { useTextEnvironment } from '../../providers/TextEnvironmentProvider';
 import { useFormatter } from '../../store/hooks';
@@ -20,7 +20,6 @@ interface DayCellProps {
     isMonthVisible: boolean;
     isMuted?: boolean;
     onSelect(dayIndex: number): void;
-    onSelectedLayout(layout: LayoutRectangle): void;
 }
 
 export const DayCell = memo(function DayCell({
@@ -32,7 +31,6 @@ export const DayCell = memo(function DayCell({
     isMonthVisible,
     isMuted,
     onSelect,
-    onSelectedLayout,
 }: DayCellProps): ReactNode {
     const { t, formatDate, joinFacts } = useFormatter();
     const styles = useStyles();
@@ -51,7 +49,6 @@ export const DayCell = memo(function DayCell({
             )}
             haptic="selection"
             onPress={() => onSelect(dayIndex)}
-            onLayout={({ nativeEvent }) => isSelected && onSelectedLayout(nativeEvent.layout)}
             style={[
                 styles.cell,
                 isMuted && styles.mutedCell,

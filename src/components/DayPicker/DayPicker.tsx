@@ -1,12 +1,11 @@
-import { useCallback, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, type LayoutRectangle } from 'react-native';
 import { getMonth } from '../../domain/dates';
 import { listTripDates, type Trip } from '../../domain/trip';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/locale.selectors';
 import { selectEntriesByDay } from '../../store/planItems.selectors';
-import { MAX_CONTENT_WIDTH } from '../../theme/layout';
+import { HorizontalList } from '../HorizontalList/HorizontalList';
 import { DayCell } from './DayCell';
 import { useStyles } from './style';
 
@@ -24,26 +23,14 @@ export function DayPicker({ trip, dayIndex, isInSheet, onChange }: DayPickerProp
     const styles = useStyles();
     const today = useAppSelector(selectToday);
     const entriesByDay = useAppSelector((state) => selectEntriesByDay(state, trip));
-    const viewportWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
-    const scrollRef = useRef<ScrollView>(null);
     const isMonthVisible = getMonth(trip.startDate) !== getMonth(trip.endDate);
 
-    const centerCell = useCallback(
-        ({ x, width }: LayoutRectangle) => {
-            const offset = Math.max(0, x + (width - viewportWidth) / 2);
-            scrollRef.current?.scrollTo({ x: offset, animated: false });
-        },
-        [viewportWidth],
-    );
-
     return (
-        <ScrollView
-            ref={scrollRef}
+        <HorizontalList
             role="radiogroup"
-            aria-label={t('days.day')}
-            horizontal
-            keyboardShouldPersistTaps="handled"
-            showsHorizontalScrollIndicator={false}
+            accessibilityLabel={t('days.day')}
+            visibleIndex={dayIndex}
+            shouldFillWidth
             style={[styles.viewport, isInSheet && styles.sheetViewport]}
             contentContainerStyle={[styles.cells, isInSheet && styles.sheetCells]}
         >
@@ -58,9 +45,8 @@ export function DayPicker({ trip, dayIndex, isInSheet, onChange }: DayPickerProp
                     isMonthVisible={isMonthVisible}
                     isMuted={isInSheet}
                     onSelect={onChange}
-                    onSelectedLayout={centerCell}
                 />
             ))}
-        </ScrollView>
+        </HorizontalList>
     );
 }

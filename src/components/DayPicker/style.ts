@@ -5,12 +5,11 @@ import { SHEET_PADDING } from '../Sheet/style';
 const DOT_SIZE = 5;
 
 export const useStyles = createStyleHook(({ colors, dark }) => ({
-    viewport: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN },
+    viewport: { marginHorizontal: -SCREEN_MARGIN },
     sheetViewport: { marginHorizontal: -SHEET_PADDING },
-    cells: { flexGrow: 1, gap: 6, paddingHorizontal: SCREEN_MARGIN },
+    cells: { gap: 6, paddingHorizontal: SCREEN_MARGIN },
     sheetCells: { paddingHorizontal: SHEET_PADDING },
     cell: {
-        flexGrow: 1,
         alignItems: 'center',
         justifyContent: 'center',
         minHeight: 68,

@@ -1,11 +1,12 @@
 import { memo, useDeferredValue, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { PARKS } from '../../catalog/parks';
 import { getMonth } from '../../domain/dates';
 import { buildParkCategories } from '../../domain/parkCategories';
 import type { ParkFilters } from '../../domain/parkFilters';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/locale.selectors';
+import { HorizontalList } from '../HorizontalList/HorizontalList';
 import { CategoryCard } from './CategoryCard';
 import { useStyles } from './style';
 
@@ -24,12 +25,7 @@ function CategoryRow({ onSelect }: ParkCategoriesProps): ReactNode {
     const styles = useStyles();
     const month = useAppSelector((state) => getMonth(selectToday(state)));
     return (
-        <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.row}
-        >
+        <HorizontalList contentContainerStyle={styles.row}>
             {buildParkCategories(PARKS, month).map((category) => (
                 <CategoryCard
                     key={category.id}
@@ -38,6 +34,6 @@ function CategoryRow({ onSelect }: ParkCategoriesProps): ReactNode {
                     onPress={() => onSelect(category.filters)}
                 />
             ))}
-        </ScrollView>
+        </HorizontalList>
     );
 }

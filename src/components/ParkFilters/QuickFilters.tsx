@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 import { memo, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { toggleItem } from '../../domain/collections';
 import type { ParkFilters } from '../../domain/parkFilters';
 import { useFormatter } from '../../store/hooks';
 import { Chip } from '../Chip/Chip';
+import { HorizontalList } from '../HorizontalList/HorizontalList';
 import type { FilterFieldProps } from './filterFieldProps';
 import { formatQuietMonth } from './filterLabels';
 import type { FilterSheetScope } from './FilterSheet';
@@ -32,15 +32,7 @@ export const QuickFilters = memo(function QuickFilters({
     const removableFilters = listRemovableFilters(filters, t);
 
     return (
-        // A new key returns the row to its start, where a chip was added. `scrollTo` cannot do
-        // that, because its right-to-left origin differs between the platforms.
-        <ScrollView
-            key={removableFilters.length}
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.quickFilters}
-        >
+        <HorizontalList contentContainerStyle={styles.quickFilters}>
             {removableFilters.map(({ label, changes }) => (
                 <ToggleChip
                     key={label}
@@ -69,7 +61,7 @@ export const QuickFilters = memo(function QuickFilters({
                 onPress={() => onChange({ isReservationRequired: !isReservationRequired })}
             />
             <MenuChip label={t('parkFilters.activity')} onPress={() => onOpenSheet('activity')} />
-        </ScrollView>
+        </HorizontalList>
     );
 });
 

@@ -1,9 +1,11 @@
-import { useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { HorizontalList } from '../HorizontalList/HorizontalList';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './style';
+import { TAB_LIST_ROLE } from './tabListRole';
 
 interface SegmentTabsProps<Value extends string> {
     tabs: { value: Value; label: string }[];
@@ -18,24 +20,12 @@ export function SegmentTabs<Value extends string>({
     onChange,
 }: SegmentTabsProps<Value>): ReactNode {
     const styles = useStyles();
-    const { width } = useWindowDimensions();
-    const scrollRef = useRef<ScrollView>(null);
-    const tabCenters = useRef(new Map<Value, number>());
-
-    useEffect(() => {
-        const center = tabCenters.current.get(value);
-        if (center !== undefined) {
-            scrollRef.current?.scrollTo({ x: Math.max(0, center - width / 2) });
-        }
-    }, [value, width]);
-
     return (
         <View style={styles.bar}>
-            <ScrollView
-                ref={scrollRef}
-                role="tablist"
-                horizontal
-                showsHorizontalScrollIndicator={false}
+            <HorizontalList
+                accessibilityRole={TAB_LIST_ROLE}
+                visibleIndex={tabs.findIndex((tab) => tab.value === value)}
+                shouldFillWidth
                 style={styles.scrollView}
                 contentContainerStyle={styles.tabs}
             >
@@ -48,9 +38,6 @@ export function SegmentTabs<Value extends string>({
                             aria-selected={isSelected}
                             haptic="selection"
                             onPress={() => onChange(tab.value)}
-                            onLayout={({ nativeEvent: { layout } }) =>
-                                tabCenters.current.set(tab.value, layout.x + layout.width / 2)
-                            }
                             style={styles.tab}
                         >
                             <Text
@@ -69,7 +56,7 @@ export function SegmentTabs<Value extends string>({
                         </Touchable>
                     );
                 })}
-            </ScrollView>
+            </HorizontalList>
         </View>
     );
 }

@@ -8,9 +8,8 @@ export const useStyles = createStyleHook(({ colors }) => ({
         backgroundColor: colors.canvas,
     },
     scrollView: CENTERED_COLUMN,
-    tabs: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
+    tabs: { paddingHorizontal: SCREEN_MARGIN },
     tab: {
-        flexGrow: 1,
         alignItems: 'center',
         justifyContent: 'center',
         minWidth: MIN_TOUCH_SIZE,

@@ -3,6 +3,6 @@ import { View } from 'react-native';
 import type { DirectionViewProps } from '../services';
 
 /** Unlike `I18nManager.forceRTL`, the `direction` style applies without a reload. */
-export function DeviceDirectionView({ direction, style, children }: DirectionViewProps): ReactNode {
-    return <View style={[style, { direction }]}>{children}</View>;
+export function DeviceDirectionView({ direction, style, ...props }: DirectionViewProps): ReactNode {
+    return <View {...props} style={[style, { direction }]} />;
 }
