@@ -1,3 +1,4 @@
+import type { View } from 'react-native';
 import type { Settings } from '../domain/settings';
 
 export type HapticKind = 'selection' | 'impact' | 'success' | 'error';
@@ -7,6 +8,7 @@ export interface System {
     /** Makes native dialogs and pickers follow the app's theme. */
     setColorScheme(theme: Settings['theme']): void;
     playHaptic(kind: HapticKind): void;
+    moveScreenReaderFocus(view: View): void;
     copyText(text: string): Promise<void>;
     shareText(text: string): Promise<void>;
     /** Opens `url` in another app. */

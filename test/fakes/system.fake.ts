@@ -21,6 +21,8 @@ export class FakeSystem implements System {
         this.haptics.push(kind);
     }
 
+    moveScreenReaderFocus(): void {}
+
     async copyText(text: string): Promise<void> {
         this.clipboardText = text;
     }

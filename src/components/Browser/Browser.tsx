@@ -61,7 +61,7 @@ export function Browser({ route: { params: page } }: ScreenProps<'Browser'>): Re
                 onGoBack={() => webViewRef.current?.goBack()}
             />
             {hasFailed ? (
-                <ScrollView aria-live="polite" contentContainerStyle={styles.failure}>
+                <ScrollView contentContainerStyle={styles.failure}>
                     <NeedsConnection
                         page={page}
                         message={t('browser.failedMessage')}

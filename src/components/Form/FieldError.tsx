@@ -1,5 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useAnnouncement } from '../../providers/useAnnouncement';
 import { Icon } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 import { useStyles } from './style';
@@ -12,10 +13,7 @@ interface FieldErrorProps {
 
 export function FieldError({ message, detail = '' }: FieldErrorProps): ReactNode {
     const styles = useStyles();
-
-    useEffect(() => {
-        AccessibilityInfo.announceForAccessibility(`${message} ${detail}`.trim());
-    }, [message, detail]);
+    useAnnouncement(`${message} ${detail}`.trim());
 
     return (
         <View accessible role="alert" style={styles.error}>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../providers/useAnnouncement';
 import { Button } from '../Button/Button';
 import { EmptyState } from '../EmptyState/EmptyState';
 import { HEADER_HEIGHT } from '../Screen/style';
@@ -11,9 +12,9 @@ export function MapFailure({ onRetry }: { onRetry(): void }): ReactNode {
     const { t } = useTranslation();
     const styles = useStyles();
     const insets = useSafeAreaInsets();
+    useAnnouncement(t('browser.needsConnection'));
     return (
         <ScrollView
-            aria-live="polite"
             contentContainerStyle={[
                 styles.failure,
                 { paddingBottom: insets.bottom + HEADER_HEIGHT },

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { MonthProfile } from '../../domain/monthProfile';
+import { useChangeAnnouncement } from '../../providers/useAnnouncement';
 import { useFormatter } from '../../store/hooks';
 import { IconButton } from '../Button/IconButton';
 import { Text } from '../Text/Text';
@@ -19,6 +20,9 @@ export function MonthPanel({ profile, onSelect }: MonthPanelProps): ReactNode {
     const styles = useStyles();
     const { month } = profile;
     const text = describeMonth(profile, formatter);
+    useChangeAnnouncement(
+        joinFacts(text.name, text.visitors, text.temperatures, text.precipitation),
+    );
     return (
         <View style={styles.panel}>
             <IconButton
@@ -28,7 +32,7 @@ export function MonthPanel({ profile, onSelect }: MonthPanelProps): ReactNode {
                 label={t('parkMonths.previousMonth')}
                 onPress={() => onSelect(month === 1 ? 12 : month - 1)}
             />
-            <View accessible aria-live="polite" style={styles.panelText}>
+            <View accessible style={styles.panelText}>
                 <Text preset="label" align="center">
                     {joinFacts(text.name, text.visitors)}
                 </Text>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getDisplayUrl } from '../../domain/links';
+import { useAnnouncement } from '../../providers/useAnnouncement';
 import { useSystemActions } from '../../providers/useSystemActions';
 import { Button } from '../Button/Button';
 import { ButtonRow } from '../Button/ButtonRow';
@@ -22,6 +23,7 @@ export function NeedsConnection({ page, message, onRetry }: NeedsConnectionProps
     const { t } = useTranslation();
     const styles = useStyles();
     const { copyText } = useSystemActions();
+    useAnnouncement(t('browser.needsConnection'));
     return (
         <EmptyState icon="wifi-off" title={t('browser.needsConnection')} message={message}>
             <View style={styles.linkPanel}>

@@ -3,11 +3,19 @@ import {
     BottomSheetView,
     type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import {
+    useCallback,
+    useEffect,
+    useLayoutEffect,
+    useRef,
+    type PropsWithChildren,
+    type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useServices } from '../../providers/ServicesProvider';
 import { useSheetRegistration } from '../../providers/SheetProvider';
 import { useShowToast } from '../../providers/ToastProvider';
 import { MAX_CONTENT_WIDTH } from '../../theme/layout';
@@ -46,6 +54,8 @@ export function Sheet({
     const insets = useSafeAreaInsets();
     const { width, height } = useWindowDimensions();
     const modalRef = useRef<BottomSheetModal>(null);
+    const dialogRef = useRef<View>(null);
+    const { system } = useServices();
     const showToast = useShowToast();
     useSheetRegistration();
 
@@ -64,6 +74,18 @@ export function Sheet({
         return () => subscription.remove();
     }, [onClose]);
 
+    // Without a dismissal, a modal that unmounts before it has started to open stays on screen.
+    useLayoutEffect(() => {
+        const modal = modalRef.current;
+        return () => modal?.dismiss();
+    }, []);
+
+    function focusWhenOpen(snapIndex: number): void {
+        if (snapIndex === 0 && dialogRef.current) {
+            system.moveScreenReaderFocus(dialogRef.current);
+        }
+    }
+
     // The modal also reports the dismissal that follows an unmount. By then `onClose` could close
     // the sheet that replaced this one.
     function closeIfMounted(): void {
@@ -81,18 +103,23 @@ export function Sheet({
         <BottomSheetModal
             ref={modalRef}
             accessible={false}
+            accessibilityLabel={null}
+            accessibilityRole={null}
             stackBehavior="push"
             enableContentPanningGesture={false}
             animationConfigs={SPRING}
             backdropComponent={SheetBackdrop}
             handleComponent={SheetHandle}
             backgroundComponent={renderBackground}
+            onChange={focusWhenOpen}
             onDismiss={closeIfMounted}
             style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
             backgroundStyle={styles.background}
         >
             <BottomSheetView>
                 <View
+                    ref={dialogRef}
+                    collapsable={false}
                     role="dialog"
                     aria-label={title}
                     onAccessibilityEscape={onClose}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TabRoutes } from '../../navigation/routes';
 import { Icon } from '../Icon/Icon';
+import { TAB_LIST_ROLE } from '../SegmentTabs/tabListRole';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './style';
@@ -26,7 +27,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
     return (
         <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-            <View role="tablist" style={styles.tabs}>
+            <View accessibilityRole={TAB_LIST_ROLE} collapsable={false} style={styles.tabs}>
                 {state.routes.map((route, index) => {
                     const { labelKey, icon } = TABS[route.name as keyof TabRoutes];
                     const isSelected = index === state.index;

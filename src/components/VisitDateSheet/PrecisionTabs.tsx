@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { getFirstDate, type PartialDate } from '../../domain/dates';
 import { DATE_PRECISIONS, truncateDate, type DatePrecision } from '../../domain/visitDateOptions';
 import { useFormatter } from '../../store/hooks';
+import { TAB_LIST_ROLE } from '../SegmentTabs/tabListRole';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './style';
@@ -23,7 +24,7 @@ export function PrecisionTabs({ date, value, onChange }: PrecisionTabsProps): Re
     const dateParts = DATE_PRECISIONS.map((precision) => truncateDate(date, precision));
 
     return (
-        <View role="tablist" style={styles.tabs}>
+        <View accessibilityRole={TAB_LIST_ROLE} collapsable={false} style={styles.tabs}>
             {DATE_PRECISIONS.map((precision, index) => {
                 const label = t(`visitDate.precisions.${precision}`);
                 const datePart = dateParts[index];

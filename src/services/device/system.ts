@@ -7,7 +7,7 @@ import {
     selectionAsync,
 } from 'expo-haptics';
 import { hide } from 'expo-splash-screen';
-import { Appearance, Linking, Share } from 'react-native';
+import { AccessibilityInfo, Appearance, Linking, Share } from 'react-native';
 import type { HapticKind, System } from '../system.service';
 
 const HAPTIC_PLAYERS: Record<HapticKind, () => Promise<void>> = {
@@ -26,6 +26,7 @@ export function createDeviceSystem(logError: (error: unknown) => void): System {
         playHaptic(kind) {
             HAPTIC_PLAYERS[kind]().catch(logError);
         },
+        moveScreenReaderFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
         async copyText(text) {
             await setStringAsync(text);
         },
