@@ -23,12 +23,23 @@ export type ParkRoutes = {
     GoogleMap: { parkId: string };
 };
 
+// From iOS 26 a swipe anywhere goes back, which would close a checkout page or interrupt a pan.
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
+
 export function renderParkScreens(): ReactNode {
     return (
         <>
             <Stack.Screen name="ParkDetail" getComponent={() => ParkDetail} />
-            <Stack.Screen name="Browser" getComponent={() => Browser} />
-            <Stack.Screen name="GoogleMap" getComponent={() => GoogleMap} />
+            <Stack.Screen
+                name="Browser"
+                getComponent={() => Browser}
+                options={EDGE_SWIPE_OPTIONS}
+            />
+            <Stack.Screen
+                name="GoogleMap"
+                getComponent={() => GoogleMap}
+                options={EDGE_SWIPE_OPTIONS}
+            />
         </>
     );
 }

@@ -49,7 +49,9 @@ export function createTextStyle(
     const { maxScale = MAX_FONT_SCALE, ...style }: PresetStyle = TEXT_PRESETS[preset];
     const scale = Math.min(fontScale, maxScale);
     const lineHeightScale = TALL_SCRIPT_LANGUAGES.includes(language) ? 1.15 : 1;
-    const isUppercase = preset === 'overline' && !CASELESS_LANGUAGES.includes(language);
+    // The native transform ignores the app's language, so it would drop the dot of a Turkish "i".
+    const isUppercase =
+        preset === 'overline' && !CASELESS_LANGUAGES.includes(language) && language !== 'tr';
     return {
         ...style,
         fontSize: Math.round(style.fontSize * scale),

@@ -9,7 +9,6 @@ import {
     type Ref,
 } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../theme/layout';
@@ -84,7 +83,7 @@ export function HeroScreen({
     }
 
     return (
-        <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+        <View style={styles.screen}>
             {isFocused && !isCollapsed && <StatusBar style="light" />}
             <View pointerEvents="box-none" style={styles.overlay}>
                 <View
@@ -102,7 +101,7 @@ export function HeroScreen({
             <Animated.ScrollView
                 ref={scrollRef}
                 scrollEventThrottle={16}
-                keyboardShouldPersistTaps="handled"
+                bounces={false}
                 onScroll={({ nativeEvent }) => trackScroll(nativeEvent.contentOffset.y)}
             >
                 <View onLayout={({ nativeEvent }) => (tabsTop.current = nativeEvent.layout.height)}>
@@ -122,6 +121,6 @@ export function HeroScreen({
                     {children}
                 </View>
             </Animated.ScrollView>
-        </KeyboardAvoidingView>
+        </View>
     );
 }

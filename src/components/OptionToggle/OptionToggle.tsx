@@ -13,6 +13,8 @@ interface OptionToggleProps<Value> {
     onChange(value: Value): void;
     /** For a toggle on a card or sheet. */
     isMuted?: boolean;
+    /** In Yoga, growing options make the toggle take all of the available width. */
+    isContentSized?: boolean;
     style?: StyleProp<ViewStyle>;
 }
 
@@ -22,6 +24,7 @@ export function OptionToggle<Value>({
     value,
     onChange,
     isMuted,
+    isContentSized,
     style,
 }: OptionToggleProps<Value>): ReactNode {
     const styles = useStyles();
@@ -40,7 +43,7 @@ export function OptionToggle<Value>({
                     isSelected={option.value === value}
                     isMuted={isMuted}
                     onPress={() => onChange(option.value)}
-                    style={styles.option}
+                    style={[styles.option, !isContentSized && styles.growingOption]}
                 />
             ))}
         </View>

@@ -10,5 +10,6 @@ export const useStyles = createStyleHook(({ colors }) => ({
         backgroundColor: colors.surface,
     },
     mutedTrack: { backgroundColor: colors.surfaceMuted },
-    option: { flexGrow: 1, paddingHorizontal: 12 },
+    option: { paddingHorizontal: 12 },
+    growingOption: { flexGrow: 1 },
 }));

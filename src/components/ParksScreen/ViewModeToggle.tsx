@@ -35,6 +35,7 @@ export const ViewModeToggle = memo(function ViewModeToggle({
     }
     return (
         <OptionToggle
+            isContentSized
             label={t('parks.viewMode')}
             options={VIEW_MODES.map((mode) => ({
                 value: mode,

@@ -39,6 +39,9 @@ export function Touchable({ onPress, haptic, style, ...props }: TouchableProps):
     return (
         <AnimatedPressable
             role="button"
+            // The delay keeps the start of a scroll from showing as a press.
+            unstable_pressDelay={50}
+            needsOffscreenAlphaCompositing={Boolean(props.disabled)}
             {...props}
             onPress={handlePress}
             onPressIn={() => animateScale(PRESSED_SCALE)}
