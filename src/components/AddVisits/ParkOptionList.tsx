@@ -6,6 +6,7 @@ import type { Park } from '../../domain/park';
 import type { ParkResult } from '../../domain/parkSearch';
 import type { VisitsByParkId } from '../../domain/progress';
 import { EmptyState } from '../EmptyState/EmptyState';
+import { ListCell } from '../ListCell/ListCell';
 import { useParkSearch } from '../ParkSearch/useParkSearch';
 import { SearchField } from '../SearchField/SearchField';
 import { SectionHeader } from '../SectionHeader/SectionHeader';
@@ -83,6 +84,7 @@ export function ParkOptionList({
                 keyExtractor={(item) => (item.type === 'park' ? item.park.id : item.type)}
                 getItemType={(item) => item.type}
                 renderItem={renderItem}
+                CellRendererComponent={ListCell}
                 keyboardDismissMode="on-drag"
                 keyboardShouldPersistTaps="handled"
                 maintainVisibleContentPosition={{ disabled: true }}

@@ -5,7 +5,7 @@ import type { VisitDate } from '../../domain/visitDates';
 import { useFormatter, useIsLargeText } from '../../store/hooks';
 import { Button } from '../Button/Button';
 import { IconButton } from '../Button/IconButton';
-import { Icon } from '../Icon/Icon';
+import { Checkbox } from '../Checkbox/Checkbox';
 import { ParkBadge } from '../ParkBadge/ParkBadge';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
@@ -52,12 +52,14 @@ export const ParkOptionRow = memo(function ParkOptionRow({
                 onPress={() => onChange(park.id, !isSelected)}
                 style={[styles.checkbox, isLargeText && styles.stackedCheckbox]}
             >
-                <Icon
-                    name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
-                    size={24}
-                    color={isSelected ? 'positiveText' : 'outline'}
-                />
-                <ParkBadge parkId={park.id} isEarned={isVisited || isSelected} size={BADGE_SIZE} />
+                <Checkbox isChecked={isSelected} />
+                {!isLargeText && (
+                    <ParkBadge
+                        parkId={park.id}
+                        isEarned={isVisited || isSelected}
+                        size={BADGE_SIZE}
+                    />
+                )}
                 <View style={styles.rowText}>
                     <Text preset="headline">{park.name}</Text>
                     <Text

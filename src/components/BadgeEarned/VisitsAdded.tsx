@@ -34,7 +34,9 @@ export function VisitsAdded({ navigation, route }: ScreenProps<'VisitsAdded'>): 
             secondaryAction={
                 <Button
                     variant="textOnBrand"
-                    label={t('sharePassport.title')}
+                    icon="export-variant"
+                    label={t('passport.share')}
+                    aria-label={t('sharePassport.title')}
                     onPress={() => navigation.replace('SharePassport')}
                 />
             }

@@ -21,6 +21,7 @@ export function BadgeRow({ parkIds, isFirst, isLast, onSelectPark }: BadgeRowPro
                 styles.row,
                 isFirst ? styles.firstRow : styles.followingRow,
                 isLast && styles.lastRow,
+                isFirst && isLast && styles.onlyRow,
             ]}
         >
             {parkIds.map((parkId, columnIndex) => (

@@ -13,6 +13,7 @@ export const useStyles = createStyleHook(({ colors }) => ({
         borderBottomStartRadius: RADII.card,
         borderBottomEndRadius: RADII.card,
     },
+    onlyRow: { justifyContent: 'center' },
     cell: { alignItems: 'center', paddingHorizontal: 2, paddingVertical: 7 },
     name: { maxWidth: '100%', marginTop: 5, fontWeight: '500' },
     earnedName: { fontWeight: '600' },

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Park } from '../../domain/park';
 import type { Visit } from '../../domain/visit';
-import { useAppSelector, useFormatter } from '../../store/hooks';
-import { selectEarnedParkIds } from '../../store/visits.selectors';
+import { useFormatter } from '../../store/hooks';
 import { IconButton } from '../Button/IconButton';
 import { ParkBadge } from '../ParkBadge/ParkBadge';
 import { Text } from '../Text/Text';
@@ -15,13 +14,14 @@ const BADGE_HEIGHT_FRACTION = 0.24;
 interface BadgeHeaderProps {
     park: Park;
     visit: Visit | undefined;
+    /** 1 for the badge that was earned first. */
+    position: number;
     onClose(): void;
 }
 
-export function BadgeHeader({ park, visit, onClose }: BadgeHeaderProps): ReactNode {
+export function BadgeHeader({ park, visit, position, onClose }: BadgeHeaderProps): ReactNode {
     const { t, formatStates, joinFacts } = useFormatter();
     const styles = useStyles();
-    const position = useAppSelector(selectEarnedParkIds).indexOf(park.id) + 1;
     const size = Math.min(MAX_BADGE_SIZE, useWindowDimensions().height * BADGE_HEIGHT_FRACTION);
 
     return (

@@ -4,6 +4,7 @@ import { getPark } from '../../catalog/parks';
 import type { VisitDate } from '../../domain/visitDates';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector, useFormatter } from '../../store/hooks';
+import { selectEarnedParkIds } from '../../store/visits.selectors';
 import { Button } from '../Button/Button';
 import { ListCard } from '../Card/ListCard';
 import { Sheet } from '../Sheet/Sheet';
@@ -30,6 +31,7 @@ export function BadgeSheet({ parkId, onClose }: BadgeSheetProps): ReactNode {
     const navigation = useAppNavigation();
     const { markVisited, unmarkVisited } = useVisitActions();
     const visit = useAppSelector((state) => state.visits[parkId]);
+    const position = useAppSelector(selectEarnedParkIds).indexOf(parkId) + 1;
     const [mode, setMode] = useState<Mode>({ name: 'view' });
     const park = getPark(parkId);
     const hasReturnVisits = visit !== undefined && visit.returnVisitDates.length > 0;
@@ -56,14 +58,14 @@ export function BadgeSheet({ parkId, onClose }: BadgeSheetProps): ReactNode {
             <EditVisitDateSheet
                 visit={visit}
                 date={mode.date}
-                canRemove={hasReturnVisits}
+                isRemovable={hasReturnVisits}
                 onClose={closeDateSheet}
             />
         );
     }
     return (
         <Sheet decoration={<BadgeBackdrop isEarned={visit !== undefined} />} onClose={onClose}>
-            <BadgeHeader park={park} visit={visit} onClose={onClose} />
+            <BadgeHeader park={park} visit={visit} position={position} onClose={onClose} />
             {visit ? (
                 <>
                     <VisitDateList

@@ -8,6 +8,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectVisitsByParkId } from '../../store/visits.selectors';
 import { AdBanner } from '../AdBanner/AdBanner';
 import { useBadgeColumns } from '../BadgeGrid/useBadgeColumns';
+import { ListCell } from '../ListCell/ListCell';
 import { useTabScroll } from '../Screen/useTabScroll';
 import { buildListItems, getItemKey, type ListItem } from './listItems';
 import { PassportHeader } from './PassportHeader';
@@ -72,6 +73,7 @@ export const PassportList = memo(function PassportList({
                 keyExtractor={getItemKey}
                 getItemType={(item) => item.type}
                 renderItem={renderItem}
+                CellRendererComponent={ListCell}
                 maintainVisibleContentPosition={{ disabled: true }}
                 contentContainerStyle={styles.content}
                 ListFooterComponent={AdBanner}

@@ -1,6 +1,6 @@
+import { getPark } from '../../catalog/parks';
 import { getYear } from '../../domain/dates';
 import type { Progress } from '../../domain/progress';
-import { getPark } from '../../catalog/parks';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectToday } from '../../store/locale.selectors';
 import { selectNextTrip } from '../../store/visits.selectors';

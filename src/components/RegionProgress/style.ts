@@ -14,8 +14,8 @@ export const useStyles = createStyleHook(({ colors }) => ({
     },
     fullWidthRegion: { flexBasis: '100%' },
     selectedRegion: { backgroundColor: colors.surfaceMuted },
-    labels: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-    name: { flex: 1 },
+    labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 4 },
+    name: { flexGrow: 1, flexShrink: 1 },
     track: {
         flexDirection: 'row',
         height: 6,

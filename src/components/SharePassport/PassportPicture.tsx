@@ -8,11 +8,10 @@ import { ContourLines } from '../ContourLines/ContourLines';
 import { ParkMap } from '../ParkMap/ParkMap';
 import { ProgressRing } from '../ProgressRing/ProgressRing';
 import { Text } from '../Text/Text';
+import { Wordmark } from '../Wordmark/Wordmark';
 import { ScaleToFit } from './ScaleToFit';
 import { PICTURE_PADDING, PICTURE_SIZE, useStyles } from './style';
 
-/** The wordmark is a logo, so it is not translated. */
-const WORDMARK = 'Parkward';
 const RING_SIZE = 84;
 const MAP_LABEL_HEIGHT = 20;
 const MAX_MOSAIC_HEIGHT = 210;
@@ -58,9 +57,7 @@ export function PassportPicture({ ref }: { ref: Ref<View> }): ReactNode {
                     maxHeight={visitCount === 1 ? SINGLE_BADGE_HEIGHT : MAX_MOSAIC_HEIGHT}
                 />
             </View>
-            <Text preset="wordmark" color="brandHighlight" align="center" style={styles.wordmark}>
-                {WORDMARK}
-            </Text>
+            <Wordmark style={styles.wordmark} />
         </View>
     );
 }

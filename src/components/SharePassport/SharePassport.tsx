@@ -6,7 +6,7 @@ import { TextEnvironmentProvider } from '../../providers/TextEnvironmentProvider
 import { useSystemActions } from '../../providers/useSystemActions';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectProgress } from '../../store/visits.selectors';
-import { DARK_THEME } from '../../theme/theme';
+import { SHARED_PICTURE_THEME } from '../../theme/passportColors';
 import { Button } from '../Button/Button';
 import { FormFooter } from '../EditorScreen/FormFooter';
 import { CompactHeader } from '../Screen/CompactHeader';
@@ -44,7 +44,7 @@ export function SharePassport(): ReactNode {
             >
                 <ScaleToFit {...PICTURE_SIZE}>
                     <View aria-hidden style={styles.previewFrame}>
-                        <ThemeProvider value={DARK_THEME}>
+                        <ThemeProvider value={SHARED_PICTURE_THEME}>
                             <TextEnvironmentProvider fixedFontScale={1}>
                                 <PassportPicture ref={pictureRef} />
                             </TextEnvironmentProvider>

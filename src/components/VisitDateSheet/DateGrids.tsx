@@ -14,6 +14,9 @@ import { selectToday } from '../../store/locale.selectors';
 import { OptionGrid } from './OptionGrid';
 import { useStyles } from './style';
 
+/** The length of a decade's label varies by language: "1930s", "1930-talet". */
+const DECADE_CHARACTER_WIDTH = 8.4;
+
 interface DateGridProps {
     value: PartialDate | null;
     onChange(value: PartialDate): void;
@@ -25,26 +28,29 @@ export function YearGrid({ value, onChange }: DateGridProps): ReactNode {
     const styles = useStyles();
     const today = useAppSelector(selectToday);
     const [decade, setDecade] = useState(() => findNearestDecade(value ?? today, today));
+    const decadeOptions = listDecades(today).map((year) => ({
+        value: String(year),
+        label: t('visitDate.decade', { year }),
+    }));
+    const yearOptions = listDecadeYears(decade).map((year) => ({
+        value: year,
+        label: formatPartialDate(year),
+        isDisabled: isFutureDate(year, today),
+    }));
+
     return (
         <>
             <OptionGrid
                 isPlain
-                options={listDecades(today).map((year) => ({
-                    value: String(year),
-                    label: t('visitDate.decade', { year }),
-                }))}
+                options={decadeOptions}
                 value={String(decade)}
-                labelWidth={42}
+                labelWidth={t('visitDate.decade', { year: decade }).length * DECADE_CHARACTER_WIDTH}
                 maxColumnCount={5}
                 onChange={(year) => setDecade(Number(year))}
             />
             <View style={styles.divider} />
             <OptionGrid
-                options={listDecadeYears(decade).map((year) => ({
-                    value: year,
-                    label: formatPartialDate(year),
-                    isDisabled: isFutureDate(year, today),
-                }))}
+                options={yearOptions}
                 value={value}
                 labelWidth={42}
                 maxColumnCount={5}

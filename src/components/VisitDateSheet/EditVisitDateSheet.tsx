@@ -10,16 +10,16 @@ interface EditVisitDateSheetProps {
     visit: Visit;
     /** The date of `visit` to edit. */
     date: VisitDate;
+    isRemovable?: boolean;
     onSaved?(date: VisitDate): void;
     onClose(): void;
-    canRemove?: boolean;
 }
 
 /** Edits one stored date. The sheet stays open when the write fails. */
 export function EditVisitDateSheet({
     visit,
     date,
-    canRemove,
+    isRemovable,
     onSaved,
     onClose,
 }: EditVisitDateSheetProps): ReactNode {
@@ -46,7 +46,7 @@ export function EditVisitDateSheet({
             initialDate={date}
             isDateOptional={date === visit.visitedOn}
             onSave={(nextDate) => void saveDate(nextDate)}
-            onRemove={canRemove ? () => void removeDate() : undefined}
+            onRemove={isRemovable ? () => void removeDate() : undefined}
             onClose={onClose}
         />
     );

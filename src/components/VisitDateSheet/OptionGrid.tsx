@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useTextEnvironment } from '../../providers/TextEnvironmentProvider';
 import { MAX_CONTENT_WIDTH } from '../../theme/layout';
+import { MAX_FONT_SCALE } from '../../theme/typography';
 import { SHEET_PADDING } from '../Sheet/style';
 import { GridOption, type Option } from './GridOption';
 import { useStyles } from './style';
@@ -28,7 +29,7 @@ export function OptionGrid({
     onChange,
 }: OptionGridProps): ReactNode {
     const styles = useStyles();
-    const { fontScale } = useTextEnvironment();
+    const fontScale = Math.min(useTextEnvironment().fontScale, MAX_FONT_SCALE);
     const gridWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * SHEET_PADDING;
     const optionWidth = labelWidth * fontScale + OPTION_PADDING;
     const columnCount = Math.max(1, Math.min(maxColumnCount, Math.floor(gridWidth / optionWidth)));

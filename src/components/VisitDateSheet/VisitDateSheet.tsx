@@ -1,7 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { getPark } from '../../catalog/parks';
+import { isFutureDate } from '../../domain/visitDateOptions';
 import type { VisitDate } from '../../domain/visitDates';
-import { useFormatter } from '../../store/hooks';
+import { useAppSelector, useFormatter, useIsLargeText } from '../../store/hooks';
+import { selectToday } from '../../store/locale.selectors';
 import { Button } from '../Button/Button';
 import { ButtonRow } from '../Button/ButtonRow';
 import { Sheet } from '../Sheet/Sheet';
@@ -30,7 +32,13 @@ export function VisitDateSheet({
 }: VisitDateSheetProps): ReactNode {
     const { t, joinFacts } = useFormatter();
     const styles = useStyles();
+    const isLargeText = useIsLargeText();
+    const today = useAppSelector(selectToday);
     const [date, setDate] = useState(initialDate);
+    // With large text, two fixed buttons would leave too little space for the picker.
+    const noDateButton = isDateOptional && (
+        <Button variant="muted" label={t('visitDate.noDate')} onPress={() => onSave(null)} />
+    );
 
     return (
         <Sheet
@@ -38,16 +46,10 @@ export function VisitDateSheet({
             onClose={onClose}
             footer={
                 <ButtonRow>
-                    {isDateOptional && (
-                        <Button
-                            variant="muted"
-                            label={t('visitDate.noDate')}
-                            onPress={() => onSave(null)}
-                        />
-                    )}
+                    {!isLargeText && noDateButton}
                     <Button
                         label={t('visitDate.save')}
-                        disabled={date === null}
+                        disabled={date === null || isFutureDate(date, today)}
                         onPress={() => onSave(date)}
                     />
                 </ButtonRow>
@@ -57,6 +59,7 @@ export function VisitDateSheet({
                 {joinFacts(getPark(parkId).name, t('visitDate.hint'))}
             </Text>
             <PartialDatePicker value={date} onChange={setDate} />
+            {isLargeText && noDateButton}
             {onRemove && (
                 <Button
                     variant="destructiveText"

@@ -8,12 +8,12 @@ const PANEL_HEIGHT = 5 * MIN_TOUCH_SIZE;
 
 export const useStyles = createStyleHook(({ colors }) => ({
     hint: { marginTop: -10 },
-    tabs: { flexDirection: 'row', gap: 2 * OPTION_INSET },
+    tabs: { flexDirection: 'row', flexWrap: 'wrap', gap: 2 * OPTION_INSET },
     tab: {
         flexGrow: 1,
-        flexShrink: 1,
         minWidth: '30%',
-        paddingHorizontal: 10,
+        paddingStart: 10,
+        paddingEnd: 6,
         paddingVertical: 7,
         borderWidth: 2,
         borderRadius: RADII.card,
