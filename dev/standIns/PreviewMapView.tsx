@@ -6,8 +6,8 @@ import { Pill } from '../../src/components/Pill/Pill';
 import type { MapViewProps } from '../../src/services/map.service';
 import type { PreviewOptions } from '../previewOptions';
 
-/** `null`: the tiles never load. */
-const LOAD_DURATIONS_MS = { online: 200, slow: 8000, failing: null, offline: null };
+/** `null`: the tiles never load. An offline preview opens the map only after it reconnects. */
+const LOAD_DURATIONS_MS = { online: 200, slow: 8000, failing: null, offline: 200 };
 
 const LIGHT_PALETTE = { land: '#F1EFE6', forest: '#CBE6CF', water: '#A5D4E8', road: '#FFFFFF' };
 const DARK_PALETTE = { land: '#1B2A31', forest: '#1B3F38', water: '#17405A', road: '#4A5F68' };

@@ -12,20 +12,21 @@ import { PreviewWebPage } from './PreviewWebPage';
 
 type LoadEvent = { delayMs: number; result: number | 'failure' };
 
-const FAILED_LOAD: LoadEvent[] = [{ delayMs: 300, result: 'failure' }];
+const FAST_LOAD: LoadEvent[] = [
+    { delayMs: 50, result: 0.4 },
+    { delayMs: 300, result: 1 },
+];
 
 /** A numeric `result` is the progress. */
 const LOAD_EVENTS: Record<PreviewOptions['network'], LoadEvent[]> = {
-    online: [
-        { delayMs: 50, result: 0.4 },
-        { delayMs: 300, result: 1 },
-    ],
+    online: FAST_LOAD,
+    // An offline preview opens the browser only after `fakes.network.setOnline(true)`.
+    offline: FAST_LOAD,
     slow: [
         { delayMs: 200, result: 0.4 },
         { delayMs: 12_000, result: 1 },
     ],
-    failing: FAILED_LOAD,
-    offline: FAILED_LOAD,
+    failing: [{ delayMs: 300, result: 'failure' }],
 };
 
 /** Returns a stand-in that emits the events of a page load and sends no request. */

@@ -39,7 +39,9 @@ const PROSE_LOADERS: Record<Exclude<Language, 'en'>, () => ProseTable> = {
 
 /** Equal arguments return the same object. */
 export const getLocalizedPark = weakMapMemoize((parkId: string, language: Language): Park =>
-    mapParkProse(getPark(parkId), createProseTransform(language)),
+    language === 'en'
+        ? getPark(parkId)
+        : mapParkProse(getPark(parkId), createProseTransform(language)),
 );
 
 export function localizeBookingRule(rule: BookingRule, language: Language): BookingRule {
