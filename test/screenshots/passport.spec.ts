@@ -4,6 +4,7 @@ import { getButton, scrollContent } from '../browser/preview';
 import { defineScreenshots, t } from './capture';
 
 const REVEAL_DURATION_MS = 1100;
+const SHEET_ANIMATION_MS = 1000;
 const MAX_SCROLL_STEP_COUNT = 60;
 
 const openPassport = (page: Page) => page.getByRole('tab', { name: t('tabs.passport') }).click();
@@ -32,6 +33,8 @@ async function pressListButton(page: Page, name: string | RegExp) {
 }
 
 async function selectYear(page: Page, year: number) {
+    // A click during the animation scrolls the sheet's clipped container, which displaces it.
+    await page.waitForTimeout(SHEET_ANIMATION_MS);
     await getRadio(page, t('visitDate.decade', { year: year - (year % 10) })).click();
     await getRadio(page, String(year)).click();
 }
