@@ -13,6 +13,7 @@ const NO_BOOKING_WINDOW = {
     bookingRuleId: null,
     releaseId: null,
     tripDayIndex: null,
+    arrivalDate: null,
     opensOn: null,
     closesOn: null,
     closesAt: null,

@@ -25,6 +25,8 @@ test('writes the latest content date and the evidence counts to meta.json', () =
     expect(JSON.parse(readText(rootDirectory, 'src/catalog/data/meta.json'))).toEqual({
         contentVersion: '2026.12',
         contentDate: '2026-12-01',
+        bookingRuleCounts: { official: 1, secondary: 0 },
+        entryStatusCounts: { official: 0, secondary: 1 },
         hikeCounts: { official: 1, secondary: 1 },
         driveCounts: { official: 0, secondary: 0 },
     });

@@ -22,6 +22,10 @@ test('omits the provenance', () => {
     expect(readRules([BOOKING_RULE])[0]).not.toHaveProperty('provenance');
 });
 
+test('keeps the sourceYear of the provenance', () => {
+    expect(readRules([BOOKING_RULE])[0]?.sourceYear).toBe(2026);
+});
+
 test('rejects a duplicate rule id', () => {
     expect(() => readRules([BOOKING_RULE, BOOKING_RULE])).toThrow(
         'Duplicate id "exme-juniper-campground"',

@@ -58,10 +58,10 @@ function findRuleProblems(rule: BookingRule, parkIds: string[]): string[] {
     ];
 }
 
-/** Reads and validates the booking rules, without their `provenance`. */
+/** Reads and validates the booking rules. Of `provenance`, only `sourceYear` is kept. */
 export function readBookingRules(rootDirectory: string, parkIds: string[]): BookingRule[] {
     const rules = readJson(rootDirectory, BOOKING_RULES_PATH, bookingRulesSchema).map(
-        ({ provenance, ...rule }) => rule,
+        ({ provenance, ...rule }) => ({ ...rule, sourceYear: provenance.sourceYear }),
     );
     const problems = [
         ...findDuplicates(rules.map(({ id }) => id)).map((id) => `Duplicate id "${id}"`),

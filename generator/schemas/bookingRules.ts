@@ -76,7 +76,7 @@ const bookingRuleSchema = v.strictObject({
     evidence: evidenceSchema,
     checkedOn: localDateSchema,
     officialUrl: httpsUrlSchema,
-    /** For maintainers only: the build omits it from the catalog. */
+    /** For maintainers: the build copies only `sourceYear` to the catalog. */
     provenance: v.strictObject({
         sourceYear: positiveIntegerSchema,
         sourceUrls: v.pipe(v.array(v.pipe(v.string(), v.url())), v.minLength(1)),

@@ -15,12 +15,13 @@ const rateSchema = v.strictObject({
     kind: v.picklist(ENTRY_MODES),
     usd: positiveNumberSchema,
     validDays: v.optional(positiveIntegerSchema),
+    motorcycleCount: v.optional(positiveIntegerSchema),
     season: v.optional(v.strictObject({ from: monthDaySchema, to: monthDaySchema })),
 });
 
 const parkFeeRuleSchema = v.strictObject({
     validDays: v.optional(positiveIntegerSchema),
-    /** The season or validity of imported rates, each matched by `kind` and `usd`. */
+    /** The season, validity or capacity of imported rates, each matched by `kind` and `usd`. */
     classifiedRates: v.optional(v.array(rateSchema)),
     /** Rates that the NPS API does not list as rows. */
     additionalRates: v.optional(v.array(rateSchema)),

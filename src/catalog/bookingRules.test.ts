@@ -1,8 +1,8 @@
 import { getBookingRule, listBookableRules } from './bookingRules';
 
-test('omits the rule of a closed campground', () => {
-    const { id, parkId } = getBookingRule('sequ-dorst-creek-campground');
-    expect(listBookableRules(parkId).map((rule) => rule.id)).not.toContain(id);
+test('marks the rule of a closed campground as an estimate', () => {
+    const rule = listBookableRules('sequ').find(({ id }) => id === 'sequ-dorst-creek-campground');
+    expect(rule).toMatchObject({ isClosed: true, needsRecheck: true });
 });
 
 test('gives a rule without a season the season of its campground', () => {

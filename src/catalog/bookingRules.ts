@@ -24,19 +24,14 @@ export function getBookingRule(bookingRuleId: string): BookingRule {
 }
 
 /**
- * Returns the rules of `parkId`, except those of closed campgrounds. A rule without a season takes
- * the season of its campground.
+ * Returns the rules of `parkId`, joined with their campgrounds. A rule without a season takes that
+ * of its campground, and the windows of a closed campground are estimates.
  */
 export function listBookableRules(parkId: string): BookingRule[] {
-    return (rulesByParkId.get(parkId) ?? []).flatMap((rule) => {
-        const campground = findRuleCampground(getPark(parkId), rule);
-        if (campground?.isClosed) {
-            return [];
-        }
-        if (rule.season || !campground?.seasonRange) {
-            return [rule];
-        }
-        return [{ ...rule, season: { ...campground.seasonRange, year: null } }];
+    return (rulesByParkId.get(parkId) ?? []).map((rule) => {
+        const { seasonRange, isClosed = false } = findRuleCampground(getPark(parkId), rule) ?? {};
+        const season = rule.season ?? (seasonRange ? { ...seasonRange, year: null } : null);
+        return { ...rule, season, isClosed, needsRecheck: rule.needsRecheck || isClosed };
     });
 }
 

@@ -62,10 +62,36 @@ describe('parseBackup', () => {
         expect(parseBackup(text, PARK_IDS).reservations).toEqual([reservation]);
     });
 
-    test('reads absent optional arrays as empty', () => {
-        const text = buildBackupText({ planItems: undefined, packingItems: null });
+    test.each([undefined, null])('reads arrays that are %s as empty', (value) => {
+        const text = buildBackupText({
+            trips: value,
+            reservations: value,
+            visits: value,
+            planItems: value,
+            packingItems: value,
+        });
 
-        expect(parseBackup(text, PARK_IDS)).toMatchObject({ planItems: [], packingItems: [] });
+        expect(parseBackup(text, PARK_IDS)).toMatchObject({
+            trips: [],
+            reservations: [],
+            visits: [],
+            planItems: [],
+            packingItems: [],
+        });
+    });
+
+    test('removes zero seconds from a dateTime', () => {
+        const text = buildReservationText({
+            at: { dateTime: '2027-07-17T10:00:00', timeZone: 'UTC' },
+        });
+
+        expect(parseBackup(text, PARK_IDS).reservations[0]?.at?.dateTime).toBe('2027-07-17T10:00');
+    });
+
+    test('defaults the updatedAt of a visit to its createdAt', () => {
+        const text = buildBackupText({ visits: [{ parkId: 'arch', createdAt: NOW }] });
+
+        expect(parseBackup(text, PARK_IDS).visits[0]?.updatedAt).toBe(NOW);
     });
 
     test('drops device ids and other unknown fields', () => {
@@ -94,7 +120,7 @@ describe('parseBackup', () => {
         ['a newer version', 'newerVersion', buildBackupText({ version: 2, trips: {} })],
         ['a version that is text', 'invalidField', buildBackupText({ version: '1' })],
         ['version 0', 'invalidField', buildBackupText({ version: 0 })],
-        ['an absent trips array', 'invalidField', buildBackupText({ trips: undefined })],
+        ['trips that is not an array', 'invalidField', buildBackupText({ trips: {} })],
         ['a null record', 'invalidField', buildBackupText({ trips: [null] })],
         ['a URL that is not https', 'invalidField', buildReservationText({ url: 'tel:911' })],
         ['a trip to an unknown park', 'unknownPark', buildTripText({ parkId: 'chir' })],

@@ -24,13 +24,18 @@ const headerSchema = v.object({
     version: v.optional(v.unknown()),
 });
 
+const backupVisitSchema = v.pipe(
+    v.object({ ...visitSchema.entries, updatedAt: v.nullish(instantSchema) }),
+    v.transform((visit) => ({ ...visit, updatedAt: visit.updatedAt ?? visit.createdAt })),
+);
+
 const backupSchema = v.object({
     format: v.literal(BACKUP_FORMAT),
     version: v.literal(BACKUP_VERSION),
     exportedAt: v.nullish(instantSchema, null),
-    trips: v.array(tripSchema),
-    reservations: v.array(reservationSchema),
-    visits: v.array(visitSchema),
+    trips: v.nullish(v.array(tripSchema), () => []),
+    reservations: v.nullish(v.array(reservationSchema), () => []),
+    visits: v.nullish(v.array(backupVisitSchema), () => []),
     planItems: v.nullish(v.array(planItemSchema), () => []),
     packingItems: v.nullish(v.array(packingItemSchema), () => []),
 });

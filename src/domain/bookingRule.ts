@@ -46,7 +46,11 @@ export interface BookingRule {
     releases: BookingRelease[];
     note: string | null;
     needsRecheck: boolean;
+    /** The rule's campground was closed when last checked. Set by `listBookableRules`. */
+    isClosed?: boolean;
     evidence: Evidence;
     checkedOn: LocalDate;
+    /** The year of the newest source, which can be earlier than that of `checkedOn`. */
+    sourceYear: number;
     officialUrl: string;
 }

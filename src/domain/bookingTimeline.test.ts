@@ -90,3 +90,15 @@ test('skips a permit that was confirmed under the name of its rule', () => {
     const permit = buildReservation(yosemiteTrip, { name: 'Half Dome', confirmation: 'A1' });
     expect(listNames(getTimeline(yosemiteTrip, [permit]).primaryRows)).not.toContain('Half Dome');
 });
+
+describe('a closed campground', () => {
+    const { rows, primaryRows } = getTimeline(buildTrip({ parkId: 'mora' }), [], '2027-01-01');
+
+    test('has its own row', () => {
+        expect(listNames(rows)).toContain('Ohanapecosh Campground');
+    });
+
+    test('is not a primary row', () => {
+        expect(listNames(primaryRows)).not.toContain('Ohanapecosh Campground');
+    });
+});

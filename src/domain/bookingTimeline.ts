@@ -61,12 +61,16 @@ export function buildTimeline(
 }
 
 /**
- * Returns `false` when a confirmed reservation makes `opening` unnecessary: a stay of the same
- * type, or the same one-day booking on the same day. An opening that is marked to book is needed.
+ * Returns `false` for a closed campground, and when a confirmed reservation makes `opening`
+ * unnecessary: a stay of the same type, or the same one-day booking on the same day. An opening that
+ * is marked to book is needed. `reservations` must omit those for other dates or another park.
  */
 export function isStillNeeded(opening: BookingOpening, reservations: Reservation[]): boolean {
     if (opening.reservation) {
         return !hasConfirmation(opening.reservation);
+    }
+    if (opening.rule.isClosed) {
+        return false;
     }
     return !reservations.some((other) => hasConfirmation(other) && isSubstitute(other, opening));
 }
@@ -89,6 +93,8 @@ function groupOpenings(
     const groups = groupByKey(openings, ({ rule, release, window, tripDayIndex }) =>
         JSON.stringify([
             rule.type,
+            // A closed campground has its own row, which shows its closure note.
+            rule.isClosed && rule.id,
             release.timeBasis,
             tripDayIndex,
             { ...window, releaseId: null },

@@ -9,8 +9,9 @@ import {
 } from '../../test/support/bookings';
 import { buildTrip } from '../../test/support/builders';
 import { BOOKING_RULES, listBookableRules } from '../catalog/bookingRules';
+import { getPark } from '../catalog/parks';
 import { listDayOpenings } from './bookingOpenings';
-import { canRemind, isPausedBooking, moveBooking, recomputeBooking } from './computedBookings';
+import { canRemind, isPausedBooking, realignBooking, recomputeBooking } from './computedBookings';
 import { addDays } from './dates';
 import { reservationSchema, type Reservation } from './reservation';
 import type { Trip } from './trip';
@@ -21,7 +22,12 @@ const buildParkTrip = (parkId: string, startDate: string) =>
     buildTrip({ parkId, startDate, endDate: addDays(startDate, 3) });
 
 const recomputeForTrip = (reservation: Reservation, trip: Trip) =>
-    recomputeBooking(reservation, trip, listBookableRules(trip.parkId));
+    recomputeBooking(
+        reservation,
+        trip,
+        listBookableRules(trip.parkId),
+        getPark(trip.parkId).timeZone,
+    );
 
 describe('recomputeBooking', () => {
     test('moves the opening time with the trip', () => {
@@ -117,32 +123,54 @@ describe('recomputeBooking', () => {
     });
 });
 
-describe('moveBooking', () => {
-    const pendingBooking = buildComputedBooking(HALF_DOME, yosemiteTrip, { dayIndex: 1 });
-    const confirmedBooking = { ...pendingBooking, confirmation: 'A1' };
+describe('recomputeBooking for a confirmed booking', () => {
+    const booking = buildComputedBooking(HALF_DOME, yosemiteTrip, {
+        dayIndex: 1,
+        confirmation: 'A1',
+    });
+    const augustTrip = buildParkTrip('yose', '2027-08-20');
 
-    const moveTripStart = (reservation: Reservation, startDate: string) =>
-        moveBooking(
-            reservation,
-            yosemiteTrip,
-            { ...yosemiteTrip, startDate },
-            listBookableRules('yose'),
+    test('keeps its calendar date within the trip', () => {
+        expect(recomputeForTrip(booking, buildParkTrip('yose', '2027-07-15')).tripDayIndex).toBe(3);
+    });
+
+    test.each([
+        ['other dates', augustTrip],
+        ['another park', buildParkTrip('zion', '2027-07-17')],
+    ])(
+        'keeps arrivalDate but no trip day or window after a move to %s',
+        (_description, movedTrip) => {
+            expect(recomputeForTrip(booking, movedTrip)).toMatchObject({
+                arrivalDate: '2027-07-18',
+                tripDayIndex: null,
+                opensOn: null,
+            });
+        },
+    );
+
+    test('restores it when the trip moves back', () => {
+        expect(recomputeForTrip(recomputeForTrip(booking, augustTrip), yosemiteTrip)).toEqual(
+            booking,
         );
-
-    test('keeps the trip day of a booking that is still to book', () => {
-        expect(moveTripStart(pendingBooking, '2027-07-15').tripDayIndex).toBe(1);
     });
 
-    test('keeps the calendar date of a confirmed booking', () => {
-        expect(moveTripStart(confirmedBooking, '2027-07-15').tripDayIndex).toBe(3);
+    test('follows the trip again once its code is cleared', () => {
+        const clearedBooking = { ...recomputeForTrip(booking, augustTrip), confirmation: '' };
+        expect(recomputeForTrip(clearedBooking, augustTrip).arrivalDate).toBe('2027-08-20');
     });
+});
 
-    test('detaches a confirmed booking whose date is no longer in the trip', () => {
-        expect(moveTripStart(confirmedBooking, '2027-07-19')).toMatchObject({
-            confirmation: 'A1',
-            bookingRuleId: null,
-            tripDayIndex: null,
-        });
+describe('realignBooking', () => {
+    const booking = buildComputedBooking(HALF_DOME, yosemiteTrip, { dayIndex: 2 });
+
+    test.each([
+        ['keeps the trip day when both dates move', '2027-07-18', '2027-07-22', 2],
+        ['keeps the calendar date when only startDate moves', '2027-07-18', '2027-07-21', 1],
+        ['uses the first day when its day is cut off', '2027-07-20', '2027-07-21', 0],
+    ])('%s', (_description, startDate, endDate, expectedIndex) => {
+        expect(realignBooking(booking, yosemiteTrip, { startDate, endDate }).tripDayIndex).toBe(
+            expectedIndex,
+        );
     });
 });
 

@@ -1,10 +1,17 @@
-import { listDayOpenings, listFirstOpenings, type BookingOpening } from './bookingOpenings';
+import {
+    isOneDayBooking,
+    listDayOpenings,
+    listFirstOpenings,
+    type BookingOpening,
+} from './bookingOpenings';
 import type { BookingRelease, BookingRule } from './bookingRule';
-import { countDaysBetween, toInstant, type Instant } from './dates';
+import { countDaysBetween, toInstant, type Instant, type LocalDate } from './dates';
+import { getDayIndexShift } from './planDays';
 import type { ReminderOffsetMin } from './reminderOffsets';
 import { planReminders } from './reminders';
 import type { Reservation, ReservationType } from './reservation';
-import { countTripDays, type Trip, type TripDates } from './trip';
+import { countTripDays, isTripDate, type Trip, type TripDates } from './trip';
+import { getDateInZone } from './zonedTime';
 
 // A computed booking is a reservation whose booking window derives from a booking rule.
 
@@ -26,6 +33,7 @@ export const NO_BOOKING_RULE = {
     bookingRuleId: null,
     releaseId: null,
     tripDayIndex: null,
+    arrivalDate: null,
     ...NO_WINDOW_DATES,
 } satisfies Partial<Reservation>;
 
@@ -82,24 +90,17 @@ export function detachBooking(reservation: Reservation): Reservation {
     return { ...reservation, ...NO_BOOKING_RULE, opensAt: null };
 }
 
-/**
- * A booking moves with its trip from `previousDates`. A confirmed one-day booking keeps its calendar
- * date instead, and is detached when the trip no longer includes that date.
- */
-export function moveBooking(
+/** Shifts `tripDayIndex` like that of a plan item. A day before `dates` becomes the first day. */
+export function realignBooking(
     reservation: Reservation,
     previousDates: TripDates,
-    trip: Trip,
-    parkRules: BookingRule[],
+    dates: TripDates,
 ): Reservation {
-    if (!hasConfirmation(reservation) || reservation.tripDayIndex === null) {
-        return recomputeBooking(reservation, trip, parkRules);
+    if (reservation.tripDayIndex === null) {
+        return reservation;
     }
-    const movedDayCount = countDaysBetween(previousDates.startDate, trip.startDate);
-    const tripDayIndex = reservation.tripDayIndex - movedDayCount;
-    return tripDayIndex >= 0 && tripDayIndex < countTripDays(trip)
-        ? recomputeBooking({ ...reservation, tripDayIndex }, trip, parkRules)
-        : detachBooking(reservation);
+    const tripDayIndex = reservation.tripDayIndex + getDayIndexShift(previousDates, dates);
+    return { ...reservation, tripDayIndex: Math.max(tripDayIndex, 0) };
 }
 
 /**
@@ -110,16 +111,49 @@ export function recomputeBooking(
     reservation: Reservation,
     trip: Trip,
     parkRules: BookingRule[],
+    parkTimeZone: string,
 ): Reservation {
-    const { bookingRuleId, releaseId } = reservation;
+    const rule = parkRules.find(({ id }) => id === reservation.bookingRuleId);
+    const typedDate = reservation.at && getDateInZone(reservation.at, parkTimeZone);
+    const arrivalDate = typedDate ?? reservation.arrivalDate;
+
+    if (hasConfirmation(reservation) && arrivalDate) {
+        // A confirmed booking keeps its `arrivalDate` wherever the trip moves.
+        return rule && isTripDate(arrivalDate, trip)
+            ? { ...applyRuleOnDate(reservation, trip, rule, arrivalDate), arrivalDate }
+            : { ...removeWindow(reservation), tripDayIndex: null, arrivalDate };
+    }
+    return rule && typedDate && isTripDate(typedDate, trip)
+        ? applyRuleOnDate(reservation, trip, rule, typedDate)
+        : applyRule(reservation, trip, rule);
+}
+
+function applyRuleOnDate(
+    reservation: Reservation,
+    trip: Trip,
+    rule: BookingRule,
+    date: LocalDate,
+): Reservation {
+    const tripDayIndex = isOneDayBooking(rule) ? countDaysBetween(trip.startDate, date) : null;
+    return applyRule({ ...reservation, tripDayIndex }, trip, rule);
+}
+
+function applyRule(
+    reservation: Reservation,
+    trip: Trip,
+    rule: BookingRule | undefined,
+): Reservation {
     const lastDayIndex = countTripDays(trip) - 1;
     const tripDayIndex =
         reservation.tripDayIndex === null ? null : Math.min(reservation.tripDayIndex, lastDayIndex);
-    const rule = parkRules.find(({ id }) => id === bookingRuleId);
-    const opening = rule && findMatchingOpening(rule, trip, tripDayIndex, releaseId);
+    const opening = rule && findMatchingOpening(rule, trip, tripDayIndex, reservation.releaseId);
     return opening
         ? { ...reservation, ...getComputedFields(opening) }
-        : { ...reservation, ...NO_WINDOW_DATES, opensAt: null, tripDayIndex };
+        : { ...removeWindow(reservation), tripDayIndex, arrivalDate: null };
+}
+
+function removeWindow(reservation: Reservation): Reservation {
+    return { ...reservation, ...NO_WINDOW_DATES, opensAt: null };
 }
 
 /** Prefers the same release, then its counterpart for the new date, then the earliest release. */
@@ -166,11 +200,13 @@ function getComputedFields({
     release,
     window,
     tripDayIndex,
+    arrivalDate,
 }: BookingOpening): ComputedFields {
     return {
         bookingRuleId: rule.id,
         releaseId: release.id,
         tripDayIndex,
+        arrivalDate,
         url: release.url ?? rule.url,
         opensOn: window.opensOn,
         opensAt: window.opensAt ?? null,

@@ -1,10 +1,11 @@
 import { groupByKey } from './collections';
-import { compareIsoStrings, type LocalDate } from './dates';
+import { addDays, compareIsoStrings, type LocalDate } from './dates';
 import { planPurchases, sumPurchases, type FeePurchase, type PurchaseRate } from './feePurchases';
-import type { EntryMode, FeePolicy, NationalFeeRules } from './fees';
+import type { EntryMode, EntryRate, FeePolicy, NationalFeeRules } from './fees';
 import { listTripDates, type Party, type TripDates } from './trip';
 
 const RIDERS_PER_MOTORCYCLE = 2;
+const MOTORCYCLES_PER_FEE = 2;
 const PASS_MOTORCYCLE_COUNT = 2;
 
 /** The inputs that determine what one trip costs. */
@@ -21,6 +22,7 @@ export interface Tariff {
     unitCount: number;
     /** The units that the party's pass does not cover. */
     payingUnitCount: number;
+    /** Each `usd` is the price for all paying units. */
     rates: PurchaseRate[];
     /** The adults who pay the nonresident fee. */
     nonresidentCount: number;
@@ -29,7 +31,6 @@ export interface Tariff {
 export interface StayCost {
     stay: ParkStay;
     tariff: Tariff;
-    /** The purchases of one paying unit. */
     purchases: FeePurchase[];
     /** The first chargeable date is covered by a purchase of an earlier stay. */
     isPrepaid: boolean;
@@ -45,9 +46,14 @@ export function isFreePark({ rates, parkingTag }: FeePolicy): boolean {
 
 /**
  * Assumes that the party enters on every date of a stay. A purchase remains valid for the same
- * party's later stays in the same fee group. The order of the result is unspecified.
+ * party's later stays in the same fee group. A stay that ended before `today` is priced
+ * without regard to later stays. The order of the result is unspecified.
  */
-export function getStayCosts(stays: ParkStay[], rules: NationalFeeRules): StayCost[] {
+export function getStayCosts(
+    stays: ParkStay[],
+    rules: NationalFeeRules,
+    today?: LocalDate,
+): StayCost[] {
     const groups = groupByKey(
         [...stays].sort((first, second) => compareIsoStrings(first.startDate, second.startDate)),
         (stay) => {
@@ -55,7 +61,7 @@ export function getStayCosts(stays: ParkStay[], rules: NationalFeeRules): StayCo
             return [stay.feePolicy.feeGroupId, unit, payingUnitCount, nonresidentCount].join(':');
         },
     );
-    return [...groups.values()].flatMap((group) => getGroupCosts(group, rules));
+    return [...groups.values()].flatMap((group) => getGroupCosts(group, rules, today));
 }
 
 export function getTotalCostUsd(stays: ParkStay[], rules: NationalFeeRules): number {
@@ -63,10 +69,8 @@ export function getTotalCostUsd(stays: ParkStay[], rules: NationalFeeRules): num
 }
 
 /** `stays` are ascending and share their purchases. Each purchase counts for one stay. */
-function getGroupCosts(stays: ParkStay[], rules: NationalFeeRules): StayCost[] {
-    const groupDates = new Set(stays.flatMap((stay) => listChargeableDates(stay, rules)));
-    const rates = stays[0] ? getTariff(stays[0], rules).rates : [];
-    let remainingPurchases = planPurchases([...groupDates].sort(), rates);
+function getGroupCosts(stays: ParkStay[], rules: NationalFeeRules, today?: LocalDate): StayCost[] {
+    let remainingPurchases = planGroupPurchases(stays, rules, today);
 
     return stays.map((stay) => {
         const purchases = remainingPurchases.filter(({ date }) => date <= stay.endDate);
@@ -74,8 +78,8 @@ function getGroupCosts(stays: ParkStay[], rules: NationalFeeRules): StayCost[] {
 
         const tariff = getTariff(stay, rules);
         const [firstDate] = listChargeableDates(stay, rules);
-        const isPrepaid = rates.length > 0 && purchases[0]?.date !== firstDate;
-        const purchaseUsd = sumPurchases(purchases) * tariff.payingUnitCount;
+        const isPrepaid = tariff.rates.length > 0 && purchases[0]?.date !== firstDate;
+        const purchaseUsd = sumPurchases(purchases);
         const nonresidentUsd = isPrepaid ? 0 : tariff.nonresidentCount * rules.nonresidentFeeUsd;
         return {
             stay,
@@ -90,6 +94,31 @@ function getGroupCosts(stays: ParkStay[], rules: NationalFeeRules): StayCost[] {
     });
 }
 
+/** Plans each ended stay alone and then the others together, skipping dates already paid for. */
+function planGroupPurchases(
+    stays: ParkStay[],
+    rules: NationalFeeRules,
+    today?: LocalDate,
+): FeePurchase[] {
+    const rates = stays[0] ? getTariff(stays[0], rules).rates : [];
+    const endedStays = stays.filter(({ endDate }) => today !== undefined && endDate < today);
+    const plannedStays = stays.filter((stay) => !endedStays.includes(stay));
+
+    const purchases: FeePurchase[] = [];
+    for (const batch of [...endedStays.map((stay) => [stay]), plannedStays]) {
+        const dates = new Set(batch.flatMap((stay) => listChargeableDates(stay, rules)));
+        const unpaidDates = [...dates].filter(
+            (date) => !purchases.some((purchase) => isValidOn(purchase, date)),
+        );
+        purchases.push(...planPurchases(unpaidDates.sort(), rates));
+    }
+    return purchases.sort((first, second) => compareIsoStrings(first.date, second.date));
+}
+
+function isValidOn(purchase: FeePurchase, date: LocalDate): boolean {
+    return date >= purchase.date && date < addDays(purchase.date, purchase.rate.validDays);
+}
+
 function getTariff(stay: ParkStay, rules: NationalFeeRules): Tariff {
     const { party, feePolicy } = stay;
     if (feePolicy.rates.length === 0) {
@@ -100,6 +129,7 @@ function getTariff(stay: ParkStay, rules: NationalFeeRules): Tariff {
     const unit = hasRate ? party.entryMode : 'person';
     const unitCount = countUnits(party, unit);
     const coverage = getPassCoverage(party, unit, rules);
+    const payingUnitCount = Math.max(unitCount - coverage.unitCount, 0);
     const paysNonresidentFee =
         feePolicy.hasNonresidentFee &&
         !party.isUsResident &&
@@ -108,8 +138,10 @@ function getTariff(stay: ParkStay, rules: NationalFeeRules): Tariff {
         kind: 'entrance',
         unit,
         unitCount,
-        payingUnitCount: Math.max(unitCount - coverage.unitCount, 0),
-        rates: feePolicy.rates.filter(({ kind }) => kind === unit),
+        payingUnitCount,
+        rates: feePolicy.rates
+            .filter(({ kind }) => kind === unit)
+            .map((rate) => ({ ...rate, usd: rate.usd * countFees(rate, payingUnitCount) })),
         nonresidentCount: paysNonresidentFee
             ? Math.max(party.adultCount - coverage.adultCount, 0)
             : 0,
@@ -125,9 +157,9 @@ function getFreeEntryTariff({ party, feePolicy: { parkingTag } }: ParkStay): Tar
         return { kind: 'free', ...units, rates: [] };
     }
     const rates = [
-        { usd: parkingTag.dailyUsd, validDays: 1 },
-        { usd: parkingTag.weeklyUsd, validDays: 7 },
-        { usd: parkingTag.annualUsd, validDays: 365 },
+        { usd: parkingTag.dailyUsd * unitCount, validDays: 1 },
+        { usd: parkingTag.weeklyUsd * unitCount, validDays: 7 },
+        { usd: parkingTag.annualUsd * unitCount, validDays: 365 },
     ];
     return { kind: 'parking', ...units, rates };
 }
@@ -135,6 +167,11 @@ function getFreeEntryTariff({ party, feePolicy: { parkingTag } }: ParkStay): Tar
 function countUnits({ adultCount, childCount }: Party, unit: EntryMode): number {
     const motorcycleCount = Math.ceil((adultCount + childCount) / RIDERS_PER_MOTORCYCLE);
     return { vehicle: 1, motorcycle: motorcycleCount, person: adultCount }[unit];
+}
+
+function countFees(rate: EntryRate, unitCount: number): number {
+    const { kind, motorcycleCount = MOTORCYCLES_PER_FEE } = rate;
+    return kind === 'motorcycle' ? Math.ceil(unitCount / motorcycleCount) : unitCount;
 }
 
 function getPassCoverage(

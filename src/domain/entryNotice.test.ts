@@ -38,6 +38,7 @@ test('reports the unannounced year of a trip across the new year', () => {
 
 describe('hasTimedEntry', () => {
     const trip = buildTrip({ parkId: 'acad' });
+    const at = { dateTime: '2027-07-18T04:00', timeZone: 'America/New_York' };
     const pendingBooking = buildComputedBooking('acad-cadillac-summit-road', trip);
 
     test.each([
@@ -45,10 +46,12 @@ describe('hasTimedEntry', () => {
         ['a timed entry that is still to book', pendingBooking, false],
         ['a confirmed timed entry', { ...pendingBooking, confirmation: 'A1' }, true],
         [
-            'a typed timed entry without a code',
+            'a timed entry without a code or time',
             buildReservation(trip, { type: 'timed_entry' }),
-            true,
+            false,
         ],
+        ['a timed entry with a time', buildReservation(trip, { type: 'timed_entry', at }), true],
+        ['a timed entry with a time that is still to book', { ...pendingBooking, at }, false],
     ])('for %s', (_description, reservation, expectedResult) => {
         expect(hasTimedEntry([reservation])).toBe(expectedResult);
     });

@@ -1,4 +1,4 @@
-import { isPausedBooking } from './computedBookings';
+import { hasConfirmation, isPausedBooking } from './computedBookings';
 import { getYear, isInMonthDayRange } from './dates';
 import type { EntryRule, ParkReservation } from './park';
 import { isPendingBooking, type Reservation } from './reservation';
@@ -37,12 +37,12 @@ export function getEntryNotice(reservation: ParkReservation, trip: TripDates): E
         : { basis: outlook.status, year, rules };
 }
 
-/** A reservation that is still to book does not count. */
 export function hasTimedEntry(reservations: Reservation[]): boolean {
-    return reservations.some(
-        (reservation) =>
-            reservation.type === 'timed_entry' &&
-            !isPendingBooking(reservation) &&
-            !isPausedBooking(reservation),
-    );
+    return reservations.filter(({ type }) => type === 'timed_entry').some(isBooked);
+}
+
+/** Requires a confirmation code, or `at` on a reservation that is not still to book. */
+function isBooked(reservation: Reservation): boolean {
+    const isStillToBook = isPendingBooking(reservation) || isPausedBooking(reservation);
+    return hasConfirmation(reservation) || (reservation.at !== null && !isStillToBook);
 }

@@ -15,6 +15,8 @@ export interface EntryRate {
     usd: number;
     /** Consecutive calendar days that one purchase covers. */
     validDays: number;
+    /** The motorcycles that one motorcycle fee admits. Absent when that is the standard two. */
+    motorcycleCount?: number;
     /** Absent when the rate applies all year. */
     season?: MonthDayRange;
 }

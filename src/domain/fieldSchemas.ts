@@ -35,6 +35,8 @@ export const instantSchema = v.pipe(
 export const zonedTimeSchema = v.object({
     dateTime: v.pipe(
         dateTimeTextSchema,
+        // Removes seconds only when they are zero, so that no time is rounded.
+        v.transform((text) => text.replace(/(T\d{2}:\d{2}):00$/, '$1')),
         v.regex(/^.{10}T([01]\d|2[0-3]):[0-5]\d$/, 'invalidDate'),
         v.check(startsWithDate, 'invalidDate'),
     ),

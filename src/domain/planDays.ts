@@ -20,24 +20,32 @@ export function listUnscheduledItems(trip: TripDates, items: PlanItem[]): PlanIt
 }
 
 /**
- * Returns the items whose `dayIndex` must change with the trip's dates. When both dates move in the
- * same direction, the plan moves with them. Otherwise each item keeps its calendar date, and an
- * item before the new `startDate` becomes unscheduled.
+ * Returns the number to add to a day index when the trip's dates change. When both dates move in
+ * the same direction, each day moves with them. Otherwise each day keeps its calendar date.
+ */
+export function getDayIndexShift(previousDates: TripDates, dates: TripDates): number {
+    const startShift = countDaysBetween(dates.startDate, previousDates.startDate);
+    const endShift = countDaysBetween(dates.endDate, previousDates.endDate);
+    return Math.sign(startShift) === Math.sign(endShift) ? 0 : startShift;
+}
+
+/**
+ * Returns the items whose `dayIndex` must change with the trip's dates. An item before the new
+ * `startDate` becomes unscheduled.
  */
 export function realignPlanItems(
     items: PlanItem[],
     previousDates: TripDates,
     dates: TripDates,
 ): PlanItem[] {
-    const startShift = countDaysBetween(previousDates.startDate, dates.startDate);
-    const endShift = countDaysBetween(previousDates.endDate, dates.endDate);
-    if (startShift === 0 || Math.sign(startShift) === Math.sign(endShift)) {
+    const shift = getDayIndexShift(previousDates, dates);
+    if (shift === 0) {
         return [];
     }
     return items
         .filter(({ dayIndex }) => dayIndex < MAX_TRIP_DAYS)
         .map((item) => {
-            const dayIndex = item.dayIndex - startShift;
+            const dayIndex = item.dayIndex + shift;
             // No trip has a day at index MAX_TRIP_DAYS.
             return { ...item, dayIndex: dayIndex < 0 ? MAX_TRIP_DAYS : dayIndex };
         });

@@ -22,6 +22,14 @@ describe('planReminders', () => {
     const at = toPacificTime('2027-07-18T14:00');
     const opensAt = toPacificTime('2027-03-15T07:00');
 
+    test('reminds 2 hours before a same-day lottery closes', () => {
+        const closesAt = toPacificTime('2027-03-15T16:00');
+        expect(listTriggers({ opensAt, closesAt, reminderOffsetsMin: [0] })).toEqual([
+            'opens 2027-03-15T14:00',
+            'closes 2027-03-15T21:00',
+        ]);
+    });
+
     test('applies each offset to both times, earliest first', () => {
         expect(listTriggers({ at, opensAt, reminderOffsetsMin: [0, 120] })).toEqual([
             'opens 2027-03-15T12:00',

@@ -1,4 +1,4 @@
-import { MINUTES_PER_DAY, MS_PER_MINUTE, type LocalDate } from './dates';
+import { MINUTES_PER_DAY, MS_PER_DAY, MS_PER_MINUTE, type LocalDate } from './dates';
 import { isPendingBooking, type Reservation } from './reservation';
 import { createZonedTime, toEpochMs, type ZonedTime } from './zonedTime';
 
@@ -11,6 +11,8 @@ const MAX_UTC_OFFSET_MS = 14 * 60 * MS_PER_MINUTE;
 
 /** The device time at which to remind on the day before a date whose hour is unknown. */
 const UNKNOWN_HOUR_REMINDER_TIME = '09:00';
+
+const SHORT_WINDOW_CLOSING_OFFSET_MIN = 120;
 
 export type ReminderKind = 'starts' | 'opens' | 'closes';
 
@@ -116,7 +118,22 @@ function listTargets(reservation: Reservation, deviceTimeZone: string): Reminder
     }
     const closingTime = closesAt ?? (closesOn ? assumeTime(closesOn) : null);
     if (closingTime) {
-        targets.push({ kind: 'closes', time: closingTime, offsetsMin: [MINUTES_PER_DAY] });
+        targets.push({
+            kind: 'closes',
+            time: closingTime,
+            offsetsMin: [getClosingOffsetMin(reservation)],
+        });
     }
     return targets;
+}
+
+/** Returns 1 day, unless the reminder would then trigger before the window has opened. */
+function getClosingOffsetMin({ opensAt, opensOn, closesAt, closesOn }: Reservation): number {
+    if (!closesAt) {
+        return MINUTES_PER_DAY;
+    }
+    const isShortWindow = opensAt
+        ? toEpochMs(closesAt) - toEpochMs(opensAt) <= MS_PER_DAY
+        : opensOn === closesOn;
+    return isShortWindow ? SHORT_WINDOW_CLOSING_OFFSET_MIN : MINUTES_PER_DAY;
 }

@@ -46,6 +46,7 @@ export const reservationSchema = v.object({
     bookingRuleId: v.nullish(v.string(), null),
     releaseId: v.nullish(v.string(), null),
     tripDayIndex: v.nullish(v.pipe(indexSchema, v.maxValue(MAX_TRIP_DAYS - 1)), null),
+    arrivalDate: v.nullish(localDateSchema, null),
     opensOn: v.nullish(localDateSchema, null),
     closesOn: v.nullish(localDateSchema, null),
     closesAt: v.nullish(zonedTimeSchema, null),

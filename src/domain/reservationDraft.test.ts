@@ -37,7 +37,7 @@ function applyEdits(reservation: Reservation, edits: Partial<ReservationDraft>) 
 }
 
 function listInvalidFields(reservation: Reservation, edits: Partial<ReservationDraft>) {
-    const schema = createReservationDraftSchema(reservation);
+    const schema = createReservationDraftSchema(reservation, TIME_ZONES);
     const { issues = [] } = v.safeParse(schema, buildDraft(reservation, edits));
     return issues.map((issue) => v.getDotPath(issue));
 }
@@ -49,6 +49,8 @@ describe('validation', () => {
         ['a code of 41 characters', { confirmation: 'x'.repeat(41) }],
         ['notes of 2,001 characters', { notes: 'x'.repeat(2001) }],
         ['a date without a time', { at: DATE_ONLY }],
+        ['an ambiguous time without a zone', { at: { ...DATE_ONLY, time: '09:30' } }],
+        ['an ambiguous opening without a zone', { opensAt: { ...DATE_ONLY, time: '09:30' } }],
         ['a changed opening date without a time', { opensAt: DATE_ONLY }],
     ])('rejects %s', (_description, edits) => {
         expect(listInvalidFields(lottery, edits)).toEqual(Object.keys(edits));
@@ -81,6 +83,14 @@ describe('applyReservationDraft', () => {
         expect(applyEdits(timedLottery, { opensAt })).toMatchObject({
             ...NO_BOOKING_RULE,
             opensAt: { dateTime: '2027-04-02T10:00', timeZone: 'America/New_York' },
+        });
+    });
+
+    test('keeps the closing of a lottery whose opening hour is typed', () => {
+        const opensAt = { date: '2027-03-01', time: '07:00', timeZone: 'America/Los_Angeles' };
+        expect(applyEdits(lottery, { opensAt })).toMatchObject({
+            closesOn: lottery.closesOn,
+            closesAt: lottery.closesAt,
         });
     });
 

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { NO_BOOKING_RULE } from './computedBookings';
+import { detachBooking, hasConfirmation } from './computedBookings';
 import {
     BOOKING_OFFSETS_MIN,
     STANDARD_OFFSETS_MIN,
@@ -16,6 +16,7 @@ import {
     type TimeDraft,
 } from './timeDraft';
 import { findChosenTimeZone, listTimeZoneOptions, type TripTimeZones } from './timeZoneOptions';
+import { getLocalDate, type ZonedTime } from './zonedTime';
 
 /** The values of the reservation editor. */
 export interface ReservationDraft extends Omit<ReservationForm, 'at' | 'opensAt'> {
@@ -34,26 +35,50 @@ export function createReservationDraft(
     return { type, name, confirmation, at, opensAt, reminderOffsetsMin, notes };
 }
 
-/** A date needs a time, except for the unchanged opening of `reservation` with an unknown hour. */
+/**
+ * A date needs a time, except for the unchanged opening of `reservation` with an unknown hour. A
+ * time needs a zone when more than one is possible.
+ */
 export function createReservationDraftSchema(
     reservation: Reservation,
+    timeZones: TripTimeZones,
 ): v.GenericSchema<ReservationDraft> {
     const { type, name, confirmation, reminderOffsetsMin, notes } = reservationFormSchema.entries;
     return v.object({
         type,
         name,
         confirmation: v.unwrap(confirmation),
-        at: v.pipe(timeDraftSchema, v.check(isCompleteOrEmpty, 'timeRequired')),
+        at: v.pipe(
+            timeDraftSchema,
+            v.check(isCompleteOrEmpty, 'timeRequired'),
+            v.check((at) => !isTimeZoneMissing('at', at, timeZones), 'timeZoneRequired'),
+        ),
         opensAt: v.pipe(
             timeDraftSchema,
             v.check(
                 (opensAt) => isCompleteOrEmpty(opensAt) || !isOpeningEdited(reservation, opensAt),
                 'timeRequired',
             ),
+            v.check(
+                (opensAt) => !isTimeZoneMissing('opensAt', opensAt, timeZones),
+                'timeZoneRequired',
+            ),
         ),
         reminderOffsetsMin: v.unwrap(reminderOffsetsMin),
         notes: v.unwrap(notes),
     });
+}
+
+export function isTimeZoneMissing(
+    fieldName: 'at' | 'opensAt',
+    draft: TimeDraft,
+    timeZones: TripTimeZones,
+): boolean {
+    const time = resolveTimeDraft(draft, timeZones.deviceTimeZone);
+    if (!time || draft.timeZone !== null) {
+        return false;
+    }
+    return listTimeZoneOptions(fieldName, time, timeZones).length > 1;
 }
 
 /** An edited opening is detached from its booking rule, so it no longer moves with the trip. */
@@ -63,7 +88,7 @@ export function applyReservationDraft(
     deviceTimeZone: string,
 ): Reservation {
     const offsetOptions = listOffsetOptions(reservation, draft.opensAt);
-    return {
+    const editedReservation = {
         ...reservation,
         type: draft.type,
         name: draft.name.trim(),
@@ -73,11 +98,10 @@ export function applyReservationDraft(
             draft.reminderOffsetsMin.includes(offsetMin),
         ),
         notes: draft.notes.trim(),
-        ...(isOpeningEdited(reservation, draft.opensAt) && {
-            ...NO_BOOKING_RULE,
-            opensAt: resolveTimeDraft(draft.opensAt, deviceTimeZone),
-        }),
     };
+    return isOpeningEdited(reservation, draft.opensAt)
+        ? replaceOpening(editedReservation, resolveTimeDraft(draft.opensAt, deviceTimeZone))
+        : editedReservation;
 }
 
 /** A booking rule without a window keeps the booking offsets, as the window can be restored. */
@@ -95,6 +119,18 @@ export function isOpeningEdited(reservation: Reservation, opensAt: TimeDraft): b
 
 export function createOpeningDraft({ opensAt, opensOn }: Reservation): TimeDraft {
     return opensAt ? createTimeDraft(opensAt) : { ...EMPTY_TIME_DRAFT, date: opensOn };
+}
+
+/** Keeps a confirmed `arrivalDate`, and a closing that is not before `opensAt`. */
+function replaceOpening(reservation: Reservation, opensAt: ZonedTime | null): Reservation {
+    const { arrivalDate, closesOn, closesAt, isEstimate } = reservation;
+    const keepsClosing = opensAt !== null && closesOn !== null && getLocalDate(opensAt) <= closesOn;
+    return {
+        ...detachBooking(reservation),
+        opensAt,
+        ...(hasConfirmation(reservation) && { arrivalDate }),
+        ...(keepsClosing && { closesOn, closesAt, isEstimate }),
+    };
 }
 
 function createStartDraft(

@@ -92,3 +92,7 @@ function createDateRangeCheck<Input extends TripDates>(): v.RawCheckAction<Input
         }
     });
 }
+
+export function isTripDate(date: LocalDate, { startDate, endDate }: TripDates): boolean {
+    return date >= startDate && date <= endDate;
+}

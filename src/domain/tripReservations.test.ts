@@ -2,7 +2,7 @@ import { buildReservation } from '../../test/support/builders';
 import { cabin, toPacificTime, tour, trip } from '../../test/support/tripScenario';
 import {
     getBookingUrl,
-    getDateToBook,
+    getBookingDate,
     isOutsideTripDates,
     sortReservations,
 } from './tripReservations';
@@ -46,13 +46,14 @@ describe('isOutsideTripDates', () => {
     });
 });
 
-describe('getDateToBook', () => {
+describe('getBookingDate', () => {
     test('returns the trip day of a pending booking', () => {
-        expect(getDateToBook(pendingBooking, trip)).toBe('2027-07-20');
+        expect(getBookingDate(pendingBooking, trip)).toBe('2027-07-20');
     });
 
-    test('returns null for a confirmed booking', () => {
-        expect(getDateToBook({ ...pendingBooking, confirmation: 'HD-1' }, trip)).toBeNull();
+    test('returns the arrivalDate of a confirmed booking', () => {
+        const booking = { ...pendingBooking, confirmation: 'HD-1', arrivalDate: '2027-06-01' };
+        expect(getBookingDate(booking, trip)).toBe('2027-06-01');
     });
 });
 

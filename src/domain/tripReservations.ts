@@ -1,10 +1,11 @@
 import type { BookingRelease } from './bookingRule';
 import type { OpeningSchedule } from './bookingStatus';
+import { hasConfirmation } from './computedBookings';
 import { addDays, compareIsoStrings, type LocalDate } from './dates';
 import type { Park } from './park';
 import { isPendingBooking, type Reservation } from './reservation';
-import type { TripDates } from './trip';
-import { convertToZone, getLocalDate, toEpochMs } from './zonedTime';
+import { isTripDate, type TripDates } from './trip';
+import { getDateInZone, getLocalDate, toEpochMs } from './zonedTime';
 
 /**
  * Returns the reservation `pinnedId`, then pending bookings by their opening, then the others by
@@ -20,29 +21,27 @@ export function sortReservations(reservations: Reservation[], pinnedId?: string)
     );
 }
 
-/** The dates of a trip are dates in `parkTimeZone`. */
+/** The dates of a trip are dates in `parkTimeZone`. `at` takes precedence over `arrivalDate`. */
 export function isOutsideTripDates(
-    { at }: Pick<Reservation, 'at'>,
-    { startDate, endDate }: TripDates,
+    { at, arrivalDate }: Partial<Pick<Reservation, 'at' | 'arrivalDate'>>,
+    trip: TripDates,
     parkTimeZone: string,
 ): boolean {
-    if (!at) {
-        return false;
-    }
-    const date = getLocalDate(convertToZone(at, parkTimeZone));
-    return date < startDate || date > endDate;
+    const date = at ? getDateInZone(at, parkTimeZone) : arrivalDate;
+    return date ? !isTripDate(date, trip) : false;
 }
 
-/**
- * Returns the trip day that a pending one-day booking is for. That day moves with the trip, so it
- * does not describe a confirmed booking.
- */
-export function getDateToBook(reservation: Reservation, trip: TripDates): LocalDate | null {
-    const { at, tripDayIndex } = reservation;
-    if (at || tripDayIndex === null || !isPendingBooking(reservation)) {
+/** Returns the date of a confirmed or one-day computed booking, unless `at` states it. */
+export function getBookingDate(reservation: Reservation, trip: TripDates): LocalDate | null {
+    const { at, tripDayIndex, arrivalDate } = reservation;
+    if (at) {
         return null;
     }
-    return addDays(trip.startDate, tripDayIndex);
+    if (hasConfirmation(reservation)) {
+        return arrivalDate;
+    }
+    const isPendingDay = tripDayIndex !== null && isPendingBooking(reservation);
+    return isPendingDay ? addDays(trip.startDate, tripDayIndex) : null;
 }
 
 /** The default is the park's reservation page, for the types that it sells. */

@@ -50,6 +50,10 @@ export function convertToZone(time: ZonedTime, timeZone: string): ZonedTime {
     return toZonedTime(toEpochMs(time), timeZone);
 }
 
+export function getDateInZone(time: ZonedTime, timeZone: string): LocalDate {
+    return getLocalDate(time.timeZone === timeZone ? time : convertToZone(time, timeZone));
+}
+
 /** Returns whether `timeZone` has the UTC offset of `time` at that instant. */
 export function hasSameOffset(time: ZonedTime, timeZone: string): boolean {
     if (time.timeZone === timeZone) {

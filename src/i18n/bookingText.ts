@@ -21,7 +21,7 @@ export interface BookingTextFormatter {
     formatCountdown(opening: BookingOpening): string;
     /** "Mon, Mar 15", with the year unless it is the current one. */
     formatDay(date: LocalDate): string;
-    /** "Mon, Mar 15, 3:00 PM your time". */
+    /** "Mon, Mar 15, 3:00 PM", with "your time" when the device's offset differs. */
     formatDeviceTime(time: ZonedTime, isUsualHour?: boolean): string;
     /** "7:00 AM PDT", or `null` when that is also the device's time. */
     formatSiteTime(time: ZonedTime): string | null;
@@ -52,10 +52,13 @@ export function createBookingTextFormatter(
 
     function formatDeviceTime(time: ZonedTime, isUsualHour = false): string {
         const deviceTime = convertToZone(time, deviceTimeZone);
-        return t(isUsualHour ? 'booking.time.usual' : 'booking.time.stated', {
+        const values = {
             date: formatDay(getLocalDate(deviceTime)),
             time: formatTime(getLocalTime(deviceTime)),
-        });
+        };
+        return hasSameOffset(time, deviceTimeZone)
+            ? t(isUsualHour ? 'booking.time.usualHour' : 'format.dateWithTime', values)
+            : t(isUsualHour ? 'booking.time.usual' : 'booking.time.stated', values);
     }
 
     function formatSiteTime(time: ZonedTime): string | null {

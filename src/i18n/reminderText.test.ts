@@ -23,7 +23,11 @@ function formatText(fields: Partial<Reservation>, timeZone = 'America/Los_Angele
         distanceUnits: 'imperial',
         temperatureUnits: 'imperial',
     });
-    return formatReminderText(reminder!, 'Yosemite', formatter, timeZone);
+    return formatReminderText(
+        reminder!,
+        { tripTitle: 'Yosemite', deviceTimeZone: timeZone, isUsualHour: false },
+        formatter,
+    );
 }
 
 test('names the reservation, its time and its trip', () => {

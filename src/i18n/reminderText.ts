@@ -1,20 +1,27 @@
 import type { PlannedReminder } from '../domain/reminders';
-import { convertToZone, hasSameOffset } from '../domain/zonedTime';
+import { convertToZone, getLocalDate, hasSameOffset, type ZonedTime } from '../domain/zonedTime';
 import type { Formatter } from './formatter';
 
+interface ReminderContext {
+    tripTitle: string;
+    deviceTimeZone: string;
+    /** The opening hour is the booking platform's default, not one that the park states. */
+    isUsualHour: boolean;
+}
+
 /**
- * States the absolute time, because a notification can be delivered or read late. With
- * `deviceTimeZone`, a booking time in another zone is also stated in the device's.
+ * States the absolute time, because a notification can be delivered or read late. A booking time
+ * in another zone is also stated in `deviceTimeZone`.
  */
 export function formatReminderText(
     reminder: PlannedReminder,
-    tripTitle: string,
+    context: ReminderContext,
     formatter: Formatter,
-    deviceTimeZone?: string,
 ): { title: string; body: string } {
+    const time = formatTargetTime(reminder, context, formatter);
     return {
         title: formatTitle(reminder, formatter),
-        body: formatter.joinFacts(formatTargetTime(reminder, formatter, deviceTimeZone), tripTitle),
+        body: formatter.joinFacts(time, context.tripTitle),
     };
 }
 
@@ -32,9 +39,19 @@ function formatTitle({ reservation, kind, offsetMin }: PlannedReminder, { t }: F
 
 function formatTargetTime(
     { reservation, kind }: PlannedReminder,
-    { t, formatDate, formatZonedDateTime, formatZonedTime, joinFacts }: Formatter,
-    deviceTimeZone?: string,
+    { deviceTimeZone, isUsualHour }: ReminderContext,
+    { t, formatDate, formatZonedTime, joinFacts }: Formatter,
 ): string | null {
+    function formatDateTime(zonedTime: ZonedTime): string {
+        return t(
+            kind === 'opens' && isUsualHour ? 'booking.time.usualHour' : 'format.dateWithTime',
+            {
+                date: formatDate(getLocalDate(zonedTime), 'weekdayDayMonth'),
+                time: formatZonedTime(zonedTime),
+            },
+        );
+    }
+
     const { at, opensAt, opensOn, closesAt, closesOn } = reservation;
     const time = { starts: at, opens: opensAt, closes: closesAt }[kind];
     if (!time) {
@@ -42,9 +59,9 @@ function formatTargetTime(
         return date && t('reminders.hourUnknown', { date: formatDate(date, 'weekdayDayMonth') });
     }
     // The user is at the park when a reservation starts, so the current device zone is irrelevant.
-    if (kind === 'starts' || !deviceTimeZone || hasSameOffset(time, deviceTimeZone)) {
-        return formatZonedDateTime(time);
+    if (kind === 'starts' || hasSameOffset(time, deviceTimeZone)) {
+        return formatDateTime(time);
     }
-    const dateTime = formatZonedDateTime(convertToZone(time, deviceTimeZone));
+    const dateTime = formatDateTime(convertToZone(time, deviceTimeZone));
     return joinFacts(t('reminderText.yourTime', { dateTime }), formatZonedTime(time));
 }

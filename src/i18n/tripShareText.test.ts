@@ -73,6 +73,12 @@ test('redacts a confirmation code that a note repeats', () => {
     expect(text).toContain('Show ••• at the desk');
 });
 
+test.each([CODE, 'AB+12(3)'])('redacts the code %s in another letter case', (confirmation) => {
+    const notes = `Show ${confirmation.toLowerCase()} at the desk`;
+    const text = formatText({ reservations: [{ ...tour, confirmation, notes }] });
+    expect(text).toContain('Show ••• at the desk');
+});
+
 test('lists an item after the last day without a date', () => {
     const text = formatText({ planItems: [buildPlanItem(trip, { dayIndex: 5, name: 'Picnic' })] });
     expect(text).toContain(`${formatter.t('days.unscheduledTitle')}\n• Picnic`);

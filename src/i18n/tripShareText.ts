@@ -3,7 +3,7 @@ import { listUnscheduledItems } from '../domain/planDays';
 import type { PlanItem } from '../domain/planItem';
 import { isPendingBooking, type Reservation } from '../domain/reservation';
 import { listTripDates, type Trip } from '../domain/trip';
-import { getDateToBook, sortReservations } from '../domain/tripReservations';
+import { getBookingDate, sortReservations } from '../domain/tripReservations';
 import { resolveTripTitle } from '../domain/tripTitle';
 import { getZoneAbbreviation } from '../domain/zoneAbbreviation';
 import { getLocalDate, getLocalTime, type ZonedTime } from '../domain/zonedTime';
@@ -54,11 +54,11 @@ function formatReservations(
     const { t, formatDate, joinFacts } = formatter;
     const lines = sortReservations(reservations).flatMap((reservation) => {
         const { type, name, at, confirmation, notes } = reservation;
-        const dateToBook = getDateToBook(reservation, trip);
+        const bookingDate = getBookingDate(reservation, trip);
         const status = isPendingBooking(reservation) && t('reservationTicket.toBook');
         const details = [
             at && formatAbsoluteTime(at, formatter),
-            dateToBook && formatDate(dateToBook, 'weekdayDayMonth'),
+            bookingDate && formatDate(bookingDate, 'weekdayDayMonth'),
             shouldIncludeCodes && confirmation && t('tripShare.code', { code: confirmation }),
             ...notes.split('\n'),
         ];
@@ -113,6 +113,15 @@ function redactCodes(text: string, reservations: Reservation[]): string {
             .filter((code) => code.length >= MIN_REDACTED_CODE_LENGTH)
             // One code can be a prefix of another.
             .sort((first, second) => second.length - first.length)
-            .reduce((redactedText, code) => redactedText.replaceAll(code, REDACTED_CODE), text)
+            .reduce(
+                (redactedText, code) =>
+                    redactedText.replace(createCodePattern(code), REDACTED_CODE),
+                text,
+            )
     );
+}
+
+/** Matches `code` literally, in any letter case. */
+function createCodePattern(code: string): RegExp {
+    return new RegExp(code.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'), 'gi');
 }

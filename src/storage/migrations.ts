@@ -28,6 +28,7 @@ export const MIGRATIONS = [
         booking_rule_id TEXT,
         release_id TEXT,
         trip_day_index INTEGER,
+        arrival_date TEXT,
         opens_on TEXT,
         closes_on TEXT,
         closes_at TEXT,

@@ -34,6 +34,7 @@ export const reservationRepository = createRepository<Reservation>('reservations
     bookingRuleId: 'scalar',
     releaseId: 'scalar',
     tripDayIndex: 'scalar',
+    arrivalDate: 'scalar',
     opensOn: 'scalar',
     closesOn: 'scalar',
     closesAt: 'json',

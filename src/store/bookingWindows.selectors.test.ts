@@ -35,9 +35,9 @@ describe('selectMovedBookings', () => {
         ]);
     });
 
-    test('omits a reservation whose window stays the same', async () => {
+    test('omits a reservation that stays the same', async () => {
         const store = await startWithReservations([buildComputedBooking(UPPER_PINES, trip)]);
-        expect(selectMovedBookings(store.getState(), { ...trip, startDate: '2027-07-18' })).toEqual(
+        expect(selectMovedBookings(store.getState(), { ...trip, endDate: '2027-07-22' })).toEqual(
             [],
         );
     });

@@ -1,9 +1,10 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { hasBookingRule, listBookableRules } from '../catalog/bookingRules';
+import { listBookableRules } from '../catalog/bookingRules';
+import { listApplicableReservations, recomputeReservation } from '../catalog/reservationRules';
 import { findOpeningReservation, type BookingOpening } from '../domain/bookingOpenings';
 import { groupByKey } from '../domain/collections';
-import { moveBooking } from '../domain/computedBookings';
+import { realignBooking } from '../domain/computedBookings';
 import type { LocalDate } from '../domain/dates';
 import { findNextBooking, listBookingCandidates } from '../domain/nextBooking';
 import type { Reservation } from '../domain/reservation';
@@ -19,13 +20,10 @@ export const selectPlannedTrips = createSelector([selectTrips, selectToday], (tr
 
 /** Returns the computed reservations that change when `editedTrip` replaces the stored trip. */
 export function selectMovedBookings(state: RootState, editedTrip: Trip): Reservation[] {
+    const storedTrip = requireTrip(state, editedTrip.id);
     return selectTripReservations(state, editedTrip.id).flatMap((reservation) => {
-        if (reservation.bookingRuleId === null || !hasBookingRule(reservation.bookingRuleId)) {
-            return [];
-        }
-        const rules = listBookableRules(editedTrip.parkId);
-        const storedTrip = requireTrip(state, editedTrip.id);
-        const movedBooking = moveBooking(reservation, storedTrip, editedTrip, rules);
+        const realignedBooking = realignBooking(reservation, storedTrip, editedTrip);
+        const movedBooking = recomputeReservation(realignedBooking, editedTrip);
         return JSON.stringify(movedBooking) === JSON.stringify(reservation) ? [] : [movedBooking];
     });
 }
@@ -35,18 +33,27 @@ export function selectOutdatedBookings(state: RootState): Reservation[] {
     return selectPlannedTrips(state).flatMap((trip) => selectMovedBookings(state, trip));
 }
 
+export function selectApplicableReservations(state: RootState, trip: Trip): Reservation[] {
+    return listApplicableReservations(selectTripReservations(state, trip.id), trip);
+}
+
 export function selectOpeningReservation(
     state: RootState,
     opening: BookingOpening,
 ): Reservation | undefined {
-    return findOpeningReservation(opening, selectTripReservations(state, opening.trip.id));
+    return findOpeningReservation(opening, selectApplicableReservations(state, opening.trip));
 }
 
 // One cache for each trip, so that saving a record recomputes only the windows of its own trip.
 const getCandidateLister = weakMapMemoize((trip: Trip) =>
     lruMemoize(
         (reservations: Reservation[], today: LocalDate) =>
-            listBookingCandidates(trip, listBookableRules(trip.parkId), reservations, today),
+            listBookingCandidates(
+                trip,
+                listBookableRules(trip.parkId),
+                listApplicableReservations(reservations, trip),
+                today,
+            ),
         shallowEqual,
     ),
 );

@@ -5,6 +5,7 @@ import { getStayCosts, type StayCost } from '../domain/entranceCost';
 import { comparePass, listPassPeriodStays, type PassComparison } from '../domain/passComparison';
 import type { Trip } from '../domain/trip';
 import { selectPlannedTrips } from './bookingWindows.selectors';
+import { selectToday } from './locale.selectors';
 import { selectTrips } from './records.selectors';
 import type { RootState } from './store';
 
@@ -12,13 +13,13 @@ const selectTripArgument = (_state: RootState, trip: Trip): Trip => trip;
 
 /** Is `undefined` until the trip has a party. */
 export const selectTripCost = createSelector(
-    [selectTrips, selectTripArgument],
-    (trips, trip): StayCost | undefined => {
+    [selectTrips, selectToday, selectTripArgument],
+    (trips, today, trip): StayCost | undefined => {
         const { feeGroupId } = getPark(trip.parkId).feePolicy;
         const stays = trips
             .filter(({ parkId }) => getPark(parkId).feePolicy.feeGroupId === feeGroupId)
             .flatMap((other) => (other.party ? createParkStay(other, other.party) : []));
-        return getStayCosts(stays, FEE_RULES).find(({ stay }) => stay.tripId === trip.id);
+        return getStayCosts(stays, FEE_RULES, today).find(({ stay }) => stay.tripId === trip.id);
     },
 );
 
@@ -36,7 +37,7 @@ export const selectPassComparison = createSelector(
             return null;
         }
         const stays = plannedTrips.map((other) => createParkStay(other, other.party ?? party));
-        const periodStays = listPassPeriodStays(createParkStay(trip, party), stays);
+        const periodStays = listPassPeriodStays(createParkStay(trip, party), stays, FEE_RULES);
         return comparePass(periodStays, party.isUsResident, FEE_RULES);
     },
 );

@@ -1,4 +1,5 @@
 import { shallowEqual } from 'react-redux';
+import { findRelease } from '../catalog/reservationRules';
 import type { PermissionStatus } from '../domain/permission';
 import {
     getReservationId,
@@ -129,12 +130,12 @@ async function scheduleReminder(
     if (shallowEqual(scheduledReminders.get(id), inputs)) {
         return;
     }
-    const { title, body } = formatReminderText(
-        reminder,
-        inputs.tripTitle,
-        selectFormatter(state),
-        selectTimeZone(state),
-    );
+    const textContext = {
+        tripTitle: inputs.tripTitle,
+        deviceTimeZone: selectTimeZone(state),
+        isUsualHour: findRelease(reservation)?.timeBasis === 'platform_default',
+    };
+    const { title, body } = formatReminderText(reminder, textContext, selectFormatter(state));
     if ((await services.reminders.schedule(id, new Date(fireAtMs), title, body)) === 'scheduled') {
         scheduledReminders.set(id, inputs);
     }

@@ -1,3 +1,4 @@
+import { buildComputedBooking, HALF_DOME } from '../../test/support/bookings';
 import { flushPromises } from '../../test/support/startStore';
 import {
     listReminderTitles,
@@ -25,6 +26,16 @@ test('an edit replaces the reminder', async () => {
     await store.dispatch(saveReservation({ ...tour, at: toPacificTime('2027-07-19T10:00') }));
     await flushPromises();
     expect(phone.reminders.pending).toMatchObject([{ fireAt: new Date('2027-07-19T15:00:00Z') }]);
+});
+
+test('a typed date moves the window of a computed one-day booking', async () => {
+    const booking = buildComputedBooking(HALF_DOME, trip, { releaseId: 'daily-lottery' });
+    const { store } = await startTripScenario();
+    await store.dispatch(saveReservation({ ...booking, at: toPacificTime('2027-07-20T06:00') }));
+    expect(store.getState().reservations[booking.id]).toMatchObject({
+        tripDayIndex: 3,
+        opensOn: '2027-07-18',
+    });
 });
 
 test('the first save requests permission and then schedules the reminder', async () => {

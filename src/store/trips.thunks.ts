@@ -71,10 +71,10 @@ function normalizeForm(form: TripForm): TripForm {
     return { ...form, title, notes: form.notes.trim() };
 }
 
-/** Returns the party of the most recently updated trip that has one. */
+/** Returns the party of the most recently created trip that has one. */
 function findLatestParty(state: RootState): Party | null {
     const [latestTrip] = Object.values(state.trips)
         .filter(({ party }) => party !== null)
-        .sort((first, second) => compareIsoStrings(second.updatedAt, first.updatedAt));
+        .sort((first, second) => compareIsoStrings(second.createdAt, first.createdAt));
     return latestTrip?.party ?? null;
 }

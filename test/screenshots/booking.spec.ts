@@ -1,6 +1,9 @@
 import type { Page } from '@playwright/test';
 import { getButton, pickValue, scrollContent } from '../browser/preview';
+import { buildComputedBooking, buildParty, UPPER_PINES } from '../support/bookings';
+import { buildTrip } from '../support/builders';
 import { defineScreenshots, t } from './capture';
+import { importRecords } from './tripImport';
 
 const SAMPLE = { scenario: 'sample', timeZone: 'Europe/Berlin' };
 const EMPTY = { now: '2027-03-12T18:00:00Z', timeZone: 'America/Los_Angeles' };
@@ -125,4 +128,30 @@ defineScreenshots('booking: entrance cost', EMPTY, async (page, capture) => {
     await page.getByRole('dialog').waitFor({ state: 'detached' });
     await scrollToSection(page, t('entranceCost.title'));
     await capture('cost-nonresident');
+});
+
+defineScreenshots('booking: closures and mismatches', EMPTY, async (page, capture) => {
+    const party = buildParty({ entryMode: 'motorcycle', adultCount: 4 });
+    const trip = buildTrip({ parkId: 'mora', title: 'Rainier ride', party });
+    const reservations = [buildComputedBooking(UPPER_PINES, trip, { confirmation: 'UP-20931' })];
+    await importRecords(page, { trips: [trip], reservations });
+    await openTrips(page);
+    await capture('booking-next-same-zone');
+    await page.getByRole('button', { name: trip.title }).last().click();
+    await scrollToSection(page, t('tripDetail.reservations'));
+    await capture('booking-other-park');
+    await scrollToSection(page, t('entranceCost.title'));
+    await capture('cost-motorcycles');
+    await getButton(page, t('booking.showAll', { total: 6 })).click();
+    const closedRow = getButton(page, 'Ohanapecosh Campground');
+    await closedRow.scrollIntoViewIfNeeded();
+    await capture('booking-closed-campground');
+    await closedRow.click();
+    await capture('booking-sheet-closed-campground');
+});
+
+defineScreenshots('booking: older source', EMPTY, async (page, capture) => {
+    await openTrips(page);
+    await createTrip(page, 'Hot Springs', '2027-11-10');
+    await capture('booking-older-source');
 });

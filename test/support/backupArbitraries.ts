@@ -67,6 +67,7 @@ const reservationFields = fc.record({
     // With a rule of the catalog, the app would recompute the following fields.
     bookingRuleId: fc.constantFrom(null, 'discontinued-rule'),
     tripDayIndex: fc.option(fc.nat(MAX_TRIP_DAYS - 1)),
+    arrivalDate: fc.option(localDate),
     opensOn: fc.option(localDate),
     closesOn: fc.option(localDate),
     isEstimate: fc.boolean(),

@@ -64,7 +64,11 @@ export function BookingDetailSheet({
             {openings.map((opening) => (
                 <ReleaseCard key={opening.release.id} opening={opening} actions={actions} />
             ))}
-            <SourceLink checkedOn={rule.checkedOn} onPress={() => actions.openOfficialPage(rule)} />
+            <SourceLink
+                checkedOn={rule.checkedOn}
+                sourceYear={rule.sourceYear}
+                onPress={() => actions.openOfficialPage(rule)}
+            />
         </Sheet>
     );
 }

@@ -4,6 +4,7 @@ import { findRuleCampground } from '../../catalog/bookingRules';
 import type { BookingRule } from '../../domain/bookingRule';
 import type { LocalDate } from '../../domain/dates';
 import { useFormatter } from '../../store/hooks';
+import { ClosureNote } from '../BookingTimeline/ClosureNote';
 import { Prose } from '../Prose/Prose';
 import { useLocalizedPark } from '../Prose/useLocalizedPark';
 import { Text } from '../Text/Text';
@@ -37,6 +38,7 @@ export function RuleFacts({ rule, firstNight }: RuleFactsProps): ReactNode {
     const facts = joinFacts(
         firstNight && t('booking.firstNight', { date: formatDate(firstNight, 'weekdayDayMonth') }),
         formatSeason(),
+        rule.isClosed && t('booking.closedWhenChecked'),
     );
     if (facts === '' && rule.note === null) {
         return null;
@@ -48,6 +50,7 @@ export function RuleFacts({ rule, firstNight }: RuleFactsProps): ReactNode {
                     {facts}
                 </Text>
             )}
+            {rule.isClosed && <ClosureNote rule={rule} />}
             {rule.note !== null && <Prose>{rule.note}</Prose>}
         </View>
     );

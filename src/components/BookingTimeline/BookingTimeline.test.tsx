@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { buildComputedBooking, UPPER_PINES } from '../../../test/support/bookings';
 import { buildTrip } from '../../../test/support/builders';
 import type { PhoneOptions } from '../../../test/support/phone';
-import { openTab, pressButton, pressControl, renderApp } from '../../../test/support/renderApp';
+import {
+    openTab,
+    pickValue,
+    pressButton,
+    pressControl,
+    renderApp,
+} from '../../../test/support/renderApp';
 import type { Reservation } from '../../domain/reservation';
 import type { Trip } from '../../domain/trip';
 
@@ -83,4 +89,33 @@ test('explains a reminder whose rule no longer applies', async () => {
     const booking = buildComputedBooking(UPPER_PINES, yosemiteTrip);
     await openTrip({ ...yosemiteTrip, parkId: 'zion' }, [booking]);
     expect(screen.getByText(/reminders are paused: Upper Pines Campground/)).toBeOnTheScreen();
+});
+
+describe('after the trip moves away from a confirmed booking', () => {
+    async function moveConfirmedTrip(trip: Trip, ruleId: string) {
+        const phone = await openTrip(trip, [
+            buildComputedBooking(ruleId, trip, { confirmation: 'A1' }),
+        ]);
+        await pressButton('Edit trip');
+        await pickValue(phone, /^Start date/, '2027-09-17');
+        await pressButton('Save trip');
+    }
+
+    test('says that the timed entry is missing', async () => {
+        await moveConfirmedTrip(buildTrip({ parkId: 'acad' }), 'acad-cadillac-summit-road');
+        expect(screen.getByText('You have no timed entry reservation yet')).toBeOnTheScreen();
+    });
+
+    test('offers a reminder for the campground again', async () => {
+        await moveConfirmedTrip(yosemiteTrip, UPPER_PINES);
+        expect(
+            screen.getByRole('button', { name: 'Remind me: Upper Pines Campground' }),
+        ).toBeOnTheScreen();
+    });
+});
+
+test('shows the closure note of a closed campground', async () => {
+    await openTrip(buildTrip({ parkId: 'mora' }));
+    await pressButton(/^Show all/);
+    expect(screen.getAllByText(/^Closed for rebuilding in 2026/)[0]).toBeOnTheScreen();
 });

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { isPausedBooking } from '../../domain/computedBookings';
 import type { Trip } from '../../domain/trip';
+import { selectApplicableReservations } from '../../store/bookingWindows.selectors';
 import { useAppSelector } from '../../store/hooks';
-import { selectTripReservations } from '../../store/records.selectors';
 import { SectionHeader } from '../SectionHeader/SectionHeader';
 import { StatusBanner } from '../StatusBanner/StatusBanner';
 import { BookingHelp } from './BookingHelp';
@@ -18,7 +18,7 @@ export const BookingTimeline = memo(function BookingTimeline({ trip }: { trip: T
     const { t } = useTranslation();
     const styles = useStyles();
     const reservations = useAppSelector(
-        (state) => selectTripReservations(state, trip.id),
+        (state) => selectApplicableReservations(state, trip),
         shallowEqual,
     );
 

@@ -43,6 +43,7 @@ export function NextOpeningPanel(props: NextOpeningPanelProps): ReactNode {
                 <PanelButton {...props} />
                 <SourceLink
                     checkedOn={rule.checkedOn}
+                    sourceYear={rule.sourceYear}
                     onPress={() => actions.openOfficialPage(rule)}
                 />
             </View>

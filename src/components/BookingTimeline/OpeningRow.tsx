@@ -5,6 +5,7 @@ import { isOpeningBooked } from '../../domain/computedBookings';
 import { useFormatter } from '../../store/hooks';
 import { Pill } from '../Pill/Pill';
 import { Text } from '../Text/Text';
+import { ClosureNote } from './ClosureNote';
 import { GroupMembers } from './GroupMembers';
 import { NextOpeningPanel } from './NextOpeningPanel';
 import { OpeningAction } from './OpeningAction';
@@ -62,6 +63,7 @@ export function OpeningRow({ row, isNext, isLast, ...handlers }: OpeningRowProps
             }
             onPress={() => handlers.onShowDetails(opening)}
         >
+            {opening.rule.isClosed && <ClosureNote rule={opening.rule} />}
             {isExpanded && <NextOpeningPanel opening={opening} {...handlers} />}
             {row.otherOpenings.length > 0 && <GroupMembers row={row} {...handlers} />}
         </TimelineItem>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { recomputeReservation } from '../../catalog/reservationRules';
 import { planReminders, type PlannedReminder } from '../../domain/reminders';
 import { isPendingBooking, type Reservation } from '../../domain/reservation';
 import {
@@ -8,6 +9,7 @@ import {
     listOffsetOptions,
     type ReservationDraft,
 } from '../../domain/reservationDraft';
+import type { Trip } from '../../domain/trip';
 import { toZonedTime } from '../../domain/zonedTime';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectNowMs, selectTimeZone } from '../../store/locale.selectors';
@@ -17,8 +19,13 @@ import { ReminderOffsetChips } from '../ReminderOffsetChips/ReminderOffsetChips'
 import { FieldNote } from './FieldNote';
 import { styles } from './style';
 
+interface ReminderFieldProps {
+    trip: Trip;
+    reservation: Reservation;
+}
+
 /** The reminder offsets, and a preview of the times at which they trigger. */
-export function ReminderField({ reservation }: { reservation: Reservation }): ReactNode {
+export function ReminderField({ trip, reservation }: ReminderFieldProps): ReactNode {
     const { t, formatZonedDateTime } = useFormatter();
     const nowMs = useAppSelector(selectNowMs);
     const deviceTimeZone = useAppSelector(selectTimeZone);
@@ -32,7 +39,10 @@ export function ReminderField({ reservation }: { reservation: Reservation }): Re
     >({ name: ['at', 'opensAt', 'confirmation'] });
 
     const draft = { ...reservation, at, opensAt, confirmation, reminderOffsetsMin: field.value };
-    const editedReservation = applyReservationDraft(reservation, draft, deviceTimeZone);
+    const editedReservation = recomputeReservation(
+        applyReservationDraft(reservation, draft, deviceTimeZone),
+        trip,
+    );
     const reminders = planReminders([editedReservation], nowMs, deviceTimeZone);
 
     /** The user will be in the zone of `at` when it starts, and books from the device's zone. */

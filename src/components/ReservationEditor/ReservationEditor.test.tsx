@@ -138,6 +138,14 @@ describe('on a device in Los Angeles for a trip to Acadia', () => {
         ]);
     });
 
+    test('asks again instead of saving when the question was dismissed', async () => {
+        const phone = await openNewReservation(ACADIA);
+        await pickValue(phone, /^Time,/, '04:00');
+        await pressButton('Close');
+        expect(await saveAndRead(phone)).toEqual([]);
+        expect(screen.getByRole('radio', { name: '4:00 AM at Acadia' })).toBeOnTheScreen();
+    });
+
     test('changes the zone from its chip', async () => {
         const phone = await openNewReservation(ACADIA);
         await pickValue(phone, /^Time,/, '04:00');

@@ -82,7 +82,7 @@ function ReservationForm({ trip, params }: ReservationFormProps): ReactNode {
                 <View onLayout={(event) => trackField('opensAt', event)}>
                     <OpeningField parkId={trip.parkId} reservation={reservation} />
                 </View>
-                <ReminderField reservation={reservation} />
+                <ReminderField trip={trip} reservation={reservation} />
                 <View onLayout={(event) => trackField('notes', event)}>
                     <ControlledTextField
                         name="notes"

@@ -33,13 +33,13 @@ export function useReservationForm(
     const { reservation, isNew } = useEditedReservation(params);
     const tripReservations = useAppSelector((state) => selectTripReservations(state, trip.id));
     const deviceTimeZone = useAppSelector(selectTimeZone);
-    const parkTimeZone = getPark(trip.parkId).timeZone;
+    const timeZones = { deviceTimeZone, parkTimeZone: getPark(trip.parkId).timeZone };
     const [defaultValues] = useState(() =>
-        createReservationDraft(reservation, tripReservations, { deviceTimeZone, parkTimeZone }),
+        createReservationDraft(reservation, tripReservations, timeZones),
     );
     const form = useForm({
         defaultValues,
-        resolver: valibotResolver(createReservationDraftSchema(reservation)),
+        resolver: valibotResolver(createReservationDraftSchema(reservation, timeZones)),
     });
 
     // A screen above this one can move the trip. The outdated opening would then count as typed.

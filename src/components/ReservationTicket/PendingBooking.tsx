@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getBookingRule, hasBookingRule } from '../../catalog/bookingRules';
 import { getPark } from '../../catalog/parks';
-import type { BookingRelease } from '../../domain/bookingRule';
+import { findRelease } from '../../catalog/reservationRules';
 import { getOpeningStatus } from '../../domain/bookingStatus';
 import type { Reservation } from '../../domain/reservation';
 import type { Trip } from '../../domain/trip';
@@ -81,12 +80,4 @@ export function PendingBooking({ trip, reservation }: PendingBookingProps): Reac
             {isOpen && bookButton}
         </View>
     );
-}
-
-/** A typed opening has no release, and a content update can remove one. */
-function findRelease({ bookingRuleId, releaseId }: Reservation): BookingRelease | undefined {
-    if (bookingRuleId === null || !hasBookingRule(bookingRuleId)) {
-        return undefined;
-    }
-    return getBookingRule(bookingRuleId).releases.find(({ id }) => id === releaseId);
 }

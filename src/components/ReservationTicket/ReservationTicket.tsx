@@ -1,10 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getPark } from '../../catalog/parks';
+import { getTripMismatch } from '../../catalog/reservationRules';
 import type { Reservation } from '../../domain/reservation';
 import type { Trip } from '../../domain/trip';
-import { isOutsideTripDates } from '../../domain/tripReservations';
 import { useAppNavigation } from '../../navigation/routes';
 import { StatusBanner } from '../StatusBanner/StatusBanner';
 import { Text } from '../Text/Text';
@@ -26,6 +25,7 @@ export const ReservationTicket = memo(function ReservationTicket({
     const { t } = useTranslation();
     const styles = useStyles();
     const navigation = useAppNavigation();
+    const mismatch = getTripMismatch(reservation, trip);
 
     function openEditor(): void {
         navigation.navigate('ReservationEditor', {
@@ -47,10 +47,10 @@ export const ReservationTicket = memo(function ReservationTicket({
                     </Text>
                 </View>
             )}
-            {isOutsideTripDates(reservation, trip, getPark(trip.parkId).timeZone) && (
+            {mismatch !== null && (
                 <StatusBanner
                     icon="calendar-alert"
-                    message={t('reservationTicket.outsideTrip')}
+                    message={t(`reservationTicket.${mismatch}`)}
                     style={styles.warning}
                 />
             )}

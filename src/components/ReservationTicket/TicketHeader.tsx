@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Reservation } from '../../domain/reservation';
 import type { Trip } from '../../domain/trip';
-import { getDateToBook } from '../../domain/tripReservations';
+import { getBookingDate } from '../../domain/tripReservations';
 import { getZoneAbbreviation } from '../../domain/zoneAbbreviation';
 import { getLocalDate, getLocalTime, hasSameOffset, type ZonedTime } from '../../domain/zonedTime';
 import { useAppSelector, useFormatter, useIsLargeText } from '../../store/hooks';
@@ -25,7 +25,7 @@ export function TicketHeader({ trip, reservation, onPress }: TicketHeaderProps):
     const styles = useStyles();
     const isLargeText = useIsLargeText();
     const { type, name, at } = reservation;
-    const dateToBook = getDateToBook(reservation, trip);
+    const bookingDate = getBookingDate(reservation, trip);
     return (
         <View style={styles.headerBackground}>
             <ContourLines />
@@ -42,10 +42,10 @@ export function TicketHeader({ trip, reservation, onPress }: TicketHeaderProps):
                     <Text preset="headline" color="onBrand">
                         {name}
                     </Text>
-                    {dateToBook !== null && (
+                    {bookingDate !== null && (
                         <Text preset="caption" color="onBrandMuted">
                             {t('booking.forDay', {
-                                date: formatDate(dateToBook, 'weekdayDayMonth'),
+                                date: formatDate(bookingDate, 'weekdayDayMonth'),
                             })}
                         </Text>
                     )}

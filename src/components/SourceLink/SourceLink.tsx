@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { LocalDate } from '../../domain/dates';
+import { getYear, type LocalDate } from '../../domain/dates';
 import { useFormatter } from '../../store/hooks';
 import { getHitSlop } from '../../theme/layout';
 import { Icon } from '../Icon/Icon';
@@ -10,12 +10,15 @@ import { SOURCE_LINK_HEIGHT, styles } from './style';
 
 interface SourceLinkProps {
     checkedOn: LocalDate;
+    /** Shown when it is earlier than the year of `checkedOn`. */
+    sourceYear?: number;
     onPress(): void;
 }
 
 /** States when a fact was checked, and links to its official page. */
-export function SourceLink({ checkedOn, onPress }: SourceLinkProps): ReactNode {
-    const { t, formatDate } = useFormatter();
+export function SourceLink({ checkedOn, sourceYear, onPress }: SourceLinkProps): ReactNode {
+    const { t, formatDate, joinFacts } = useFormatter();
+    const isSourceOlder = sourceYear !== undefined && sourceYear < getYear(checkedOn);
     return (
         <Touchable
             role="link"
@@ -24,7 +27,10 @@ export function SourceLink({ checkedOn, onPress }: SourceLinkProps): ReactNode {
             style={styles.row}
         >
             <Text preset="caption" color="textSecondary" style={styles.text}>
-                {t('booking.checkedOn', { date: formatDate(checkedOn) })}
+                {joinFacts(
+                    t('booking.checkedOn', { date: formatDate(checkedOn) }),
+                    isSourceOlder && t('booking.sourceYear', { year: sourceYear }),
+                )}
             </Text>
             <View style={styles.link}>
                 <Text preset="micro" color="positiveText" style={styles.text}>

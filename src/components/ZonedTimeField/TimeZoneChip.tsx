@@ -8,19 +8,26 @@ import { Chip } from '../Chip/Chip';
 interface TimeZoneChipProps {
     time: ZonedTime;
     options: TimeZoneOption[];
+    isZoneChosen: boolean;
     onPress(): void;
 }
 
-export function TimeZoneChip({ time, options, onPress }: TimeZoneChipProps): ReactNode {
+export function TimeZoneChip({
+    time,
+    options,
+    isZoneChosen,
+    onPress,
+}: TimeZoneChipProps): ReactNode {
     const { t } = useTranslation();
     const kind = findTimeZoneOption(options, time)?.kind ?? 'other';
     const zone = getZoneAbbreviation(time);
+    const zoneLabel = kind === 'other' ? zone : t(`timeZoneChoice.chip.${kind}`, { zone });
     return (
         <Chip
             role="button"
             icon="earth"
             trailingIcon="chevron-down"
-            label={kind === 'other' ? zone : t(`timeZoneChoice.chip.${kind}`, { zone })}
+            label={isZoneChosen ? zoneLabel : t('timeZoneChoice.title')}
             accessibilityHint={t('timeZoneChoice.changeHint')}
             isSelected={false}
             onPress={onPress}

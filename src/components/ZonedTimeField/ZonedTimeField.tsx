@@ -1,10 +1,10 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useImperativeHandle, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { LocalDate } from '../../domain/dates';
 import type { Park } from '../../domain/park';
-import type { ReservationDraft } from '../../domain/reservationDraft';
+import { isTimeZoneMissing, type ReservationDraft } from '../../domain/reservationDraft';
 import { EMPTY_TIME_DRAFT, resolveTimeDraft, type TimeDraft } from '../../domain/timeDraft';
 import { listTimeZoneOptions, type TimeZoneOption } from '../../domain/timeZoneOptions';
 import { useAppSelector } from '../../store/hooks';
@@ -39,11 +39,15 @@ export function ZonedTimeField({
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const draft = field.value;
     const zonedTime = resolveTimeDraft(draft, deviceTimeZone);
+    const timeZones = { deviceTimeZone, parkTimeZone: park.timeZone };
     const options = listOptions(draft);
+    const isZoneMissing = isTimeZoneMissing(name, draft, timeZones);
+
+    // A refused save focuses the first invalid field, which repeats a dismissed question.
+    useImperativeHandle(field.ref, () => ({ focus: () => setIsSheetOpen(isZoneMissing) }));
 
     function listOptions(timeDraft: TimeDraft): TimeZoneOption[] {
         const time = resolveTimeDraft(timeDraft, deviceTimeZone);
-        const timeZones = { deviceTimeZone, parkTimeZone: park.timeZone };
         return time ? listTimeZoneOptions(name, time, timeZones) : [];
     }
 
@@ -98,7 +102,7 @@ export function ZonedTimeField({
             </View>
             {draft.date !== null && (
                 <View style={styles.actions}>
-                    {fieldState.invalid && (
+                    {fieldState.invalid && !isZoneMissing && (
                         <View style={styles.error}>
                             <FieldError message={t('reservationEditor.timeRequired')} />
                         </View>
@@ -107,6 +111,7 @@ export function ZonedTimeField({
                         <TimeZoneChip
                             time={zonedTime}
                             options={options}
+                            isZoneChosen={!isZoneMissing}
                             onPress={() => setIsSheetOpen(true)}
                         />
                     )}
@@ -127,7 +132,7 @@ export function ZonedTimeField({
                     time={zonedTime}
                     park={park}
                     options={options}
-                    isZoneChosen={draft.timeZone !== null}
+                    isZoneChosen={!isZoneMissing}
                     onSelect={changeTimeZone}
                     onClose={() => setIsSheetOpen(false)}
                 />
