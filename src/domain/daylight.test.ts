@@ -38,7 +38,7 @@ test('gaar has polar night at the December solstice', () => {
     });
 });
 
-test('kova, just south of the polar night latitude, has under an hour of daylight in December', () => {
+test('kova has under an hour of daylight at the December solstice', () => {
     const { kind, durationMin } = getDaylight(getPark('kova'), '2027-12-21');
     expect(kind).toBe('regular');
     expect(durationMin).toBeLessThan(60);

@@ -11,8 +11,8 @@ const NEAR_SUNSET_MS = 30 * MS_PER_MINUTE;
 export type DaylightWarning = 'after_sunset' | 'near_sunset' | 'before_sunrise' | 'polar_night';
 
 /**
- * Returns the warning of each hike among a day's `entries` that has one, by entry id. A hike without
- * a time starts at sunrise or after the entries before it, whichever is later.
+ * Returns the warning of each hike among a day's `entries` that has one, by entry id. A hike
+ * without a time starts at sunrise or after the entries before it, whichever is later.
  */
 export function getDaylightWarnings(
     entries: DayEntry[],

@@ -7,8 +7,8 @@ import {
 import type { PlanItem } from './planItem';
 
 /**
- * Returns a day's `entries` with `item` at `entryIndex`, replacing its previous entry. With a `null`
- * index, the item keeps its index or is appended, unless a new `startTime` would be out of order.
+ * Returns a day's `entries` with `item` at `entryIndex`, replacing its previous entry. With `null`,
+ * the item keeps its index or is appended, unless a new `startTime` would be out of order.
  */
 export function positionItem(
     entries: DayEntry[],

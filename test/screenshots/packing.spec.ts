@@ -11,6 +11,7 @@ defineScreenshots('packing: list', { scenario: 'sample' }, async (page, capture)
     for (const index of [0, 2, 3]) {
         await page.getByRole('checkbox').nth(index).dispatchEvent('click');
     }
+    await page.getByRole('checkbox', { checked: true }).nth(2).waitFor();
     await capture('packing-list');
 
     await getButton(page, t('packing.addToCategory', ESSENTIALS)).click();

@@ -24,5 +24,5 @@ export async function openTripTab(page: Page, title: string, tabName: 'days' | '
     await tab.click();
     const backButtonBox = (await getButton(page, t('common.back')).boundingBox())!;
     const tabBox = (await tab.boundingBox())!;
-    await scrollContent(page, tabBox.y - backButtonBox.y - backButtonBox.height - 6);
+    await scrollContent(page, tabBox.y - backButtonBox.y - backButtonBox.height);
 }

@@ -35,7 +35,7 @@ export const DayCell = memo(function DayCell({
     const { t, formatDate, joinFacts } = useFormatter();
     const styles = useStyles();
     const { fontScale } = useTextEnvironment();
-    const width = BASE_WIDTH * Math.min(Math.max(fontScale, 1), MAX_WIDTH_SCALE);
+    const minWidth = BASE_WIDTH * Math.min(Math.max(fontScale, 1), MAX_WIDTH_SCALE);
     const captionColor = isSelected ? 'onAction' : 'textSecondary';
 
     return (
@@ -53,7 +53,7 @@ export const DayCell = memo(function DayCell({
                 styles.cell,
                 isMuted && styles.mutedCell,
                 isSelected && styles.selectedCell,
-                { width },
+                { minWidth },
             ]}
         >
             <Text

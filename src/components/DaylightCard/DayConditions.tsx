@@ -4,7 +4,7 @@ import { getMonth, type LocalDate } from '../../domain/dates';
 import { getMonthProfile } from '../../domain/monthProfile';
 import { getMoon } from '../../domain/moon';
 import type { Park } from '../../domain/park';
-import { useFormatter } from '../../store/hooks';
+import { useFormatter, useIsLargeText } from '../../store/hooks';
 import { IconTile } from '../Icon/IconTile';
 import { Text } from '../Text/Text';
 import { MoonTile } from './MoonTile';
@@ -17,8 +17,7 @@ interface DayConditionsProps {
 
 /** The moon and the typical temperatures. */
 export function DayConditions({ park, date }: DayConditionsProps): ReactNode {
-    const { t, formatElevation, formatPercent, formatTemperature, formatTime, joinFacts } =
-        useFormatter();
+    const { t, formatElevation, formatPercent, formatTemperature, formatTime } = useFormatter();
     const styles = useStyles();
     const { phase, illuminatedFraction, isWaxing, events } = getMoon(park, date);
     const { highF, lowF } = getMonthProfile(park, getMonth(date));
@@ -33,28 +32,26 @@ export function DayConditions({ park, date }: DayConditionsProps): ReactNode {
                         isLitFromRight={isWaxing === isNorthernHemisphere}
                     />
                 }
-                title={joinFacts(
+                titleFacts={[
                     t(`daylight.moonPhases.${phase}`),
                     t('daylight.moonIllumination', { percent: formatPercent(illuminatedFraction) }),
-                )}
-                caption={joinFacts(
-                    ...events.map(({ kind, time }) =>
-                        t(`daylight.moonEvents.${kind}`, { time: formatTime(time) }),
-                    ),
+                ]}
+                captionFacts={events.map(({ kind, time }) =>
+                    t(`daylight.moonEvents.${kind}`, { time: formatTime(time) }),
                 )}
             />
             <ConditionRow
                 tile={<IconTile icon="thermometer" tone="warning" />}
-                title={joinFacts(
+                titleFacts={[
                     t('parkMonths.high', { temperature: formatTemperature(highF) }),
                     t('parkMonths.low', { temperature: formatTemperature(lowF) }),
-                )}
-                caption={joinFacts(
+                ]}
+                captionFacts={[
                     t('daylight.monthlyAverage'),
                     t('daylight.elevation', {
                         elevation: formatElevation(park.climate.elevationFt),
                     }),
-                )}
+                ]}
             />
         </View>
     );
@@ -62,22 +59,26 @@ export function DayConditions({ park, date }: DayConditionsProps): ReactNode {
 
 interface ConditionRowProps {
     tile: ReactNode;
-    title: string;
-    caption: string;
+    titleFacts: string[];
+    captionFacts: string[];
 }
 
-function ConditionRow({ tile, title, caption }: ConditionRowProps): ReactNode {
+function ConditionRow({ tile, titleFacts, captionFacts }: ConditionRowProps): ReactNode {
+    const { joinFacts } = useFormatter();
     const styles = useStyles();
+    const isLargeText = useIsLargeText();
+    const formatFacts = (facts: string[]): string =>
+        isLargeText ? facts.join('\n') : joinFacts(...facts);
     return (
         <View accessible style={styles.conditionRow}>
             {tile}
             <View style={styles.conditionText}>
-                <Text preset="label">{title}</Text>
-                {caption ? (
+                <Text preset="label">{formatFacts(titleFacts)}</Text>
+                {captionFacts.length > 0 && (
                     <Text preset="caption" color="textSecondary">
-                        {caption}
+                        {formatFacts(captionFacts)}
                     </Text>
-                ) : null}
+                )}
             </View>
         </View>
     );

@@ -17,9 +17,9 @@ export function SunTimes({ daylight }: { daylight: Daylight }): ReactNode {
     if (kind !== 'regular') {
         return (
             <View accessible style={styles.polarText}>
-                <Text preset="heading">{t(`daylight.${kind}.title`)}</Text>
+                <Text preset="heading">{t(`daylight.polarTitles.${kind}`)}</Text>
                 <Text preset="caption" color="textSecondary">
-                    {t(`daylight.${kind}.message`)}
+                    {t(`daylight.polarMessages.${kind}`)}
                 </Text>
             </View>
         );

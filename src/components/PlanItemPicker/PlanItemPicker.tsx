@@ -33,6 +33,7 @@ function OutingList({ trip, dayIndex }: { trip: Trip; dayIndex: number }): React
     const entriesByDay = useAppSelector((state) => selectEntriesByDay(state, trip));
     const { hikes, drives } = getPark(trip.parkId);
     const [kind, setKind] = useState<'hike' | 'drive'>(hikes.length > 0 ? 'hike' : 'drive');
+    const date = formatDate(addDays(trip.startDate, dayIndex), 'weekdayDayMonth');
 
     function addOuting(outing: OutingReference): void {
         const draft = { ...outing, id: createUuid(), tripId: trip.id, dayIndex, startTime: null };
@@ -40,10 +41,7 @@ function OutingList({ trip, dayIndex }: { trip: Trip; dayIndex: number }): React
     }
 
     return (
-        <StackScreen
-            title={t('days.addOuting')}
-            subtitle={formatDate(addDays(trip.startDate, dayIndex), 'weekdayDayMonthLong')}
-        >
+        <StackScreen title={t('addToTrip.addToDay', { date })}>
             <View style={styles.content}>
                 {hikes.length > 0 && drives.length > 0 && (
                     <OptionToggle<typeof kind>

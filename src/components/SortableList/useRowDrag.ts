@@ -14,6 +14,7 @@ import { findDropIndex, getRowOffset, type RowMove } from './dragGeometry';
 /** Less than the distance at which an enclosing scroll view starts to scroll. */
 const ACTIVATION_DISTANCE = 3;
 const DRAGGED_SCALE = 1.02;
+const INACTIVE_OPACITY = 0.6;
 const TIMING = { duration: 180 };
 
 export interface RowDragOptions {
@@ -73,6 +74,7 @@ export function useRowDrag({ index, rowHeights, activeMove, onDrop }: RowDragOpt
         const restingOffset = move ? getRowOffset(rowHeights, index, move) : 0;
         return {
             zIndex: isDragged ? 1 : 0,
+            opacity: withTiming(move && !isDragged ? INACTIVE_OPACITY : 1, TIMING),
             transform: [
                 { translateY: isDragged ? dragOffset.get() : withTiming(restingOffset, TIMING) },
                 { scale: withTiming(isDragged ? DRAGGED_SCALE : 1, TIMING) },

@@ -7,7 +7,7 @@ import { useSave } from '../../providers/useSave';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectPackingEntry } from '../../store/packing.selectors';
 import { togglePackingEntry } from '../../store/packing.thunks';
-import { Icon } from '../Icon/Icon';
+import { Checkbox } from '../Checkbox/Checkbox';
 import { Pill } from '../Pill/Pill';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
@@ -47,9 +47,7 @@ export const ChecklistRow = memo(function ChecklistRow({
                 onPress={() => void save(togglePackingEntry(trip, entryKey))}
                 style={styles.toggle}
             >
-                <View style={[styles.checkbox, isPacked && styles.checkedCheckbox]}>
-                    {isPacked && <Icon name="check-bold" size={16} color="onAction" />}
-                </View>
+                <Checkbox isChecked={isPacked} />
                 <View style={[styles.wrappingRow, styles.fill]}>
                     <Text
                         preset="input"
@@ -58,12 +56,7 @@ export const ChecklistRow = memo(function ChecklistRow({
                     >
                         {formatEntryName(entry, formatter)}
                     </Text>
-                    {reason && !isEditing && (
-                        <Pill
-                            label={formatReason(reason, formatter)}
-                            style={isPacked && styles.hiddenReason}
-                        />
-                    )}
+                    {reason && !isEditing && <Pill label={formatReason(reason, formatter)} />}
                 </View>
             </Touchable>
             {isEditing && <EntryActions trip={trip} entry={entry} />}

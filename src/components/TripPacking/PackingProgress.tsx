@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { getPark } from '../../catalog/parks';
 import type { Trip } from '../../domain/trip';
 import { getTripClimate } from '../../domain/tripClimate';
+import { isolateLeftToRight } from '../../i18n/bidi';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectPackingEntries } from '../../store/packing.selectors';
 import { Card } from '../Card/Card';
@@ -57,8 +58,8 @@ const ClimatePill = memo(function ClimatePill({ trip }: { trip: Trip }): ReactNo
     const { t, formatMonthRanges, formatTemperature, joinFacts } = useFormatter();
     const { months, highF, lowF } = getTripClimate(getPark(trip.parkId), trip);
     const temperatures = t('packing.temperatures', {
-        high: formatTemperature(highF),
-        low: formatTemperature(lowF),
+        high: isolateLeftToRight(formatTemperature(highF)),
+        low: isolateLeftToRight(formatTemperature(lowF)),
     });
     return (
         <Pill

@@ -8,7 +8,7 @@ import { PackingFooter } from './PackingFooter';
 import { PackingProgress } from './PackingProgress';
 import { PackingSection } from './PackingSection';
 
-/** The Packing tab. Each part subscribes to its own data, so a tick renders only two of them. */
+/** Each part selects its own data, so a toggle renders only its row and the progress. */
 export const TripPacking = memo(function TripPacking({ trip }: { trip: Trip }): ReactNode {
     const categories = useAppSelector(
         (state) => selectPackingCategories(state, trip),

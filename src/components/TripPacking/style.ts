@@ -1,8 +1,6 @@
 import { createStyleHook } from '../../theme/createStyleHook';
 import { MIN_TOUCH_SIZE, RADII } from '../../theme/layout';
 
-const CENTERED = { alignItems: 'center', justifyContent: 'center' } as const;
-
 export const useStyles = createStyleHook(({ colors }) => ({
     fill: { flex: 1 },
     shrink: { flexShrink: 1 },
@@ -14,7 +12,12 @@ export const useStyles = createStyleHook(({ colors }) => ({
         columnGap: 8,
         rowGap: 4,
     },
-    iconButton: { ...CENTERED, minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE },
+    iconButton: {
+        alignItems: 'center',
+        justifyContent: 'center',
+        minWidth: MIN_TOUCH_SIZE,
+        minHeight: MIN_TOUCH_SIZE,
+    },
     emptyState: { paddingTop: 32 },
     footer: { gap: 4, paddingHorizontal: 8, paddingTop: 20 },
 
@@ -35,17 +38,6 @@ export const useStyles = createStyleHook(({ colors }) => ({
         minHeight: MIN_TOUCH_SIZE,
         paddingVertical: 8,
     },
-    checkbox: {
-        ...CENTERED,
-        width: 24,
-        height: 24,
-        borderWidth: 2,
-        borderColor: colors.outline,
-        borderRadius: RADII.panel,
-    },
-    checkedCheckbox: { borderColor: colors.progressFill, backgroundColor: colors.progressFill },
     name: { flexShrink: 1, fontWeight: '500' },
-    // The pill keeps its space, so ticking never changes the height of a row.
-    hiddenReason: { opacity: 0 },
     entryActions: { flexDirection: 'row', marginEnd: -12 },
 }));
