@@ -111,7 +111,11 @@ module.exports = defineConfig([
     },
     {
         // These modules defer evaluation of large data with `require`.
-        files: ['src/catalog/data/*.ts', 'src/catalog/prose.ts', 'src/i18n/resources.ts'],
+        files: [
+            'src/catalog/data/*.ts',
+            'src/catalog/prose.ts',
+            'src/i18n/{pluralRules,resources}.ts',
+        ],
         rules: { '@typescript-eslint/no-require-imports': 'off' },
     },
 ]);

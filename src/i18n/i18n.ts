@@ -1,6 +1,6 @@
-import '@formatjs/intl-pluralrules/polyfill-force.js';
 import { createInstance, type i18n as I18n } from 'i18next';
 import type { Language } from '../domain/language';
+import { loadPluralRules } from './pluralRules';
 import { loadStrings, type Strings } from './resources';
 
 declare module 'i18next' {
@@ -11,6 +11,8 @@ declare module 'i18next' {
 
 /** Returns an initialized instance. `locale` is the regional variant that formats numbers. */
 export function createI18n(language: Language, locale: string): I18n {
+    loadPluralRules('en');
+    loadPluralRules(language);
     const i18n = createInstance();
     void i18n.init({
         lng: language,
