@@ -135,6 +135,9 @@ defineScreenshots(
         await page.getByRole('dialog').getByRole('radio').first().click();
         await pickValue(page, t('reservationEditor.dateLabels.opensAt'), '2027-03-15');
         await pickValue(page, t('reservationEditor.timeLabels.opensAt'), '10:00');
+        await getButton(page, t('common.close')).click();
+        await capture('reservation-time-zone-unanswered');
+        await getButton(page, t('reservationEditor.save')).click();
         await capture('reservation-opening-time-zone');
         await page.getByRole('dialog').getByRole('radio').last().click();
         await capture('reservation-editor');

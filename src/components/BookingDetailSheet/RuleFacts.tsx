@@ -38,7 +38,6 @@ export function RuleFacts({ rule, firstNight }: RuleFactsProps): ReactNode {
     const facts = joinFacts(
         firstNight && t('booking.firstNight', { date: formatDate(firstNight, 'weekdayDayMonth') }),
         formatSeason(),
-        rule.isClosed && t('booking.closedWhenChecked'),
     );
     if (facts === '' && rule.note === null) {
         return null;

@@ -119,3 +119,14 @@ test('shows the closure note of a closed campground', async () => {
     await pressButton(/^Show all/);
     expect(screen.getAllByText(/^Closed for rebuilding in 2026/)[0]).toBeOnTheScreen();
 });
+
+test('does not label a closed campground as open after its sale date', async () => {
+    await openTrip(buildTrip({ parkId: 'mora' }));
+    await pressButton(/^Show all/);
+    expect(screen.getByText('Closed when last checked')).toBeOnTheScreen();
+});
+
+test('shows the year of a source that is older than its check', async () => {
+    await openTrip(buildTrip({ parkId: 'hosp', startDate: '2027-11-10', endDate: '2027-11-12' }));
+    expect(screen.getByText('Checked Dec 26, 2026 · Source from 2024')).toBeOnTheScreen();
+});

@@ -24,15 +24,22 @@ export function OpeningStatusText({ opening, status, preset }: OpeningStatusText
     const { t } = useTranslation();
     const { formatStatus } = useBookingText();
     const styles = useStyles();
-    const isBooked = isOpeningBooked(opening);
+
+    function getAppearance(): { label: string; color: ColorName } {
+        if (isOpeningBooked(opening)) {
+            return { label: t('booking.status.booked'), color: 'positiveText' };
+        }
+        // The label of an open sale could be read as the status of the campground.
+        if (opening.rule.isClosed && status === 'open') {
+            return { label: t('booking.closedWhenChecked'), color: 'textSecondary' };
+        }
+        return { label: formatStatus(opening, status), color: STATUS_COLORS[status] };
+    }
+
+    const { label, color } = getAppearance();
     return (
-        <Text
-            isBold
-            preset={preset}
-            color={isBooked ? 'positiveText' : STATUS_COLORS[status]}
-            style={styles.shrinkingText}
-        >
-            {isBooked ? t('booking.status.booked') : formatStatus(opening, status)}
+        <Text isBold preset={preset} color={color} style={styles.shrinkingText}>
+            {label}
         </Text>
     );
 }
