@@ -2,8 +2,8 @@ import { NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ExactAlarmPrompt } from '../components/ExactAlarmPrompt/ExactAlarmPrompt';
 import { BrowserProvider } from '../providers/BrowserProvider';
+import { EnvironmentSync } from '../providers/EnvironmentSync';
 import { SheetProvider } from '../providers/SheetProvider';
-import { useEnvironmentSync } from '../providers/useEnvironmentSync';
 import { useAppSelector } from '../store/hooks';
 import { selectDirection } from '../store/locale.selectors';
 import { useAppTheme } from '../theme/theme';
@@ -19,7 +19,6 @@ import { renderTripScreens } from './tripRoutes';
 export function RootNavigator(): ReactNode {
     const theme = useAppTheme();
     const direction = useAppSelector(selectDirection);
-    useEnvironmentSync();
 
     return (
         <NavigationContainer theme={theme} direction={direction}>
@@ -33,6 +32,7 @@ export function RootNavigator(): ReactNode {
                         {renderPassportScreens()}
                         {renderSettingsScreens()}
                     </Stack.Navigator>
+                    <EnvironmentSync />
                     <ReminderTapHandler />
                     <ExactAlarmPrompt />
                 </BrowserProvider>

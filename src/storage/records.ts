@@ -10,19 +10,38 @@ import {
     visitRepository,
 } from './tables';
 
+const REPOSITORIES = {
+    settings: settingRepository,
+    trips: tripRepository,
+    reservations: reservationRepository,
+    visits: visitRepository,
+    planItems: planItemRepository,
+    packingItems: packingItemRepository,
+    calendarLinks: calendarLinkRepository,
+};
+
+type JsonByTable = Record<keyof typeof REPOSITORIES, string>;
+
+// The first screen waits for this read. Each statement costs several native calls and each value
+// a conversion, so one statement returns one JSON value for each table.
+const SELECT_RECORDS_SQL = `SELECT ${Object.entries(REPOSITORIES)
+    .map(([name, { selectAllSql }]) => `(${selectAllSql}) AS ${name}`)
+    .join(', ')}`;
+
 /** Returns the stored records as the changes to apply to an empty state. */
 export async function readRecords(database: Database): Promise<ChangeSet> {
-    const settingRows = await settingRepository.readAll(database);
+    const [row] = (await database.getAllAsync(SELECT_RECORDS_SQL, [])) as [JsonByTable];
+    const settingRows = settingRepository.parseEntities(row.settings);
     return {
         settings: Object.fromEntries(
             settingRows.map(({ name, jsonValue }) => [name, JSON.parse(jsonValue)]),
         ),
-        trips: await tripRepository.readAll(database),
-        reservations: await reservationRepository.readAll(database),
-        visits: await visitRepository.readAll(database),
-        planItems: await planItemRepository.readAll(database),
-        packingItems: await packingItemRepository.readAll(database),
-        calendarLinks: await calendarLinkRepository.readAll(database),
+        trips: tripRepository.parseEntities(row.trips),
+        reservations: reservationRepository.parseEntities(row.reservations),
+        visits: visitRepository.parseEntities(row.visits),
+        planItems: planItemRepository.parseEntities(row.planItems),
+        packingItems: packingItemRepository.parseEntities(row.packingItems),
+        calendarLinks: calendarLinkRepository.parseEntities(row.calendarLinks),
     };
 }
 

@@ -3,7 +3,9 @@ import type { Database } from './database';
 type ColumnType = 'scalar' | 'boolean' | 'json';
 
 export interface Repository<Entity> {
-    readAll(database: Database): Promise<Entity[]>;
+    /** Selects one value: all rows as a JSON array, which `parseEntities` reads. */
+    selectAllSql: string;
+    parseEntities(json: string): Entity[];
     upsertMany(database: Database, entities?: Entity[]): Promise<void>;
     deleteMany(database: Database, keys?: string[]): Promise<void>;
 }
@@ -20,13 +22,13 @@ export function createRepository<Entity>(
     const fields = Object.keys(columnTypes);
     const columns = fields.map(toColumnName);
     const keyColumn = toColumnName(keyField);
-    const encodedFields = Object.entries<ColumnType>(columnTypes).filter(
-        ([, type]) => type !== 'scalar',
+    const jsonMembers = Object.entries<ColumnType>(columnTypes).map(
+        ([field, type]) => `'${field}', ${buildJsonValueSql(toColumnName(field), type)}`,
     );
 
-    const selectSql = `
-        SELECT ${fields.map((field) => `${toColumnName(field)} AS ${field}`).join(', ')}
-        FROM ${table} ORDER BY rowid`;
+    const selectAllSql = `
+        SELECT json_group_array(json_object(${jsonMembers.join(', ')}) ORDER BY rowid)
+        FROM ${table}`;
     // INSERT OR REPLACE would delete the row and cascade. SQLite requires a WHERE clause between
     // SELECT and ON CONFLICT.
     const upsertSql = `
@@ -37,21 +39,9 @@ export function createRepository<Entity>(
         SET ${columns.map((column) => `${column} = excluded.${column}`).join(', ')}`;
     const deleteSql = `DELETE FROM ${table} WHERE ${keyColumn} IN (SELECT value FROM json_each(?))`;
 
-    function decodeRow(row: Record<string, unknown>): Entity {
-        for (const [field, type] of encodedFields) {
-            const value = row[field];
-            if (value !== null) {
-                row[field] = type === 'boolean' ? value === 1 : JSON.parse(value as string);
-            }
-        }
-        return row as Entity;
-    }
-
     return {
-        async readAll(database) {
-            const rows = await database.getAllAsync<Record<string, unknown>>(selectSql, []);
-            return rows.map(decodeRow);
-        },
+        selectAllSql,
+        parseEntities: (json) => JSON.parse(json),
         async upsertMany(database, entities = []) {
             if (entities.length > 0) {
                 await database.runAsync(upsertSql, [JSON.stringify(entities)]);
@@ -63,6 +53,17 @@ export function createRepository<Entity>(
             }
         },
     };
+}
+
+function buildJsonValueSql(column: string, type: ColumnType): string {
+    switch (type) {
+        case 'scalar':
+            return column;
+        case 'boolean':
+            return `json(iif(${column}, 'true', 'false'))`;
+        case 'json':
+            return `json(${column})`;
+    }
 }
 
 function toColumnName(field: string): string {

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { MS_PER_MINUTE } from '../domain/dates';
 import { updateEnvironment } from '../reducer/environment.reducer';
 import { refreshComputedBookings } from '../store/bookings.thunks';
@@ -7,19 +7,23 @@ import { refreshClock, resumeApp } from '../store/lifecycle.thunks';
 import { useServices } from './ServicesProvider';
 
 /** Keeps the clock, connection, reminders and calendar current while the app is open. */
-export function useEnvironmentSync(): void {
+export function EnvironmentSync(): null {
     const { clock, device, logError, network } = useServices();
     const dispatch = useAppDispatch();
+    const isAfterFirstFrame = useDeferredValue(true, false);
 
     useEffect(() => {
-        void dispatch(resumeApp());
-        return device.subscribeToForeground(() => void dispatch(resumeApp()));
-    }, [device, dispatch]);
+        if (isAfterFirstFrame) {
+            void dispatch(resumeApp());
+            // An app update can change the booking rule of a stored reservation.
+            dispatch(refreshComputedBookings()).catch(logError);
+        }
+    }, [dispatch, isAfterFirstFrame, logError]);
 
-    // An app update can change the booking rule of a stored reservation.
-    useEffect(() => {
-        dispatch(refreshComputedBookings()).catch(logError);
-    }, [dispatch, logError]);
+    useEffect(
+        () => device.subscribeToForeground(() => void dispatch(resumeApp())),
+        [device, dispatch],
+    );
 
     useEffect(
         () => network.subscribeToChanges((isOnline) => dispatch(updateEnvironment({ isOnline }))),
@@ -38,4 +42,6 @@ export function useEnvironmentSync(): void {
         scheduleTick();
         return () => clearTimeout(timer);
     }, [clock, dispatch]);
+
+    return null;
 }
