@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import {
+    useDeferredValue,
     useImperativeHandle,
     useRef,
     useState,
@@ -40,7 +41,10 @@ interface HeroScreenProps {
     ref?: Ref<HeroScreenHandle>;
 }
 
-/** A detail screen whose park picture collapses into a compact header with pinned tabs. */
+/**
+ * A detail screen whose park picture collapses into a compact header with pinned tabs. `tabs` and
+ * `children` mount after the first frame.
+ */
 export function HeroScreen({
     hero,
     title,
@@ -55,6 +59,7 @@ export function HeroScreen({
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const isFocused = useIsFocused();
+    const isAfterFirstFrame = useDeferredValue(true, false);
     const { height: windowHeight } = useWindowDimensions();
     const scrollRef = useAnimatedRef<Animated.ScrollView>();
     const scrollOffset = useScrollOffset(scrollRef);
@@ -108,7 +113,7 @@ export function HeroScreen({
                     <Hero {...hero} scrollOffset={scrollOffset} />
                     <View style={[styles.column, styles.summary]}>{summary}</View>
                 </View>
-                <View aria-hidden={areTabsPinned}>{tabs}</View>
+                <View aria-hidden={areTabsPinned}>{isAfterFirstFrame && tabs}</View>
                 <View
                     style={[
                         styles.column,
@@ -118,7 +123,7 @@ export function HeroScreen({
                         },
                     ]}
                 >
-                    {children}
+                    {isAfterFirstFrame && children}
                 </View>
             </Animated.ScrollView>
         </View>

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useRef, type ReactNode } from 'react';
+import { useCallback, useRef, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { ScreenProps } from '../../navigation/routes';
 import { useFormatter, useIsLargeText } from '../../store/hooks';
@@ -28,7 +28,6 @@ export function ParkDetail({ route, navigation }: ScreenProps<'ParkDetail'>): Re
     const screenRef = useRef<HeroScreenHandle>(null);
     const { currentSection, scrollToSection, trackScroll, setSectionHeight } =
         useSectionTabs(screenRef);
-    const isGuideMounted = useDeferredValue(true, false);
 
     const planTrip = useCallback(
         () => navigation.navigate('TripEditor', { parkId }),
@@ -70,7 +69,7 @@ export function ParkDetail({ route, navigation }: ScreenProps<'ParkDetail'>): Re
             }
             onContentScroll={trackScroll}
         >
-            {isGuideMounted && <ParkGuide park={park} onSectionLayout={setSectionHeight} />}
+            <ParkGuide park={park} onSectionLayout={setSectionHeight} />
         </HeroScreen>
     );
 }

@@ -4,7 +4,7 @@ import { listAllParks, searchParks, type ParkResult } from '../../domain/parkSea
 import { useAppSelector } from '../../store/hooks';
 import { selectSearchIndex } from '../../store/parks.selectors';
 
-/** An empty `query` gives all parks by name. The first other query builds the index. */
+/** An empty `query` gives all parks by name, without building the index. */
 export function useParkSearch(query: string): ParkResult[] {
     const index = useAppSelector((state) => (query === '' ? null : selectSearchIndex(state)));
     return useMemo(() => (index ? searchParks(index, query) : listAllParks(PARKS)), [index, query]);

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAppDispatch } from '../../store/hooks';
+import { prepareSearchIndex } from '../../store/parks.thunks';
 import { Icon } from '../Icon/Icon';
 import { TextInput } from '../TextInput/TextInput';
 import { Touchable } from '../Touchable/Touchable';
@@ -14,9 +16,11 @@ interface SearchFieldProps {
     style?: StyleProp<ViewStyle>;
 }
 
+/** The input of every park search. */
 export function SearchField({ style, ...inputProps }: SearchFieldProps): ReactNode {
     const { t } = useTranslation();
     const styles = useStyles();
+    const dispatch = useAppDispatch();
     return (
         <View style={[styles.field, style]}>
             <Icon name="magnify" size={22} color="textSecondary" />
@@ -27,6 +31,7 @@ export function SearchField({ style, ...inputProps }: SearchFieldProps): ReactNo
                 autoCorrect={false}
                 autoCapitalize="none"
                 enterKeyHint="search"
+                onFocus={() => dispatch(prepareSearchIndex())}
                 style={styles.input}
             />
             {inputProps.value !== '' && (

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { getPark } from '../../catalog/parks';
 import type { Trip } from '../../domain/trip';
@@ -36,7 +36,6 @@ function TripContent({ trip, params }: TripContentProps): ReactNode {
     const navigation = useAppNavigation();
     const today = useAppSelector(selectToday);
     const { tab, selectTab, screenRef, onContentLayout } = useTripTabs(trip, params);
-    const isAfterFirstFrame = useDeferredValue(true, false);
 
     return (
         <HeroScreen
@@ -71,19 +70,17 @@ function TripContent({ trip, params }: TripContentProps): ReactNode {
                 />
             }
         >
-            {isAfterFirstFrame && (
-                <View onLayout={onContentLayout}>
-                    {tab === 'bookings' && (
-                        <TripBookings
-                            trip={trip}
-                            isFromReminder={params.isFromReminder}
-                            pinnedReservationId={params.reservationId}
-                        />
-                    )}
-                    {tab === 'days' && <TripDays trip={trip} />}
-                    {tab === 'packing' && <TripPacking trip={trip} />}
-                </View>
-            )}
+            <View onLayout={onContentLayout}>
+                {tab === 'bookings' && (
+                    <TripBookings
+                        trip={trip}
+                        isFromReminder={params.isFromReminder}
+                        pinnedReservationId={params.reservationId}
+                    />
+                )}
+                {tab === 'days' && <TripDays trip={trip} />}
+                {tab === 'packing' && <TripPacking trip={trip} />}
+            </View>
         </HeroScreen>
     );
 }
