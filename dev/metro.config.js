@@ -1,12 +1,1 @@
-const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
-const rootConfig = require('../metro.config');
-
-const config = getDefaultConfig(__dirname);
-
-config.transformer.getTransformOptions = rootConfig.transformer.getTransformOptions;
-config.watchFolders = [path.join(__dirname, '..')];
-// The preview runs SQLite as WebAssembly.
-config.resolver.assetExts.push('wasm');
-
-module.exports = config;
+module.exports = require('./createMetroConfig')(__dirname);
