@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -7,8 +7,8 @@ import type { Trip } from '../../domain/trip';
 import { resolveTripTitle } from '../../domain/tripTitle';
 import { useAppSelector } from '../../store/hooks';
 import { selectTripContentCounts } from '../../store/trips.selectors';
-import { Button } from '../Button/Button';
 import { ListCard } from '../Card/ListCard';
+import { DeleteButton, type ConfirmationHandlers } from '../EditorScreen/DeleteButton';
 import { Icon } from '../Icon/Icon';
 import { ConfirmSheet } from '../Sheet/ConfirmSheet';
 import { Text } from '../Text/Text';
@@ -29,36 +29,16 @@ interface DeleteTripButtonProps {
 
 export function DeleteTripButton({ trip, onConfirm }: DeleteTripButtonProps): ReactNode {
     const { t } = useTranslation();
-    const [isConfirming, setIsConfirming] = useState(false);
-
-    function confirmDeletion(): void {
-        setIsConfirming(false);
-        onConfirm();
-    }
-
     return (
-        <>
-            <Button
-                variant="destructiveText"
-                icon="trash-can-outline"
-                label={t('tripDeletion.delete')}
-                onPress={() => setIsConfirming(true)}
-            />
-            {isConfirming && (
-                <DeleteTripSheet
-                    trip={trip}
-                    onConfirm={confirmDeletion}
-                    onCancel={() => setIsConfirming(false)}
-                />
-            )}
-        </>
+        <DeleteButton
+            label={t('tripDeletion.delete')}
+            onConfirm={onConfirm}
+            renderConfirmation={(handlers) => <DeleteTripSheet {...handlers} trip={trip} />}
+        />
     );
 }
 
-function DeleteTripSheet({
-    trip,
-    ...actions
-}: DeleteTripButtonProps & { onCancel(): void }): ReactNode {
+function DeleteTripSheet({ trip, ...handlers }: { trip: Trip } & ConfirmationHandlers): ReactNode {
     const { t } = useTranslation();
     const styles = useStyles();
     const counts = useAppSelector((state) => selectTripContentCounts(state, trip.id), shallowEqual);
@@ -67,7 +47,7 @@ function DeleteTripSheet({
 
     return (
         <ConfirmSheet
-            {...actions}
+            {...handlers}
             title={t('tripDeletion.title')}
             message={
                 rows.length > 0
