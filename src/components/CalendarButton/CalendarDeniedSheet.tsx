@@ -2,10 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../providers/ServicesProvider';
 import { useSystemActions } from '../../providers/useSystemActions';
-import { Button } from '../Button/Button';
-import { ButtonRow } from '../Button/ButtonRow';
-import { EmptyState } from '../EmptyState/EmptyState';
-import { Sheet } from '../Sheet/Sheet';
+import { PermissionSheet } from '../PermissionSheet/PermissionSheet';
 
 interface CalendarDeniedSheetProps {
     /** Whether the system prompt can still be shown. */
@@ -33,25 +30,13 @@ export function CalendarDeniedSheet({
     }
 
     return (
-        <Sheet
+        <PermissionSheet
+            icon="calendar-lock-outline"
+            title={t('tripCalendar.deniedTitle')}
+            message={t('tripCalendar.deniedMessage')}
+            requestLabel={canRequestAgain ? t('common.tryAgain') : t('common.openSystemSettings')}
+            onRequest={requestAccess}
             onClose={onClose}
-            footer={
-                <ButtonRow>
-                    <Button variant="muted" label={t('common.notNow')} onPress={onClose} />
-                    <Button
-                        label={
-                            canRequestAgain ? t('common.tryAgain') : t('common.openSystemSettings')
-                        }
-                        onPress={requestAccess}
-                    />
-                </ButtonRow>
-            }
-        >
-            <EmptyState
-                icon="calendar-lock-outline"
-                title={t('tripCalendar.deniedTitle')}
-                message={t('tripCalendar.deniedMessage')}
-            />
-        </Sheet>
+        />
     );
 }

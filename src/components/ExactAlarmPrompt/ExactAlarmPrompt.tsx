@@ -1,13 +1,15 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useServices } from '../../providers/ServicesProvider';
 import { useSystemActions } from '../../providers/useSystemActions';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectShouldRequestExactAlarms } from '../../store/reminders.selectors';
 import { updateSettings } from '../../store/settings.thunks';
-import { ExactAlarmSheet } from './ExactAlarmSheet';
+import { PermissionSheet } from '../PermissionSheet/PermissionSheet';
 
 /** Asks once for Android's exact alarm permission, whose status the app cannot read. */
 export function ExactAlarmPrompt(): ReactNode {
+    const { t } = useTranslation();
     const { reminders, logError } = useServices();
     const { reportFailure } = useSystemActions();
     const dispatch = useAppDispatch();
@@ -31,5 +33,14 @@ export function ExactAlarmPrompt(): ReactNode {
     if (!shouldRequest || isAnswered) {
         return null;
     }
-    return <ExactAlarmSheet onOpenSettings={openSettings} onClose={closeSheet} />;
+    return (
+        <PermissionSheet
+            icon="alarm-check"
+            title={t('exactAlarmPrompt.title')}
+            message={t('exactAlarmPrompt.message')}
+            requestLabel={t('common.openSystemSettings')}
+            onRequest={openSettings}
+            onClose={closeSheet}
+        />
+    );
 }

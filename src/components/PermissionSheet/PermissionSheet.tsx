@@ -3,14 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../Button/Button';
 import { ButtonRow } from '../Button/ButtonRow';
 import { EmptyState } from '../EmptyState/EmptyState';
+import type { IconName } from '../Icon/Icon';
 import { Sheet } from '../Sheet/Sheet';
 
-interface ExactAlarmSheetProps {
-    onOpenSettings(): void;
+interface PermissionSheetProps {
+    icon: IconName;
+    title: string;
+    message: string;
+    requestLabel: string;
+    onRequest(): void;
     onClose(): void;
 }
 
-export function ExactAlarmSheet({ onOpenSettings, onClose }: ExactAlarmSheetProps): ReactNode {
+/** Explains why the app needs a system permission, and offers to request it. */
+export function PermissionSheet({
+    requestLabel,
+    onRequest,
+    onClose,
+    ...explanation
+}: PermissionSheetProps): ReactNode {
     const { t } = useTranslation();
     return (
         <Sheet
@@ -18,15 +29,11 @@ export function ExactAlarmSheet({ onOpenSettings, onClose }: ExactAlarmSheetProp
             footer={
                 <ButtonRow>
                     <Button variant="muted" label={t('common.notNow')} onPress={onClose} />
-                    <Button label={t('common.openSystemSettings')} onPress={onOpenSettings} />
+                    <Button label={requestLabel} onPress={onRequest} />
                 </ButtonRow>
             }
         >
-            <EmptyState
-                icon="alarm-check"
-                title={t('exactAlarmPrompt.title')}
-                message={t('exactAlarmPrompt.message')}
-            />
+            <EmptyState {...explanation} />
         </Sheet>
     );
 }
