@@ -1,27 +1,25 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { getPark } from '../../catalog/parks';
 import { useAppNavigation } from '../../navigation/routes';
 import { selectNextBooking } from '../../store/bookingWindows.selectors';
-import { useAppSelector, useFormatter, useIsLargeText } from '../../store/hooks';
+import { useAppSelector, useFormatter } from '../../store/hooks';
 import { useBookingText } from '../BookingTimeline/useBookingText';
 import { FeatureCard } from '../Card/FeatureCard';
+import { useIsStackedLayout } from '../Screen/useIsStackedLayout';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { Countdown } from './Countdown';
 import { NextBookingAction } from './NextBookingAction';
 import { useStyles } from './style';
 
-const MIN_INLINE_WIDTH = 360;
-
 /** Renders nothing when no booking opens in the future. */
 export function NextBookingCard(): ReactNode {
     const { t, joinFacts } = useFormatter();
     const { formatTitle, formatOpeningTime, formatDeviceTime, formatSiteTime } = useBookingText();
-    const { width } = useWindowDimensions();
     const styles = useStyles();
     const navigation = useAppNavigation();
-    const isStacked = useIsLargeText() || width < MIN_INLINE_WIDTH;
+    const isStacked = useIsStackedLayout();
     const nextBooking = useAppSelector(selectNextBooking);
     if (!nextBooking) {
         return null;

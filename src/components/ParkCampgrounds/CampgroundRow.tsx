@@ -5,10 +5,10 @@ import { useFormatter, useIsLargeText } from '../../store/hooks';
 import { BookingRuleSummary } from '../BookingRuleSummary/BookingRuleSummary';
 import type { IconName } from '../Icon/Icon';
 import { IconTile } from '../Icon/IconTile';
-import { useIsStackedLayout } from '../ParkDetail/useIsStackedLayout';
 import { ReserveButton } from '../ParkReservations/ReserveButton';
 import { Pill } from '../Pill/Pill';
 import { Prose } from '../Prose/Prose';
+import { useIsStackedLayout } from '../Screen/useIsStackedLayout';
 import { Text } from '../Text/Text';
 import { styles } from './style';
 

@@ -6,9 +6,9 @@ import { Card } from '../Card/Card';
 import type { IconName } from '../Icon/Icon';
 import { IconTile } from '../Icon/IconTile';
 import { Prose } from '../Prose/Prose';
+import { useIsStackedLayout } from '../Screen/useIsStackedLayout';
 import { SectionHeader } from '../SectionHeader/SectionHeader';
 import { useStyles } from './style';
-import { useIsStackedLayout } from './useIsStackedLayout';
 
 const KIND_ICONS: Record<FamilyActivityKind, IconName> = {
     ranger: 'star-circle-outline',

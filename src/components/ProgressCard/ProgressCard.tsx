@@ -1,24 +1,23 @@
 import { memo, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useAppSelector, useFormatter, useIsLargeText } from '../../store/hooks';
 import { selectProgress } from '../../store/visits.selectors';
 import type { ColorName } from '../../theme/colors';
 import { FeatureCard } from '../Card/FeatureCard';
 import { ProgressRing } from '../ProgressRing/ProgressRing';
+import { useIsStackedLayout } from '../Screen/useIsStackedLayout';
 import { Text } from '../Text/Text';
 import { useStyles } from './style';
 import { useProgressMessage } from './useProgressMessage';
 
 const RING_SIZE = 112;
 const LARGE_TEXT_RING_SIZE = 156;
-/** In a narrower window, the statistics do not fit beside the ring. */
-const MIN_ROW_LAYOUT_WIDTH = 360;
 
 export const ProgressCard = memo(function ProgressCard(): ReactNode {
     const { t, formatNumber, formatPercent } = useFormatter();
     const styles = useStyles();
     const isLargeText = useIsLargeText();
-    const isStacked = useWindowDimensions().width < MIN_ROW_LAYOUT_WIDTH || isLargeText;
+    const isStacked = useIsStackedLayout();
     const progress = useAppSelector(selectProgress);
     const message = useProgressMessage(progress);
 

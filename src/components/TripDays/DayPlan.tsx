@@ -1,5 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { getPark } from '../../catalog/parks';
 import { addDays } from '../../domain/dates';
 import type { DayEntry } from '../../domain/dayEntries';
@@ -8,18 +8,16 @@ import { getDaylightWarnings } from '../../domain/daylightWarnings';
 import type { Trip } from '../../domain/trip';
 import { formatParkTimeZone } from '../../i18n/dayText';
 import { useSave } from '../../providers/useSave';
-import { useAppSelector, useFormatter, useIsLargeText } from '../../store/hooks';
+import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectDayEntries } from '../../store/planItems.selectors';
 import { savePlanItem } from '../../store/planItems.thunks';
 import { DaylightCard } from '../DaylightCard/DaylightCard';
+import { useIsStackedLayout } from '../Screen/useIsStackedLayout';
 import { SectionHeader } from '../SectionHeader/SectionHeader';
 import { SortableList } from '../SortableList/SortableList';
 import { EmptyDay } from './EmptyDay';
 import { EntryRow } from './EntryRow';
 import { useStyles } from './style';
-
-/** Narrower windows have no room for times beside the cards. */
-const MIN_TIME_COLUMN_WINDOW_WIDTH = 360;
 
 interface DayPlanProps {
     trip: Trip;
@@ -30,8 +28,7 @@ export function DayPlan({ trip, dayIndex }: DayPlanProps): ReactNode {
     const formatter = useFormatter();
     const styles = useStyles();
     const save = useSave();
-    const isLargeText = useIsLargeText();
-    const isNarrow = useWindowDimensions().width < MIN_TIME_COLUMN_WINDOW_WIDTH;
+    const isStacked = useIsStackedLayout();
     const entries = useAppSelector((state) => selectDayEntries(state, trip, dayIndex));
     const park = getPark(trip.parkId);
     const daylight = useMemo(
@@ -39,7 +36,7 @@ export function DayPlan({ trip, dayIndex }: DayPlanProps): ReactNode {
         [trip, dayIndex],
     );
     const warnings = getDaylightWarnings(entries, park, daylight);
-    const hasTimeColumn = !isLargeText && !isNarrow && entries.some(({ time }) => time);
+    const hasTimeColumn = !isStacked && entries.some(({ time }) => time);
 
     async function moveEntry({ kind, record }: DayEntry, entryIndex: number): Promise<void> {
         if (kind === 'item') {
