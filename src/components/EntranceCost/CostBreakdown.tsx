@@ -2,19 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FEE_RULES } from '../../catalog/feeRules';
 import type { StayCost } from '../../domain/entranceCost';
-import type { EntryMode } from '../../domain/fees';
 import { formatPurchases } from '../../i18n/costText';
 import { useFormatter } from '../../store/hooks';
-import type { IconName } from '../Icon/Icon';
 import { ListRow } from '../ListRow/ListRow';
+import { ENTRY_MODE_ICONS } from '../ParkFees/entryModeIcons';
 import { Text } from '../Text/Text';
 import { useStyles } from './style';
-
-const UNIT_ICONS: Record<EntryMode, IconName> = {
-    vehicle: 'car-outline',
-    motorcycle: 'motorbike',
-    person: 'walk',
-};
 
 export function CostBreakdown({ cost }: { cost: StayCost }): ReactNode {
     const formatter = useFormatter();
@@ -26,7 +19,7 @@ export function CostBreakdown({ cost }: { cost: StayCost }): ReactNode {
     return (
         <View style={styles.breakdown}>
             <ListRow
-                icon={tariff.kind === 'parking' ? 'parking' : UNIT_ICONS[tariff.unit]}
+                icon={tariff.kind === 'parking' ? 'parking' : ENTRY_MODE_ICONS[tariff.unit]}
                 title={t(`entranceCost.units.${tariff.unit}`, { count: tariff.unitCount })}
                 subtitle={formatPurchases(cost, formatter)}
                 trailing={

@@ -1,19 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FEE_RULES } from '../../catalog/feeRules';
-import type { EntryMode, EntryRate } from '../../domain/fees';
+import type { EntryRate } from '../../domain/fees';
 import { useFormatter, useIsLargeText } from '../../store/hooks';
 import type { IconName } from '../Icon/Icon';
 import { IconTile } from '../Icon/IconTile';
 import { Text } from '../Text/Text';
+import { ENTRY_MODE_ICONS } from './entryModeIcons';
 import { PriceColumns } from './PriceColumns';
 import { useStyles } from './style';
-
-const MODE_ICONS: Record<EntryMode, IconName> = {
-    vehicle: 'car-outline',
-    person: 'walk',
-    motorcycle: 'motorbike',
-};
 
 /** Shows only the entry modes in `rates`. An empty array means that entry is free. */
 export function StandardRates({ rates }: { rates: EntryRate[] }): ReactNode {
@@ -35,7 +30,7 @@ export function StandardRates({ rates }: { rates: EntryRate[] }): ReactNode {
     if (rates.every(({ kind }) => kind === 'person')) {
         return (
             <Headline
-                icon={MODE_ICONS.person}
+                icon={ENTRY_MODE_ICONS.person}
                 title={t('parkEntry.pricePer.person', { price: formatUsd(firstRate.usd) })}
                 detail={t('parkFees.perPersonDetail', { age })}
             />
@@ -45,7 +40,7 @@ export function StandardRates({ rates }: { rates: EntryRate[] }): ReactNode {
         <>
             <PriceColumns
                 prices={rates.map(({ kind, usd }) => ({
-                    icon: MODE_ICONS[kind],
+                    icon: ENTRY_MODE_ICONS[kind],
                     label: t(`parkFees.modes.${kind}`),
                     usd,
                 }))}

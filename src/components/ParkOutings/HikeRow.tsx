@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { Hike } from '../../domain/park';
 import { useFormatter } from '../../store/hooks';
 import { DifficultyMeter } from '../DifficultyMeter/DifficultyMeter';
+import { PermitPill } from '../PermitPill/PermitPill';
 import { Pill } from '../Pill/Pill';
 import { Prose } from '../Prose/Prose';
 import { useIsStackedLayout } from '../Screen/useIsStackedLayout';
@@ -50,13 +51,7 @@ export const HikeRow = memo(function HikeRow({ hike, onSelect }: HikeRowProps): 
                         {isOneWay && (
                             <Pill icon="arrow-right" label={t('parkOutings.routeKinds.one_way')} />
                         )}
-                        {hike.isPermitRequired && (
-                            <Pill
-                                tone="attention"
-                                icon="ticket-confirmation"
-                                label={t('parkOutings.permitRequired')}
-                            />
-                        )}
+                        {hike.isPermitRequired && <PermitPill />}
                     </View>
                 )}
             </View>

@@ -5,7 +5,7 @@ import type { Drive, Hike } from '../../domain/park';
 import { formatHikeDuration, formatItemName } from '../../i18n/dayText';
 import { useFormatter } from '../../store/hooks';
 import { DifficultyMeter } from '../DifficultyMeter/DifficultyMeter';
-import { Pill } from '../Pill/Pill';
+import { PermitPill } from '../PermitPill/PermitPill';
 import { Prose } from '../Prose/Prose';
 import { useLocalizedPark } from '../Prose/useLocalizedPark';
 import { Text } from '../Text/Text';
@@ -68,13 +68,7 @@ function HikeFacts({ hike }: { hike: Hike }): ReactNode {
                 )}
             </Text>
             <DifficultyMeter difficulty={hike.difficulty} />
-            {hike.isPermitRequired && (
-                <Pill
-                    tone="attention"
-                    icon="ticket-confirmation"
-                    label={t('parkOutings.permitRequired')}
-                />
-            )}
+            {hike.isPermitRequired && <PermitPill />}
         </View>
     );
 }
