@@ -1,4 +1,4 @@
-import { addDays, isInMonthDayRange, type LocalDate } from '../../src/domain/dates';
+import { addDays, isInMonthDayRange, LEAP_YEAR, type LocalDate } from '../../src/domain/dates';
 import { ENTRY_MODES, type EntryRate, type Fee } from '../../src/domain/fees';
 import type { Park } from '../../src/domain/park';
 import { findDuplicates } from '../common/collections';
@@ -6,7 +6,6 @@ import { assertNoProblems, ContentError } from '../common/ContentError';
 import { FEE_RULES_PATH } from '../common/paths';
 import type { FeeRules, Rate } from '../schemas/feeRules';
 import type { OfficialFees } from '../schemas/official';
-import { LEAP_YEAR } from '../schemas/primitives';
 
 const LEAP_YEAR_DATES = Array.from({ length: 366 }, (_, index) =>
     addDays(`${LEAP_YEAR}-01-01`, index),

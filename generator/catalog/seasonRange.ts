@@ -1,7 +1,6 @@
 import { DateTime, Info } from 'luxon';
 
-import type { MonthDayRange } from '../../src/domain/dates';
-import { LEAP_YEAR } from '../schemas/primitives';
+import { LEAP_YEAR, type MonthDayRange } from '../../src/domain/dates';
 
 const MONTH_NAMES = Info.months('long', { locale: 'en' });
 const MONTH_PATTERN = `(?:[Ee]arly |[Mm]id-|[Ll]ate )?(${MONTH_NAMES.join('|')})`;

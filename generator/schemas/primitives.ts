@@ -1,10 +1,7 @@
 import { IANAZone } from 'luxon';
 import * as v from 'valibot';
 
-import { isLocalDate } from '../../src/domain/dates';
-
-/** A leap year, in which every `MonthDay` exists. */
-export const LEAP_YEAR = 2000;
+import { isLocalDate, LEAP_YEAR } from '../../src/domain/dates';
 
 export const textSchema = v.pipe(v.string(), v.nonEmpty('Expected a non-empty string'));
 

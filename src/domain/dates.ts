@@ -19,6 +19,8 @@ export const MS_PER_MINUTE = 60_000;
 export const MINUTES_PER_DAY = 1440;
 export const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
 export const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
+/** A year in which every `MonthDay` exists. */
+export const LEAP_YEAR = 2000;
 
 export function isLocalDate(text: string): boolean {
     const epochMs = /^\d{4}-\d{2}-\d{2}$/.test(text) ? Date.parse(text) : NaN;

@@ -2,8 +2,10 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import {
     getFirstDate,
     getYear,
+    LEAP_YEAR,
     type LocalDate,
     type LocalTime,
+    type MonthDayRange,
     type PartialDate,
 } from '../domain/dates';
 import { groupConsecutiveMonths } from '../domain/monthRanges';
@@ -34,6 +36,8 @@ export interface DateFormatter {
     formatPartialDate(date: PartialDate): string;
     /** "Jul 17 – Jul 21, 2027". `endStyle` `dayMonth` omits the year. */
     formatDateRange(startDate: LocalDate, endDate: LocalDate, endStyle?: DateStyle): string;
+    /** "Nov 1 – Apr 30". */
+    formatMonthDayRange(range: MonthDayRange): string;
     /** `month` is 1 for January. */
     formatMonth(month: number, style?: 'month' | 'monthShort' | 'monthNarrow'): string;
     /** "May–Jun, Sep–Oct". */
@@ -42,7 +46,7 @@ export interface DateFormatter {
     /** Appends the zone when its offset differs from the device's: "7:00 AM PDT". */
     formatZonedTime(time: ZonedTime): string;
     /** "Mon, Mar 15, 7:00 AM PDT". */
-    formatZonedDateTime(time: ZonedTime, style?: DateStyle): string;
+    formatZonedDateTime(time: ZonedTime): string;
     is24HourClock(): boolean;
 }
 
@@ -66,6 +70,19 @@ export function createDateFormatter(options: FormatterOptions): DateFormatter {
         return getDateFormat(style).format(Date.parse(date));
     }
 
+    function formatDateRange(
+        startDate: LocalDate,
+        endDate: LocalDate,
+        endStyle: DateStyle = 'dayMonthYear',
+    ): string {
+        const end = formatDate(endDate, endStyle);
+        if (startDate === endDate) {
+            return end;
+        }
+        const startStyle = getYear(startDate) === getYear(endDate) ? 'dayMonth' : endStyle;
+        return t('format.range', { start: formatDate(startDate, startStyle), end });
+    }
+
     function formatMonth(month: number, style: DateStyle = 'month'): string {
         return getDateFormat(style).format(Date.UTC(2001, month - 1));
     }
@@ -83,26 +100,21 @@ export function createDateFormatter(options: FormatterOptions): DateFormatter {
 
     return {
         formatDate,
+        formatDateRange,
         formatMonth,
         formatTime,
         formatZonedTime,
-        formatZonedDateTime: (time, style = 'weekdayDayMonth') =>
+        formatZonedDateTime: (time) =>
             t('format.dateWithTime', {
-                date: formatDate(getLocalDate(time), style),
+                date: formatDate(getLocalDate(time), 'weekdayDayMonth'),
                 time: formatZonedTime(time),
             }),
         formatPartialDate(date) {
             const styles = ['year', 'monthYear', 'dayMonthYear'] as const;
             return formatDate(getFirstDate(date), styles[date.split('-').length - 1]);
         },
-        formatDateRange(startDate, endDate, endStyle = 'dayMonthYear') {
-            const end = formatDate(endDate, endStyle);
-            if (startDate === endDate) {
-                return end;
-            }
-            const startStyle = getYear(startDate) === getYear(endDate) ? 'dayMonth' : endStyle;
-            return t('format.range', { start: formatDate(startDate, startStyle), end });
-        },
+        formatMonthDayRange: ({ from, to }) =>
+            formatDateRange(`${LEAP_YEAR}-${from}`, `${LEAP_YEAR}-${to}`, 'dayMonth'),
         formatMonthRanges: (months) =>
             groupConsecutiveMonths(months)
                 .map(({ first, last }) => {

@@ -10,16 +10,13 @@ import { useLocalizedPark } from '../Prose/useLocalizedPark';
 import { Text } from '../Text/Text';
 import { useStyles } from './style';
 
-/** Every `MonthDay` is a valid date in a leap year. */
-const LEAP_YEAR = 2028;
-
 interface RuleFactsProps {
     rule: BookingRule;
     firstNight: LocalDate | undefined;
 }
 
 export function RuleFacts({ rule, firstNight }: RuleFactsProps): ReactNode {
-    const { t, formatDate, formatDateRange, joinFacts } = useFormatter();
+    const { t, formatDate, formatMonthDayRange, joinFacts } = useFormatter();
     const styles = useStyles();
     const campground = findRuleCampground(useLocalizedPark(rule.parkId), rule);
 
@@ -30,8 +27,8 @@ export function RuleFacts({ rule, firstNight }: RuleFactsProps): ReactNode {
         if (!rule.season) {
             return null;
         }
-        const { from, to, year } = rule.season;
-        const season = formatDateRange(`${LEAP_YEAR}-${from}`, `${LEAP_YEAR}-${to}`, 'dayMonth');
+        const { year } = rule.season;
+        const season = formatMonthDayRange(rule.season);
         return year ? t('booking.seasonOfYear', { year, season }) : t('booking.season', { season });
     }
 

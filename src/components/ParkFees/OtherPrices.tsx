@@ -7,9 +7,6 @@ import { ListCard } from '../Card/ListCard';
 import { FeeRow } from './FeeRow';
 import { useStyles } from './style';
 
-/** A season has no year. A leap year makes every month and day a valid date. */
-const LEAP_YEAR = 2000;
-
 /** The alternatives to the standard rates: reduced rates and annual passes. */
 export function OtherPrices({ park }: { park: Park }): ReactNode {
     const { t, formatUsd } = useFormatter();
@@ -45,7 +42,7 @@ export function OtherPrices({ park }: { park: Park }): ReactNode {
 }
 
 function ReducedRateRow({ group: { season, validDays, rates } }: { group: RateGroup }): ReactNode {
-    const { t, formatDateRange, formatUsd, joinFacts } = useFormatter();
+    const { t, formatMonthDayRange, formatUsd, joinFacts } = useFormatter();
     const prices = joinFacts(
         ...rates.map(({ kind, usd }) =>
             t(`parkFees.modePrices.${kind}`, { price: formatUsd(usd) }),
@@ -60,11 +57,7 @@ function ReducedRateRow({ group: { season, validDays, rates } }: { group: RateGr
             />
         );
     }
-    const dates = formatDateRange(
-        `${LEAP_YEAR}-${season.from}`,
-        `${LEAP_YEAR}-${season.to}`,
-        'dayMonth',
-    );
+    const dates = formatMonthDayRange(season);
     return (
         <FeeRow
             icon="calendar-range-outline"
