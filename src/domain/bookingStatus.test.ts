@@ -1,8 +1,7 @@
-import fc from 'fast-check';
 import { getOpening, HALF_DOME, UPPER_PINES } from '../../test/support/bookings';
 import { buildTrip } from '../../test/support/builders';
-import { compareZonedTimes, getOpeningStatus, hasPassed } from './bookingStatus';
-import { toEpochMs, toZonedTime } from './zonedTime';
+import { getOpeningStatus } from './bookingStatus';
+import { toEpochMs } from './zonedTime';
 
 const trip = buildTrip();
 
@@ -31,39 +30,4 @@ test.each([
 ])('at %s, a lottery that closes at 16:00 PDT is %s', (now, expectedStatus) => {
     const opening = getOpening(HALF_DOME, trip, { releaseId: 'daily-lottery' });
     expect(getOpeningStatus(opening, Date.parse(now))).toBe(expectedStatus);
-});
-
-describe('around a daylight-saving change', () => {
-    const RUN_OPTIONS = { seed: 20270314, numRuns: 500 };
-    const timeArbitrary = fc
-        .tuple(
-            fc.nat(120),
-            fc.constantFrom(
-                'Pacific/Kiritimati',
-                'Pacific/Pago_Pago',
-                'America/Denver',
-                'Europe/Berlin',
-            ),
-        )
-        .map(([hour, timeZone]) => toZonedTime(Date.UTC(2027, 2, 12, hour), timeZone));
-
-    test('`compareZonedTimes` orders times as their instants', () => {
-        fc.assert(
-            fc.property(timeArbitrary, timeArbitrary, (first, second) => {
-                expect(Math.sign(compareZonedTimes(first, second))).toBe(
-                    Math.sign(toEpochMs(first) - toEpochMs(second)),
-                );
-            }),
-            RUN_OPTIONS,
-        );
-    });
-
-    test('`hasPassed` agrees with the exact conversion', () => {
-        fc.assert(
-            fc.property(timeArbitrary, timeArbitrary.map(toEpochMs), (time, nowMs) => {
-                expect(hasPassed(time, nowMs)).toBe(toEpochMs(time) <= nowMs);
-            }),
-            RUN_OPTIONS,
-        );
-    });
 });

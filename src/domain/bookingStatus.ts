@@ -1,7 +1,7 @@
 import type { BookingRelease } from './bookingRule';
 import type { BookingWindow } from './bookingWindows';
-import { addDays, MS_PER_DAY, type LocalDate } from './dates';
-import { createZonedTime, toEpochMs, type ZonedTime } from './zonedTime';
+import { addDays, type LocalDate } from './dates';
+import { createZonedTime, hasPassed, type ZonedTime } from './zonedTime';
 
 export type OpeningStatus = 'upcoming' | 'open' | 'closed';
 
@@ -26,23 +26,4 @@ export function getOpeningStatus(opening: OpeningSchedule, nowMs: number): Openi
 /** Returns the opening time, or the start of the opening date when the hour is unknown. */
 export function getEarliestOpeningTime({ window, release }: OpeningSchedule): ZonedTime {
     return window.opensAt ?? createZonedTime(window.opensOn, '00:00', release.timeZone);
-}
-
-// `toEpochMs` is slow in Hermes. A UTC offset is less than a day, so the following functions call
-// it only when wall-clock times are too close to decide.
-
-export function hasPassed(time: ZonedTime, nowMs: number): boolean {
-    const differenceMs = toWallClockMs(time) - nowMs;
-    return Math.abs(differenceMs) > MS_PER_DAY ? differenceMs < 0 : toEpochMs(time) <= nowMs;
-}
-
-export function compareZonedTimes(first: ZonedTime, second: ZonedTime): number {
-    const differenceMs = toWallClockMs(first) - toWallClockMs(second);
-    const isDecisive =
-        first.timeZone === second.timeZone || Math.abs(differenceMs) > 2 * MS_PER_DAY;
-    return isDecisive ? differenceMs : toEpochMs(first) - toEpochMs(second);
-}
-
-function toWallClockMs(time: ZonedTime): number {
-    return Date.parse(`${time.dateTime}:00Z`);
 }

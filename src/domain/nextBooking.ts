@@ -1,16 +1,11 @@
 import { listRuleOpenings, type BookingOpening } from './bookingOpenings';
 import type { BookingRule } from './bookingRule';
-import {
-    compareZonedTimes,
-    getEarliestOpeningTime,
-    getOpeningStatus,
-    hasPassed,
-} from './bookingStatus';
+import { getEarliestOpeningTime, getOpeningStatus } from './bookingStatus';
 import { isStillNeeded } from './bookingTimeline';
 import type { LocalDate } from './dates';
 import { isPendingBooking, type Reservation } from './reservation';
 import type { Trip } from './trip';
-import type { ZonedTime } from './zonedTime';
+import { compareZonedTimes, hasPassed, type ZonedTime } from './zonedTime';
 
 export interface BookingCandidate {
     trip: Trip;

@@ -1,6 +1,6 @@
 import { MINUTES_PER_DAY, MS_PER_DAY, MS_PER_MINUTE, type LocalDate } from './dates';
 import { isPendingBooking, type Reservation } from './reservation';
-import { createZonedTime, toEpochMs, type ZonedTime } from './zonedTime';
+import { createZonedTime, toEpochMs, toWallClockMs, type ZonedTime } from './zonedTime';
 
 /** iOS rejects a trigger that is in the past by the time the request reaches it. */
 export const MIN_LEAD_TIME_MS = 5000;
@@ -89,7 +89,7 @@ export function getReservationId(reminderId: string): string {
 
 function listCandidates(reservation: Reservation, deviceTimeZone: string): ReminderCandidate[] {
     return listTargets(reservation, deviceTimeZone).flatMap(({ kind, time, offsetsMin }) => {
-        const wallClockMs = Date.parse(`${time.dateTime}:00Z`);
+        const wallClockMs = toWallClockMs(time);
         return [...new Set(offsetsMin)].map((offsetMin) => {
             const approximateMs = wallClockMs - offsetMin * MS_PER_MINUTE;
             return { reservation, kind, offsetMin, time, approximateMs };

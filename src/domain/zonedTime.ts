@@ -1,5 +1,5 @@
 import { DateTime, IANAZone } from 'luxon';
-import { MS_PER_MINUTE, toInstant, type LocalDate, type LocalTime } from './dates';
+import { MS_PER_DAY, MS_PER_MINUTE, toInstant, type LocalDate, type LocalTime } from './dates';
 
 export interface ZonedTime {
     /** `YYYY-MM-DDTHH:mm`. */
@@ -61,4 +61,24 @@ export function hasSameOffset(time: ZonedTime, timeZone: string): boolean {
     }
     const epochMs = toEpochMs(time);
     return getUtcOffsetMin(time.timeZone, epochMs) === getUtcOffsetMin(timeZone, epochMs);
+}
+
+// `toEpochMs` is slow in Hermes. A UTC offset is less than a day, so the following functions call
+// it only when wall-clock times are too close to decide.
+
+export function hasPassed(time: ZonedTime, nowMs: number): boolean {
+    const differenceMs = toWallClockMs(time) - nowMs;
+    return Math.abs(differenceMs) > MS_PER_DAY ? differenceMs < 0 : toEpochMs(time) <= nowMs;
+}
+
+export function compareZonedTimes(first: ZonedTime, second: ZonedTime): number {
+    const differenceMs = toWallClockMs(first) - toWallClockMs(second);
+    const isDecisive =
+        first.timeZone === second.timeZone || Math.abs(differenceMs) > 2 * MS_PER_DAY;
+    return isDecisive ? differenceMs : toEpochMs(first) - toEpochMs(second);
+}
+
+/** Returns the epoch milliseconds that `time` would have in UTC. */
+export function toWallClockMs(time: ZonedTime): number {
+    return Date.parse(`${time.dateTime}:00Z`);
 }

@@ -3,6 +3,7 @@ import type { OpeningSchedule, OpeningStatus } from '../domain/bookingStatus';
 import { countDaysBetween, getYear, type LocalDate } from '../domain/dates';
 import {
     convertToZone,
+    getDateInZone,
     getLocalDate,
     getLocalTime,
     hasSameOffset,
@@ -38,7 +39,7 @@ export function createBookingTextFormatter(
     today: LocalDate,
 ): BookingTextFormatter {
     function countDaysUntil({ window: { opensAt, opensOn } }: OpeningSchedule): number {
-        const date = opensAt ? getLocalDate(convertToZone(opensAt, deviceTimeZone)) : opensOn;
+        const date = opensAt ? getDateInZone(opensAt, deviceTimeZone) : opensOn;
         // The device's date can be a day ahead of the booking site's.
         return Math.max(countDaysBetween(today, date), 0);
     }
@@ -65,7 +66,7 @@ export function createBookingTextFormatter(
         if (hasSameOffset(time, deviceTimeZone)) {
             return null;
         }
-        const isSameDate = getLocalDate(convertToZone(time, deviceTimeZone)) === getLocalDate(time);
+        const isSameDate = getDateInZone(time, deviceTimeZone) === getLocalDate(time);
         return isSameDate ? formatZonedTime(time) : formatZonedDateTime(time);
     }
 
