@@ -69,6 +69,17 @@ export function hasConfirmation(reservation: Reservation): boolean {
     return reservation.confirmation.trim() !== '';
 }
 
+/** Returns whether `reservation` is unconfirmed and still has the offsets that Remind me set. */
+export function hasRemindMeOffsets(reservation: Reservation): boolean {
+    const { bookingRuleId, reminderOffsetsMin } = reservation;
+    return (
+        bookingRuleId !== null &&
+        !hasConfirmation(reservation) &&
+        reminderOffsetsMin.length === REMIND_ME_OFFSETS_MIN.length &&
+        REMIND_ME_OFFSETS_MIN.every((offsetMin) => reminderOffsetsMin.includes(offsetMin))
+    );
+}
+
 export function isOpeningBooked({ reservation }: BookingOpening): boolean {
     return reservation !== undefined && hasConfirmation(reservation);
 }

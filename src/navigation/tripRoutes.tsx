@@ -19,12 +19,15 @@ export type TripRoutes = {
         startDate?: LocalDate;
         /** A hike or drive of `parkId` to plan in the new trip. */
         outing?: OutingReference;
+        /** The preceding stop of a road trip, whose screen the new trip replaces. */
+        previousTripId?: string;
     };
     ParkPicker: { selectedParkId: string };
     NextParkPicker: { tripId: string };
     ReservationEditor: {
         tripId: string;
         reservationId?: string;
+        shouldFocusConfirmation?: boolean;
         prefill?: Partial<Pick<Reservation, 'type' | 'name' | 'url'>>;
     };
 };

@@ -42,6 +42,13 @@ test('Undo cancels the reminders', async () => {
     expect(phone.reminders.pending).toEqual([]);
 });
 
+test.each(['Back', 'Edit trip'])('leaving by %s dismisses the Undo toast', async (buttonName) => {
+    await openTrip(yosemiteTrip);
+    await pressButton('Remind me: Upper Pines Campground');
+    await pressButton(buttonName);
+    expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
+});
+
 test('says that reminders are off when permission is denied', async () => {
     await openTrip(yosemiteTrip, [], { notifications: 'denied' });
     await pressButton('Remind me: Upper Pines Campground');

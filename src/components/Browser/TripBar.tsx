@@ -21,7 +21,7 @@ export function TripBar({ trip, page }: { trip: Trip; page: BrowserPage }): Reac
         navigation.navigate(
             'ReservationEditor',
             reservationId
-                ? { tripId: trip.id, reservationId }
+                ? { tripId: trip.id, reservationId, shouldFocusConfirmation: true }
                 : { tripId: trip.id, prefill: { type: reservationType, name: title, url } },
         );
     }

@@ -23,7 +23,11 @@ export function NextParkPicker({ route, navigation }: ScreenProps<'NextParkPicke
             origin={origin}
             suggestions={nextParks}
             onSelect={(parkId) =>
-                navigation.replace('TripEditor', { parkId, startDate: trip.endDate })
+                navigation.replace('TripEditor', {
+                    parkId,
+                    startDate: trip.endDate,
+                    previousTripId: trip.id,
+                })
             }
         />
     );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { recomputeReservation } from '../../catalog/reservationRules';
 import { planReminders, type PlannedReminder } from '../../domain/reminders';
@@ -18,6 +18,7 @@ import { FormField } from '../Form/FormField';
 import { ReminderOffsetChips } from '../ReminderOffsetChips/ReminderOffsetChips';
 import { FieldNote } from './FieldNote';
 import { styles } from './style';
+import { useReminderOffsets } from './useReminderOffsets';
 
 interface ReminderFieldProps {
     trip: Trip;
@@ -30,15 +31,13 @@ export function ReminderField({ trip, reservation }: ReminderFieldProps): ReactN
     const nowMs = useAppSelector(selectNowMs);
     const deviceTimeZone = useAppSelector(selectTimeZone);
     const areRemindersOff = useAppSelector(selectAreRemindersOff);
-    const { field } = useController<ReservationDraft, 'reminderOffsetsMin'>({
-        name: 'reminderOffsetsMin',
-    });
     const [at, opensAt, confirmation] = useWatch<
         ReservationDraft,
         ['at', 'opensAt', 'confirmation']
     >({ name: ['at', 'opensAt', 'confirmation'] });
+    const [offsetsMin, changeOffsets] = useReminderOffsets(reservation, confirmation.trim() !== '');
 
-    const draft = { ...reservation, at, opensAt, confirmation, reminderOffsetsMin: field.value };
+    const draft = { ...reservation, at, opensAt, confirmation, reminderOffsetsMin: offsetsMin };
     const editedReservation = recomputeReservation(
         applyReservationDraft(reservation, draft, deviceTimeZone),
         trip,
@@ -55,8 +54,8 @@ export function ReminderField({ trip, reservation }: ReminderFieldProps): ReactN
         <FormField label={t('reservationEditor.remindBefore')}>
             <ReminderOffsetChips
                 options={listOffsetOptions(reservation, opensAt)}
-                value={field.value}
-                onChange={field.onChange}
+                value={offsetsMin}
+                onChange={changeOffsets}
             />
             <View style={styles.preview}>
                 {reminders.map((reminder) => (

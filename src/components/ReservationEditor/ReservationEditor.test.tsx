@@ -11,6 +11,7 @@ import {
 } from '../../../test/support/renderApp';
 import { cabin, toPacificTime, trip } from '../../../test/support/tripScenario';
 import { renderTripDetail } from '../../../test/support/tripScreens';
+import type { Reservation } from '../../domain/reservation';
 
 const ACADIA = { records: { trips: [{ ...trip, parkId: 'acad' }] } };
 
@@ -182,4 +183,39 @@ test('reminds 15 minutes before an opening in US Eastern', async () => {
     await pressControl('checkbox', '15 minutes');
     await pressButton('Save reservation');
     expect(phone.reminders.pending.at(-1)?.fireAt).toEqual(new Date('2027-04-15T13:45:00Z'));
+});
+
+describe('offsets of a Remind me booking', () => {
+    async function openBooking(fields: Partial<Reservation> = {}) {
+        const reservations = [buildComputedBooking(UPPER_PINES, trip, fields)];
+        const phone = await renderTripDetail({ records: { trips: [trip], reservations } });
+        await pressButton('Add confirmation code');
+        return phone;
+    }
+
+    test('become the default offsets when a code is entered', async () => {
+        const phone = await openBooking();
+        await enterText('Confirmation code', 'UP-1');
+        expect(await saveAndRead(phone)).toMatchObject([{ reminderOffsetsMin: [1440, 120] }]);
+    });
+
+    test('are restored when the code is cleared before saving', async () => {
+        const phone = await openBooking();
+        await enterText('Confirmation code', 'UP-1');
+        await enterText('Confirmation code', '');
+        expect(await saveAndRead(phone)).toMatchObject([{ reminderOffsetsMin: [1440, 15, 0] }]);
+    });
+
+    test('keep a choice made before the code is entered', async () => {
+        const phone = await openBooking();
+        await pressControl('checkbox', '1 day');
+        await enterText('Confirmation code', 'UP-1');
+        expect(await saveAndRead(phone)).toMatchObject([{ reminderOffsetsMin: [15, 0] }]);
+    });
+
+    test('keep a stored choice', async () => {
+        const phone = await openBooking({ reminderOffsetsMin: [10080] });
+        await enterText('Confirmation code', 'UP-1');
+        expect(await saveAndRead(phone)).toMatchObject([{ reminderOffsetsMin: [10080] }]);
+    });
 });

@@ -71,6 +71,7 @@ function ReservationForm({ trip, params }: ReservationFormProps): ReactNode {
                         preset="code"
                         characterLimit={MAX_CONFIRMATION_LENGTH}
                         isCounterVisible
+                        autoFocus={params.shouldFocusConfirmation}
                         autoCapitalize="characters"
                         autoCorrect={false}
                         enterKeyHint="done"

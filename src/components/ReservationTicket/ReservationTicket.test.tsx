@@ -21,6 +21,12 @@ test('copies the confirmation code', async () => {
     expect(phone.system.clipboardText).toBe('VFT-20931');
 });
 
+test('Add confirmation code opens the editor with the code field focused', async () => {
+    await renderTicket({ confirmation: '' });
+    await pressButton('Add confirmation code');
+    expect(screen.getByLabelText('Confirmation code')).toHaveProp('autoFocus', true);
+});
+
 test('shows a zone that differs from the device zone', async () => {
     await renderTicket({ at: { dateTime: '2027-07-18T14:00', timeZone: 'America/Anchorage' } });
     expect(screen.getByText('AKDT')).toBeOnTheScreen();

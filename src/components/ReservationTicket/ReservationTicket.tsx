@@ -26,11 +26,16 @@ export const ReservationTicket = memo(function ReservationTicket({
     const styles = useStyles();
     const navigation = useAppNavigation();
     const mismatch = getTripMismatch(reservation, trip);
+    const editorParams = { tripId: trip.id, reservationId: reservation.id };
 
     function openEditor(): void {
+        navigation.navigate('ReservationEditor', editorParams);
+    }
+
+    function editConfirmation(): void {
         navigation.navigate('ReservationEditor', {
-            tripId: trip.id,
-            reservationId: reservation.id,
+            ...editorParams,
+            shouldFocusConfirmation: true,
         });
     }
 
@@ -39,7 +44,7 @@ export const ReservationTicket = memo(function ReservationTicket({
             <TicketHeader trip={trip} reservation={reservation} onPress={openEditor} />
             <TicketDivider />
             <PendingBooking trip={trip} reservation={reservation} />
-            <ConfirmationRow code={reservation.confirmation.trim()} onAddCode={openEditor} />
+            <ConfirmationRow code={reservation.confirmation.trim()} onAddCode={editConfirmation} />
             {reservation.notes !== '' && (
                 <View style={styles.notes}>
                     <Text preset="caption" color="textSecondary" selectable>

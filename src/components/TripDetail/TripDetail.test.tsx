@@ -80,6 +80,15 @@ describe('road trip', () => {
         expect(screen.getByRole('button', { name: 'Start date, Jul 21, 2027' })).toBeOnTheScreen();
     });
 
+    test('Back from a newly added stop shows the whole route', async () => {
+        await renderTripDetail();
+        await pressButton('Add next park');
+        await pressButton('Kings Canyon');
+        await pressButton('Save trip');
+        await pressButton('Back');
+        expect(screen.getByRole('heading', { name: 'Road trip · 2 stops' })).toBeOnTheScreen();
+    });
+
     test('does not suggest a park that is already on the route', async () => {
         const previousTrip = buildTrip({
             parkId: 'kica',

@@ -44,9 +44,15 @@ export function TripEditor({
             return editor.saveAndExit(updateTrip(tripId, values));
         }
         const outing = values.parkId === initialParkId ? params.outing : undefined;
-        return editor.saveAndExit(createTrip(tripId, values, outing), () =>
-            navigation.replace('TripDetail', { tripId }),
-        );
+        return editor.saveAndExit(createTrip(tripId, values, outing), openNewTrip);
+    }
+
+    function openNewTrip(): void {
+        const { previousTripId } = params;
+        if (previousTripId) {
+            navigation.dispatch((state) => removeTripScreens(state, previousTripId));
+        }
+        navigation.replace('TripDetail', { tripId });
     }
 
     function confirmDeletion(): void {
