@@ -2,9 +2,9 @@ import { getOpeningKey, isOneDayBooking, type BookingOpening } from './bookingOp
 import { getOpeningStatus, type OpeningStatus } from './bookingStatus';
 import { compareWindows } from './bookingWindows';
 import { groupByKey } from './collections';
-import { hasConfirmation, RESERVATION_TYPE_BY_RULE_TYPE } from './computedBookings';
+import { RESERVATION_TYPE_BY_RULE_TYPE } from './computedBookings';
 import type { EntryRule } from './park';
-import type { Reservation } from './reservation';
+import { hasConfirmation, type Reservation } from './reservation';
 
 /** The number of rows that demand alone makes primary. */
 const HIGH_DEMAND_ROW_COUNT = 3;

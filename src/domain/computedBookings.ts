@@ -8,8 +8,8 @@ import type { BookingRelease, BookingRule } from './bookingRule';
 import { countDaysBetween, toInstant, type Instant, type LocalDate } from './dates';
 import { getDayIndexShift } from './planDays';
 import type { ReminderOffsetMin } from './reminderOffsets';
-import { planReminders } from './reminders';
-import type { Reservation, ReservationType } from './reservation';
+import { hasFutureReminder } from './reminders';
+import { hasConfirmation, type Reservation, type ReservationType } from './reservation';
 import { countTripDays, isTripDate, type Trip, type TripDates } from './trip';
 import { getDateInZone } from './zonedTime';
 
@@ -62,11 +62,7 @@ export function createComputedBooking(
 /** Returns whether Remind me would schedule at least one reminder for `opening`. */
 export function canRemind(opening: BookingOpening, nowMs: number, deviceTimeZone: string): boolean {
     const draft = createComputedBooking(opening, 'draft', toInstant(nowMs));
-    return planReminders([draft], nowMs, deviceTimeZone, 1).length > 0;
-}
-
-export function hasConfirmation(reservation: Reservation): boolean {
-    return reservation.confirmation.trim() !== '';
+    return hasFutureReminder([draft], nowMs, deviceTimeZone);
 }
 
 /** Returns whether `reservation` is unconfirmed and still has the offsets that Remind me set. */

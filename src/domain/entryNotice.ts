@@ -1,7 +1,7 @@
-import { hasConfirmation, isPausedBooking } from './computedBookings';
+import { isPausedBooking } from './computedBookings';
 import { getYear, isInMonthDayRange } from './dates';
 import type { EntryRule, ParkReservation } from './park';
-import { isPendingBooking, type Reservation } from './reservation';
+import { hasConfirmation, isPendingBooking, type Reservation } from './reservation';
 import { listTripDates, type TripDates } from './trip';
 
 /** What is known about entry reservations on a trip's dates. */

@@ -71,6 +71,14 @@ export function planReminders(
     return reminders.sort((first, second) => first.fireAtMs - second.fireAtMs).slice(0, maxCount);
 }
 
+export function hasFutureReminder(
+    reservations: Reservation[],
+    nowMs: number,
+    deviceTimeZone: string,
+): boolean {
+    return planReminders(reservations, nowMs, deviceTimeZone, 1).length > 0;
+}
+
 /** Returns whether `reminderId` still applies and came due so recently that it can yet arrive. */
 export function isAwaitingDelivery(
     reminderId: string,

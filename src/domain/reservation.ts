@@ -55,8 +55,12 @@ export const reservationSchema = v.object({
 });
 export type Reservation = v.InferOutput<typeof reservationSchema>;
 
+export function hasConfirmation(reservation: Reservation): boolean {
+    return reservation.confirmation.trim() !== '';
+}
+
 /** Returns whether `reservation` has a booking window and no confirmation code. */
 export function isPendingBooking(reservation: Reservation): boolean {
     const hasWindow = reservation.opensAt !== null || reservation.opensOn !== null;
-    return hasWindow && reservation.confirmation.trim() === '';
+    return hasWindow && !hasConfirmation(reservation);
 }

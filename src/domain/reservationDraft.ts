@@ -1,11 +1,16 @@
 import * as v from 'valibot';
-import { detachBooking, hasConfirmation } from './computedBookings';
+import { detachBooking } from './computedBookings';
 import {
     BOOKING_OFFSETS_MIN,
     STANDARD_OFFSETS_MIN,
     type ReminderOffsetMin,
 } from './reminderOffsets';
-import { reservationFormSchema, type Reservation, type ReservationForm } from './reservation';
+import {
+    hasConfirmation,
+    reservationFormSchema,
+    type Reservation,
+    type ReservationForm,
+} from './reservation';
 import {
     createTimeDraft,
     EMPTY_TIME_DRAFT,

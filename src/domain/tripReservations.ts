@@ -1,9 +1,8 @@
 import type { BookingRelease } from './bookingRule';
 import type { OpeningSchedule } from './bookingStatus';
-import { hasConfirmation } from './computedBookings';
 import { addDays, compareIsoStrings, type LocalDate } from './dates';
 import type { Park } from './park';
-import { isPendingBooking, type Reservation } from './reservation';
+import { hasConfirmation, isPendingBooking, type Reservation } from './reservation';
 import { isTripDate, type TripDates } from './trip';
 import { getDateInZone, getLocalDate, toEpochMs } from './zonedTime';
 

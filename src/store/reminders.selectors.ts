@@ -1,12 +1,12 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { planReminders } from '../domain/reminders';
+import { hasFutureReminder } from '../domain/reminders';
 import { selectNowMs, selectTimeZone } from './locale.selectors';
 import type { RootState } from './store';
 
 const selectHasFutureReminder = createSelector(
     [(state: RootState) => state.reservations, selectNowMs, selectTimeZone],
     (reservations, nowMs, timeZone) =>
-        planReminders(Object.values(reservations), nowMs, timeZone, 1).length > 0,
+        hasFutureReminder(Object.values(reservations), nowMs, timeZone),
     // The default memoizer would retain one result for every value of `nowMs`.
     { memoize: lruMemoize },
 );

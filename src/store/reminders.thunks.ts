@@ -3,6 +3,7 @@ import { findRelease } from '../catalog/reservationRules';
 import type { PermissionStatus } from '../domain/permission';
 import {
     getReservationId,
+    hasFutureReminder,
     isAwaitingDelivery,
     planReminders,
     type PlannedReminder,
@@ -78,7 +79,7 @@ export function requestReminderPermissionOnce(reservations: Reservation[]): AppT
             return;
         }
         const nowMs = services.clock.getNowMs();
-        if (planReminders(reservations, nowMs, environment.timeZone, 1).length > 0) {
+        if (hasFutureReminder(reservations, nowMs, environment.timeZone)) {
             await dispatch(requestReminderPermission()).catch(services.logError);
         }
     };

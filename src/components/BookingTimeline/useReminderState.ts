@@ -1,6 +1,7 @@
 import type { BookingOpening } from '../../domain/bookingOpenings';
-import { canRemind, hasConfirmation } from '../../domain/computedBookings';
-import { planReminders } from '../../domain/reminders';
+import { canRemind } from '../../domain/computedBookings';
+import { hasFutureReminder } from '../../domain/reminders';
+import { hasConfirmation } from '../../domain/reservation';
 import { useAppSelector } from '../../store/hooks';
 import { selectNowMs, selectTimeZone } from '../../store/locale.selectors';
 import { selectAreRemindersOff } from '../../store/records.selectors';
@@ -19,6 +20,6 @@ export function useReminderState(opening: BookingOpening): ReminderState {
     if (hasConfirmation(reservation)) {
         return 'booked';
     }
-    const hasReminder = planReminders([reservation], nowMs, timeZone, 1).length > 0;
+    const hasReminder = hasFutureReminder([reservation], nowMs, timeZone);
     return hasReminder && !areRemindersOff ? 'set' : 'silent';
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { getPark } from '../../catalog/parks';
-import { hasConfirmation } from '../../domain/computedBookings';
+import { hasConfirmation } from '../../domain/reservation';
 import type { Trip } from '../../domain/trip';
 import { formatTripShareText } from '../../i18n/tripShareText';
 import { useServices } from '../../providers/ServicesProvider';
