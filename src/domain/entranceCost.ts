@@ -2,7 +2,7 @@ import { groupByKey } from './collections';
 import { addDays, compareIsoStrings, type LocalDate } from './dates';
 import { planPurchases, sumPurchases, type FeePurchase, type PurchaseRate } from './feePurchases';
 import type { EntryMode, EntryRate, FeePolicy, NationalFeeRules } from './fees';
-import { listTripDates, type Party, type TripDates } from './trip';
+import { isTripDate, listTripDates, type Party, type TripDates } from './trip';
 
 const RIDERS_PER_MOTORCYCLE = 2;
 const MOTORCYCLES_PER_FEE = 2;
@@ -192,9 +192,7 @@ function getPassCoverage(
 
 function listFeeFreeDates(stay: ParkStay, rules: NationalFeeRules): LocalDate[] {
     const isEligible = stay.party.isUsResident && stay.feePolicy.rates.length > 0;
-    return isEligible
-        ? rules.feeFreeDates.filter((date) => date >= stay.startDate && date <= stay.endDate)
-        : [];
+    return isEligible ? rules.feeFreeDates.filter((date) => isTripDate(date, stay)) : [];
 }
 
 function listChargeableDates(stay: ParkStay, rules: NationalFeeRules): LocalDate[] {

@@ -10,13 +10,9 @@ import { findNextBooking, listBookingCandidates } from '../domain/nextBooking';
 import type { Reservation } from '../domain/reservation';
 import type { Trip } from '../domain/trip';
 import { selectNowMs, selectToday } from './locale.selectors';
-import { requireTrip, selectTripReservations, selectTrips } from './records.selectors';
+import { requireTrip, selectTripReservations } from './records.selectors';
 import type { RootState } from './store';
-
-/** The trips that have not ended, earliest first. */
-export const selectPlannedTrips = createSelector([selectTrips, selectToday], (trips, today) =>
-    trips.filter(({ endDate }) => endDate >= today),
-);
+import { selectPlannedTrips } from './trips.selectors';
 
 /** Returns the computed reservations that change when `editedTrip` replaces the stored trip. */
 export function selectMovedBookings(state: RootState, editedTrip: Trip): Reservation[] {

@@ -4,10 +4,10 @@ import { getPark } from '../catalog/parks';
 import { getStayCosts, type StayCost } from '../domain/entranceCost';
 import { comparePass, listPassPeriodStays, type PassComparison } from '../domain/passComparison';
 import type { Trip } from '../domain/trip';
-import { selectPlannedTrips } from './bookingWindows.selectors';
 import { selectToday } from './locale.selectors';
 import { selectTrips } from './records.selectors';
 import type { RootState } from './store';
+import { selectPlannedTrips } from './trips.selectors';
 
 const selectTripArgument = (_state: RootState, trip: Trip): Trip => trip;
 

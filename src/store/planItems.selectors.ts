@@ -3,10 +3,10 @@ import { getPark } from '../catalog/parks';
 import { listEntriesByDay, type DayEntry } from '../domain/dayEntries';
 import { listUnscheduledItems } from '../domain/planDays';
 import type { PlanItem } from '../domain/planItem';
-import { getTripPhase, type Trip } from '../domain/trip';
-import { selectToday } from './locale.selectors';
-import { selectTripPlanItems, selectTripReservations, selectTrips } from './records.selectors';
+import type { Trip } from '../domain/trip';
+import { selectTripPlanItems, selectTripReservations } from './records.selectors';
 import type { RootState } from './store';
+import { selectPlannedTrips } from './trips.selectors';
 
 const NO_ENTRIES: DayEntry[] = [];
 
@@ -37,7 +37,6 @@ export const selectUnscheduledItems = createSelector(
 
 /** Returns the trips to `parkId` that are in progress or upcoming, earliest first. */
 export const selectActiveParkTrips = createSelector(
-    [selectTrips, selectToday, (_state: RootState, parkId: string) => parkId],
-    (trips, today, parkId) =>
-        trips.filter((trip) => trip.parkId === parkId && getTripPhase(trip, today) !== 'past'),
+    [selectPlannedTrips, (_state: RootState, parkId: string) => parkId],
+    (trips, parkId) => trips.filter((trip) => trip.parkId === parkId),
 );

@@ -15,6 +15,11 @@ import {
 } from './records.selectors';
 import type { RootState } from './store';
 
+/** The trips that have not ended, earliest first. */
+export const selectPlannedTrips = createSelector([selectTrips, selectToday], (trips, today) =>
+    trips.filter(({ endDate }) => endDate >= today),
+);
+
 const selectRoutes = createSelector([selectTrips], groupTripsIntoRoutes);
 
 export const selectRouteSections = createSelector([selectRoutes, selectToday], groupRoutesByPhase);
