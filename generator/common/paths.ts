@@ -4,7 +4,7 @@ export const PROJECT_ROOT = path.resolve(__dirname, '../..');
 
 // The following paths are relative to a project root.
 export const CATALOG_DIRECTORY = 'src/catalog/data';
-export const GUIDE_DIRECTORY = 'content/parks';
+const GUIDE_DIRECTORY = 'content/parks';
 export const FEE_RULES_PATH = 'content/rules/fees.json';
 export const BOOKING_RULES_PATH = 'content/rules/bookingRules.json';
 export const CORRECTIONS_PATH = 'content/rules/corrections.json';

@@ -27,10 +27,10 @@ export const selectLocale = createSelector([selectLanguage, selectLanguageTags],
 
 export const selectI18n = createSelector([selectLanguage, selectLocale], createI18n);
 
-export const selectDistanceUnits = ({ settings, environment }: RootState): UnitSystem =>
+const selectDistanceUnits = ({ settings, environment }: RootState): UnitSystem =>
     settings.units === 'system' ? environment.distanceUnits : settings.units;
 
-export const selectTemperatureUnits = ({ settings, environment }: RootState): UnitSystem =>
+const selectTemperatureUnits = ({ settings, environment }: RootState): UnitSystem =>
     settings.units === 'system' ? environment.temperatureUnits : settings.units;
 
 export const selectFormatter = createSelector(

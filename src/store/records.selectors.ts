@@ -14,7 +14,7 @@ export const selectTrips = createSelector([(state: RootState) => state.trips], (
     ),
 );
 
-export const selectVisits = createSelector([(state: RootState) => state.visits], (visits) =>
+const selectVisits = createSelector([(state: RootState) => state.visits], (visits) =>
     Object.values(visits),
 );
 

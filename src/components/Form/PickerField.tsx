@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useFormatter } from '../../store/hooks';
 import type { DateStyle } from '../../i18n/dateFormatter';
 import { DateTimePrompt, type DateTimePromptProps } from '../DateTimePrompt/DateTimePrompt';
-import { Icon, type IconName } from '../Icon/Icon';
+import { Icon } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './style';
@@ -16,7 +16,6 @@ interface PickerFieldProps extends Pick<DateTimePromptProps, 'mode' | 'minDate' 
     defaultValue: string;
     placeholder?: string;
     dateStyle?: DateStyle;
-    icon?: IconName;
     isInvalid?: boolean;
     onChange(value: string): void;
 }
@@ -28,7 +27,6 @@ export function PickerField({
     defaultValue,
     placeholder,
     dateStyle,
-    icon,
     isInvalid,
     onChange,
     ...promptProps
@@ -48,7 +46,7 @@ export function PickerField({
                 style={[styles.frame, styles.picker, isInvalid && styles.invalidFrame]}
             >
                 <Icon
-                    name={icon ?? (isDate ? 'calendar-blank-outline' : 'clock-outline')}
+                    name={isDate ? 'calendar-blank-outline' : 'clock-outline'}
                     color={isInvalid ? 'errorText' : 'textSecondary'}
                 />
                 <Text

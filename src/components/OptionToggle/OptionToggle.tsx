@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { Chip } from '../Chip/Chip';
 import type { IconName } from '../Icon/Icon';
 import { useStyles } from './style';
@@ -15,7 +15,6 @@ interface OptionToggleProps<Value> {
     isMuted?: boolean;
     /** In Yoga, growing options make the toggle take all of the available width. */
     isContentSized?: boolean;
-    style?: StyleProp<ViewStyle>;
 }
 
 export function OptionToggle<Value>({
@@ -25,14 +24,13 @@ export function OptionToggle<Value>({
     onChange,
     isMuted,
     isContentSized,
-    style,
 }: OptionToggleProps<Value>): ReactNode {
     const styles = useStyles();
     return (
         <View
             role="radiogroup"
             aria-label={label}
-            style={[styles.track, isMuted && styles.mutedTrack, style]}
+            style={[styles.track, isMuted && styles.mutedTrack]}
         >
             {options.map((option) => (
                 <Chip
