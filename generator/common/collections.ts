@@ -1,12 +1,10 @@
+import { groupByKey } from '../../src/domain/collections';
+
 export function groupBy<Item>(
     items: readonly Item[],
     getKey: (item: Item) => string,
 ): Record<string, Item[]> {
-    const groups: Record<string, Item[]> = {};
-    for (const item of items) {
-        (groups[getKey(item)] ??= []).push(item);
-    }
-    return groups;
+    return Object.fromEntries(groupByKey(items, getKey));
 }
 
 export function mapValues<Value, Result>(

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { SCHEDULE_KINDS, WEEKDAYS } from '../../src/domain/bookingRule';
 import {
     countSchema,
     evidenceSchema,
@@ -14,17 +15,6 @@ import {
     textSchema,
     timeZoneSchema,
 } from './primitives';
-
-const SCHEDULE_KINDS = ['rolling', 'monthly_block', 'fixed_date'] as const;
-const WEEKDAYS = [
-    'monday',
-    'tuesday',
-    'wednesday',
-    'thursday',
-    'friday',
-    'saturday',
-    'sunday',
-] as const;
 
 const dayOfMonthSchema = v.pipe(positiveIntegerSchema, v.maxValue(31));
 

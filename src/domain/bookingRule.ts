@@ -1,7 +1,19 @@
 import type { LocalDate, LocalTime, MonthDay } from './dates';
 import type { Evidence } from './park';
 
-export type ScheduleKind = 'rolling' | 'monthly_block' | 'fixed_date';
+export const SCHEDULE_KINDS = ['rolling', 'monthly_block', 'fixed_date'] as const;
+export type ScheduleKind = (typeof SCHEDULE_KINDS)[number];
+
+/** The values of `anchorWeekday`, in ISO 8601 order. */
+export const WEEKDAYS = [
+    'monday',
+    'tuesday',
+    'wednesday',
+    'thursday',
+    'friday',
+    'saturday',
+    'sunday',
+];
 
 /** The operands of a schedule. Each `ScheduleKind` reads its own subset; see docs/content.md. */
 export interface ScheduleFields {

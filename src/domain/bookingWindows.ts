@@ -1,4 +1,10 @@
-import type { BookingRelease, BookingRule, ScheduleFields, ScheduleKind } from './bookingRule';
+import {
+    WEEKDAYS,
+    type BookingRelease,
+    type BookingRule,
+    type ScheduleFields,
+    type ScheduleKind,
+} from './bookingRule';
 import {
     addDays,
     addMonths,
@@ -11,8 +17,6 @@ import {
     type LocalDate,
 } from './dates';
 import { createZonedTime, type ZonedTime } from './zonedTime';
-
-const WEEKDAYS = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'];
 
 /** Dates are in the time zone of the booking site. A time is absent when its hour is unknown. */
 export interface BookingWindow {
