@@ -130,7 +130,7 @@ function getTariff(stay: ParkStay, rules: NationalFeeRules): Tariff {
     const unitCount = countUnits(party, unit);
     const coverage = getPassCoverage(party, unit, rules);
     const payingUnitCount = Math.max(unitCount - coverage.unitCount, 0);
-    const paysNonresidentFee =
+    const isNonresidentFeeDue =
         feePolicy.hasNonresidentFee &&
         !party.isUsResident &&
         stay.endDate >= rules.nonresidentFeeStartDate;
@@ -142,7 +142,7 @@ function getTariff(stay: ParkStay, rules: NationalFeeRules): Tariff {
         rates: feePolicy.rates
             .filter(({ kind }) => kind === unit)
             .map((rate) => ({ ...rate, usd: rate.usd * countFees(rate, payingUnitCount) })),
-        nonresidentCount: paysNonresidentFee
+        nonresidentCount: isNonresidentFeeDue
             ? Math.max(party.adultCount - coverage.adultCount, 0)
             : 0,
     };

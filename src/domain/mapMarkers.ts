@@ -10,7 +10,7 @@ export interface MapMarker extends Point {
 
 export const MIN_MARKER_DISTANCE = 10.5;
 const SEPARATION_PASS_COUNT = 12;
-/** A fingertip cannot distinguish the markers within this distance of a tap. */
+/** A tap is ambiguous among the markers within this distance of it. */
 const TAP_RADIUS = 16;
 
 /** Moves overlapping markers apart, so that each is visible and can be the nearest to a tap. */
@@ -29,8 +29,8 @@ export function separateMarkers(markers: readonly MapMarker[]): MapMarker[] {
 }
 
 /**
- * Returns the marker nearest to `tap`. If that marker is already selected and another is under the
- * finger, returns the other, so that a second tap reaches a close neighbor.
+ * Returns the marker nearest to `tap`. If that marker is already selected and another is within
+ * `TAP_RADIUS`, returns the other, so that a second tap reaches a close neighbor.
  */
 export function findTappedMarker(
     markers: readonly MapMarker[],

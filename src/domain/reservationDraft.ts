@@ -129,12 +129,13 @@ export function createOpeningDraft({ opensAt, opensOn }: Reservation): TimeDraft
 /** Keeps a confirmed `arrivalDate`, and a closing that is not before `opensAt`. */
 function replaceOpening(reservation: Reservation, opensAt: ZonedTime | null): Reservation {
     const { arrivalDate, closesOn, closesAt, isEstimate } = reservation;
-    const keepsClosing = opensAt !== null && closesOn !== null && getLocalDate(opensAt) <= closesOn;
+    const shouldKeepClosing =
+        opensAt !== null && closesOn !== null && getLocalDate(opensAt) <= closesOn;
     return {
         ...detachBooking(reservation),
         opensAt,
         ...(hasConfirmation(reservation) && { arrivalDate }),
-        ...(keepsClosing && { closesOn, closesAt, isEstimate }),
+        ...(shouldKeepClosing && { closesOn, closesAt, isEstimate }),
     };
 }
 
@@ -146,7 +147,7 @@ function createStartDraft(
     if (!at) {
         return { ...EMPTY_TIME_DRAFT, timeZone: findChosenTimeZone(tripReservations, timeZones) };
     }
-    // Offsets that are equal on the stored date can differ on another, which raises the question.
+    // Offsets that are equal on the stored date can differ on another, which needs a zone choice.
     const isZoneChosen = listTimeZoneOptions('at', at, timeZones).length > 1;
     return { ...createTimeDraft(at), timeZone: isZoneChosen ? at.timeZone : null };
 }

@@ -4,7 +4,7 @@ export const SCREEN_MARGIN = 16;
 export const CARD_GAP = 12;
 export const MIN_TOUCH_SIZE = 48;
 export const TAB_BAR_HEIGHT = 56;
-/** Wider windows centre their content. */
+/** Wider windows center their content. */
 export const MAX_CONTENT_WIDTH = 640;
 
 export const RADII = { panel: 8, tile: 10, card: 12, tabBar: 20, sheet: 24, full: 999 };

@@ -38,16 +38,11 @@ export function ReleaseCard({ opening, actions }: ReleaseCardProps): ReactNode {
     return (
         <View style={styles.release}>
             <View style={styles.releaseHeader}>
-                <Text
-                    role="heading"
-                    preset="overline"
-                    color="textSecondary"
-                    style={styles.shrinkingText}
-                >
+                <Text role="heading" preset="overline" color="textSecondary" style={styles.shrink}>
                     {formatReleaseKind(opening)}
                 </Text>
                 {share !== null && (
-                    <Text preset="micro" color="textSecondary" style={styles.shrinkingText}>
+                    <Text preset="micro" color="textSecondary" style={styles.shrink}>
                         {t('booking.share', { percent: formatPercent(share) })}
                     </Text>
                 )}

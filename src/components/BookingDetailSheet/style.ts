@@ -26,5 +26,5 @@ export const useStyles = createStyleHook(({ colors }) => ({
         paddingTop: 10,
     },
     releaseButton: { maxWidth: '100%' },
-    shrinkingText: { flexShrink: 1 },
+    shrink: { flexShrink: 1 },
 }));

@@ -21,7 +21,7 @@ export function BookingHelp(): ReactNode {
                 onPress={() => setIsOpen(true)}
                 style={styles.textButton}
             >
-                <Text preset="caption" color="textSecondary" style={styles.shrinkingText}>
+                <Text preset="caption" color="textSecondary" style={styles.shrink}>
                     {t('booking.basedOnDates')}
                 </Text>
                 <Icon name="information-outline" size={16} color="textSecondary" />

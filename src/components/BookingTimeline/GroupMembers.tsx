@@ -36,7 +36,7 @@ export function GroupMembers({ row, actions, onShowDetails }: GroupMembersProps)
                 onPress={() => setIsExpanded(!isExpanded)}
                 style={styles.textButton}
             >
-                <Text preset="label" color="positiveText" style={styles.shrinkingText}>
+                <Text preset="label" color="positiveText" style={styles.shrink}>
                     {t('booking.sameTime', { count: row.otherOpenings.length })}
                 </Text>
                 <Icon

@@ -38,7 +38,7 @@ export function OpeningStatusText({ opening, status, preset }: OpeningStatusText
 
     const { label, color } = getAppearance();
     return (
-        <Text isBold preset={preset} color={color} style={styles.shrinkingText}>
+        <Text isBold preset={preset} color={color} style={styles.shrink}>
             {label}
         </Text>
     );

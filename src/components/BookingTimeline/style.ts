@@ -9,7 +9,7 @@ const ROW = { flexDirection: 'row', alignItems: 'center' } as const;
 
 export const useStyles = createStyleHook(({ colors }) => ({
     sections: { gap: 8 },
-    shrinkingText: { flexShrink: 1 },
+    shrink: { flexShrink: 1 },
     textButton: { ...ROW, flexShrink: 1, gap: 4, minHeight: TEXT_BUTTON_HEIGHT },
 
     card: { paddingBottom: 0 },

@@ -18,7 +18,7 @@ export function FieldError({ message, detail = '' }: FieldErrorProps): ReactNode
     return (
         <View accessible role="alert" style={styles.error}>
             <Icon name="alert-circle" size={18} color="errorText" />
-            <View style={styles.shrinkingText}>
+            <View style={styles.shrink}>
                 <Text preset="label" color="errorText">
                     {message}
                 </Text>

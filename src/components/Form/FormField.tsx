@@ -29,12 +29,12 @@ export function FormField({
                 <Text
                     preset="label"
                     color={error || isInvalid ? 'errorText' : 'textPrimary'}
-                    style={styles.shrinkingText}
+                    style={styles.shrink}
                 >
                     {label}
                 </Text>
                 {hint ? (
-                    <Text preset="caption" color="textSecondary" style={styles.shrinkingText}>
+                    <Text preset="caption" color="textSecondary" style={styles.shrink}>
                         {hint}
                     </Text>
                 ) : null}

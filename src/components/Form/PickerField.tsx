@@ -52,7 +52,7 @@ export function PickerField({
                 <Text
                     preset="input"
                     color={value ? 'textPrimary' : 'textSecondary'}
-                    style={styles.shrinkingText}
+                    style={styles.shrink}
                 >
                     {text}
                 </Text>

@@ -9,7 +9,7 @@ export const useStyles = createStyleHook(({ colors, shadows }) => ({
         justifyContent: 'space-between',
         columnGap: 12,
     },
-    shrinkingText: { flexShrink: 1 },
+    shrink: { flexShrink: 1 },
     frame: {
         minHeight: MIN_TOUCH_SIZE,
         paddingHorizontal: 12,

@@ -44,13 +44,13 @@ export function MonthChart({ park }: { park: Park }): ReactNode {
                 </>
             )}
             <Text preset="caption" color="textSecondary" style={styles.paragraph}>
-                {describeClimateSource(park.climate, formatter)}
+                {formatClimateSource(park.climate, formatter)}
             </Text>
         </Card>
     );
 }
 
-function describeClimateSource(climate: Climate, { t, formatElevation }: Formatter): string {
+function formatClimateSource(climate: Climate, { t, formatElevation }: Formatter): string {
     const elevation = formatElevation(climate.elevationFt);
     return climate.stationName === null
         ? t('parkMonths.estimate', { elevation })

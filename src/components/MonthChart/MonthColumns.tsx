@@ -9,7 +9,7 @@ import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { getBarColor } from './barColor';
 import { ChartAxis } from './ChartAxis';
-import { getMonthLabel } from './monthText';
+import { formatMonthLabel } from './monthText';
 import { MAX_BAR_HEIGHT, useStyles } from './style';
 
 const MAX_NAME_LENGTH = 2;
@@ -42,7 +42,7 @@ export function MonthColumns({ profiles, selectedMonth, onSelect }: MonthListPro
                 return (
                     <Touchable
                         key={month}
-                        aria-label={getMonthLabel(profile, formatter)}
+                        aria-label={formatMonthLabel(profile, formatter)}
                         aria-selected={month === selectedMonth}
                         haptic="selection"
                         onPress={() => onSelect(month)}

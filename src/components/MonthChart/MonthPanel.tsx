@@ -5,7 +5,7 @@ import { useChangeAnnouncement } from '../../providers/useAnnouncement';
 import { useFormatter } from '../../store/hooks';
 import { IconButton } from '../Button/IconButton';
 import { Text } from '../Text/Text';
-import { describeMonth } from './monthText';
+import { formatMonthText } from './monthText';
 import { useStyles } from './style';
 
 interface MonthPanelProps {
@@ -19,7 +19,7 @@ export function MonthPanel({ profile, onSelect }: MonthPanelProps): ReactNode {
     const { t, joinFacts } = formatter;
     const styles = useStyles();
     const { month } = profile;
-    const text = describeMonth(profile, formatter);
+    const text = formatMonthText(profile, formatter);
     useChangeAnnouncement(
         joinFacts(text.name, text.visitors, text.temperatures, text.precipitation),
     );

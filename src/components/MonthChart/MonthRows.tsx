@@ -6,7 +6,7 @@ import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { getBarColor } from './barColor';
 import type { MonthListProps } from './MonthColumns';
-import { describeMonth, getMonthLabel } from './monthText';
+import { formatMonthText, formatMonthLabel } from './monthText';
 import { useStyles } from './style';
 
 /** The chart for large text or a narrow window. The selected row shows all its figures. */
@@ -17,12 +17,12 @@ export function MonthRows({ profiles, selectedMonth, onSelect }: MonthListProps)
     return (
         <View>
             {profiles.map((profile) => {
-                const text = describeMonth(profile, formatter);
+                const text = formatMonthText(profile, formatter);
                 const isSelected = profile.month === selectedMonth;
                 return (
                     <Touchable
                         key={profile.month}
-                        aria-label={getMonthLabel(profile, formatter)}
+                        aria-label={formatMonthLabel(profile, formatter)}
                         aria-selected={isSelected}
                         haptic="selection"
                         onPress={() => onSelect(profile.month)}

@@ -13,7 +13,7 @@ export interface MonthText {
     visitors: string;
 }
 
-export function describeMonth(profile: MonthProfile, formatter: Formatter): MonthText {
+export function formatMonthText(profile: MonthProfile, formatter: Formatter): MonthText {
     const { t, formatMonth, formatPrecipitation, formatTemperature, joinFacts } = formatter;
     return {
         name: formatMonth(profile.month),
@@ -35,6 +35,6 @@ export function describeMonth(profile: MonthProfile, formatter: Formatter): Mont
 }
 
 /** Returns every fact of the month, for a screen reader. */
-export function getMonthLabel(profile: MonthProfile, formatter: Formatter): string {
-    return formatter.joinFacts(...Object.values(describeMonth(profile, formatter)));
+export function formatMonthLabel(profile: MonthProfile, formatter: Formatter): string {
+    return formatter.joinFacts(...Object.values(formatMonthText(profile, formatter)));
 }

@@ -69,7 +69,7 @@ function Headline({
     const styles = useStyles();
     const isLargeText = useIsLargeText();
     return (
-        <View accessible style={styles.lead}>
+        <View accessible style={styles.headline}>
             {!isLargeText && <IconTile icon={icon} size={48} />}
             <View style={styles.fill}>
                 <Text preset="heading">{title}</Text>

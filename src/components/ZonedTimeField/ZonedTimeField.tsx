@@ -43,7 +43,7 @@ export function ZonedTimeField({
     const options = listOptions(draft);
     const isZoneMissing = isTimeZoneMissing(name, draft, timeZones);
 
-    // A refused save focuses the first invalid field, which repeats a dismissed question.
+    // A failed validation focuses the first invalid field, which reopens a dismissed zone sheet.
     useImperativeHandle(field.ref, () => ({ focus: () => setIsSheetOpen(isZoneMissing) }));
 
     function listOptions(timeDraft: TimeDraft): TimeZoneOption[] {
