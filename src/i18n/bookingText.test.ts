@@ -1,25 +1,14 @@
 import { getOpening, HALF_DOME, UPPER_PINES } from '../../test/support/bookings';
 import { buildTrip } from '../../test/support/builders';
+import { createEnglishFormatter } from '../../test/support/formatter';
 import { getBookingRule } from '../catalog/bookingRules';
 import { formatRuleSummary } from './bookingRuleText';
 import { createBookingTextFormatter } from './bookingText';
-import { createFormatter } from './formatter';
-import { createI18n } from './i18n';
 
 const trip = buildTrip();
 
-const createZoneFormatter = (timeZone: string) =>
-    createFormatter({
-        t: createI18n('en', 'en-US').t,
-        locale: 'en-US',
-        timeZone,
-        is24HourClock: true,
-        distanceUnits: 'imperial',
-        temperatureUnits: 'imperial',
-    });
-
 const createBookingText = (timeZone = 'Europe/Berlin') =>
-    createBookingTextFormatter(createZoneFormatter(timeZone), timeZone, '2027-03-12');
+    createBookingTextFormatter(createEnglishFormatter(timeZone), timeZone, '2027-03-12');
 
 test.each([
     [UPPER_PINES, 'Europe/Berlin', 'Mon, Mar 15, 15:00 your time · 07:00 PDT'],
@@ -57,7 +46,7 @@ test.each([
     ['wica-elk-mountain-campground', 'Expected to open: 10 months ahead'],
     ['maca-cave-tours', 'Sale date unknown'],
 ])('summarizes %s', (ruleId, expectedText) => {
-    expect(formatRuleSummary(getBookingRule(ruleId), 2027, createZoneFormatter('UTC'))).toBe(
+    expect(formatRuleSummary(getBookingRule(ruleId), 2027, createEnglishFormatter('UTC'))).toBe(
         expectedText,
     );
 });

@@ -1,8 +1,7 @@
 import { buildReservation, buildTrip } from '../../test/support/builders';
+import { createEnglishFormatter } from '../../test/support/formatter';
 import { planReminders } from '../domain/reminders';
 import type { Reservation } from '../domain/reservation';
-import { createFormatter } from './formatter';
-import { createI18n } from './i18n';
 import { formatReminderText } from './reminderText';
 
 const TIME = { dateTime: '2027-03-15T07:00', timeZone: 'America/Los_Angeles' };
@@ -15,14 +14,7 @@ function formatText(fields: Partial<Reservation>, timeZone = 'America/Los_Angele
         ...fields,
     });
     const [reminder] = planReminders([reservation], Date.parse('2027-03-10'), timeZone);
-    const formatter = createFormatter({
-        t: createI18n('en', 'en-US').t,
-        locale: 'en-US',
-        timeZone,
-        is24HourClock: true,
-        distanceUnits: 'imperial',
-        temperatureUnits: 'imperial',
-    });
+    const formatter = createEnglishFormatter(timeZone);
     return formatReminderText(
         reminder!,
         { tripTitle: 'Yosemite', deviceTimeZone: timeZone, isUsualHour: false },

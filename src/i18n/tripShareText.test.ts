@@ -1,19 +1,11 @@
 import { buildPlanItem } from '../../test/support/builders';
+import { createEnglishFormatter } from '../../test/support/formatter';
 import { tour, trip } from '../../test/support/tripScenario';
-import { createFormatter } from './formatter';
-import { createI18n } from './i18n';
 import { formatTripShareText, type SharedTrip } from './tripShareText';
 
 const CODE = 'VFT-20931';
 const bookedTour = { ...tour, confirmation: CODE };
-const formatter = createFormatter({
-    t: createI18n('en', 'en-US').t,
-    locale: 'en-US',
-    timeZone: 'America/Los_Angeles',
-    is24HourClock: true,
-    distanceUnits: 'imperial',
-    temperatureUnits: 'imperial',
-});
+const formatter = createEnglishFormatter('America/Los_Angeles');
 
 function formatText(fields: Partial<SharedTrip>) {
     const park = { name: 'Yosemite', fullName: 'Yosemite National Park' };

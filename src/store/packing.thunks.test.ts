@@ -15,14 +15,14 @@ import { deleteTrip } from './trips.thunks';
 const trip = buildTrip();
 const hammock = buildPackingItem(trip, { isPacked: true });
 
-async function startApp(packingItems: PackingItem[] = []) {
+async function startPackingStore(packingItems: PackingItem[] = []) {
     const phone = await createPhone({ records: { trips: [trip], packingItems } });
     const { dispatch, getState } = await startStore(phone);
     return { dispatch, getState, readItems: async () => (await phone.readRecords()).packingItems };
 }
 
 test('stores only the suggestion that is toggled', async () => {
-    const { dispatch, readItems } = await startApp();
+    const { dispatch, readItems } = await startPackingStore();
     await dispatch(togglePackingEntry(trip, 'sun_hat'));
     expect(await readItems()).toMatchObject([
         { suggestionId: 'sun_hat', name: 'Sun hat', category: 'clothing', isPacked: true },
@@ -30,7 +30,7 @@ test('stores only the suggestion that is toggled', async () => {
 });
 
 test('two concurrent toggles leave one unpacked record', async () => {
-    const { dispatch, readItems } = await startApp();
+    const { dispatch, readItems } = await startPackingStore();
     await Promise.all([
         dispatch(togglePackingEntry(trip, 'sun_hat')),
         dispatch(togglePackingEntry(trip, 'sun_hat')),
@@ -39,7 +39,7 @@ test('two concurrent toggles leave one unpacked record', async () => {
 });
 
 test('toggles the later of two records with one suggestionId', async () => {
-    const { dispatch, getState } = await startApp([
+    const { dispatch, getState } = await startPackingStore([
         buildPackingItem(trip, { suggestionId: 'sun_hat' }),
         buildPackingItem(trip, {
             suggestionId: 'sun_hat',
@@ -52,13 +52,13 @@ test('toggles the later of two records with one suggestionId', async () => {
 });
 
 test('a removed suggestion is not suggested again', async () => {
-    const { dispatch, getState } = await startApp();
+    const { dispatch, getState } = await startPackingStore();
     await dispatch(removePackingEntry(trip, 'sun_hat'));
     expect(selectPackingEntry(getState(), trip, 'sun_hat')).toBeUndefined();
 });
 
 test('a restored suggestion keeps isPacked', async () => {
-    const { dispatch, getState } = await startApp();
+    const { dispatch, getState } = await startPackingStore();
     await dispatch(togglePackingEntry(trip, 'sun_hat'));
     await dispatch(removePackingEntry(trip, 'sun_hat'));
     await dispatch(restoreSuggestions(trip, ['sun_hat']));
@@ -66,19 +66,19 @@ test('a restored suggestion keeps isPacked', async () => {
 });
 
 test('removing an added item deletes its record', async () => {
-    const { dispatch, readItems } = await startApp([hammock]);
+    const { dispatch, readItems } = await startPackingStore([hammock]);
     await dispatch(removePackingEntry(trip, hammock.id));
     expect(await readItems()).toEqual([]);
 });
 
 test('renaming an item keeps isPacked', async () => {
-    const { dispatch, readItems } = await startApp([hammock]);
+    const { dispatch, readItems } = await startPackingStore([hammock]);
     await dispatch(savePackingItem(trip.id, hammock.id, { name: 'Tarp', category: 'trail' }));
     expect(await readItems()).toMatchObject([{ name: 'Tarp', category: 'trail', isPacked: true }]);
 });
 
 test('restoring an item of a deleted trip stores nothing', async () => {
-    const { dispatch, readItems } = await startApp([hammock]);
+    const { dispatch, readItems } = await startPackingStore([hammock]);
     await dispatch(deleteTrip(trip.id));
     await dispatch(restorePackingItem(hammock));
     expect(await readItems()).toEqual([]);

@@ -1,16 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { BACKUP_V1_TEXT, buildBackupText } from '../../../test/support/backups';
 import { buildTrip, buildVisit } from '../../../test/support/builders';
-import type { Phone, PhoneOptions } from '../../../test/support/phone';
-import { openTab, pressButton, renderApp } from '../../../test/support/renderApp';
+import type { Phone } from '../../../test/support/phone';
+import { pressButton } from '../../../test/support/renderApp';
+import { renderSettings } from '../../../test/support/settingsScreen';
 
 const EXPORT_BUTTON = /^Export passport and trips/;
-
-async function openSettings(options?: PhoneOptions) {
-    const phone = await renderApp(options);
-    await openTab('Settings');
-    return phone;
-}
 
 async function importFile(phone: Phone, content: string | null) {
     phone.files.pickedContent = content;
@@ -20,7 +15,7 @@ async function importFile(phone: Phone, content: string | null) {
 describe('export', () => {
     test('shares the records as a file', async () => {
         const visits = [buildVisit()];
-        const phone = await openSettings({ records: { visits } });
+        const phone = await renderSettings({ records: { visits } });
 
         await pressButton(EXPORT_BUTTON);
 
@@ -30,7 +25,7 @@ describe('export', () => {
     });
 
     test('ignores a tap while the share sheet is open', async () => {
-        const phone = await openSettings();
+        const phone = await renderSettings();
         const shareSpy = jest
             .spyOn(phone.files, 'shareJsonFile')
             .mockReturnValue(new Promise(() => {}));
@@ -42,7 +37,7 @@ describe('export', () => {
     });
 
     test('shows an error when the file cannot be written', async () => {
-        const phone = await openSettings();
+        const phone = await renderSettings();
         jest.spyOn(phone.files, 'shareJsonFile').mockRejectedValue(new Error('ENOSPC'));
 
         await pressButton(EXPORT_BUTTON);
@@ -54,7 +49,7 @@ describe('export', () => {
 describe('import', () => {
     test('reports what was added, updated and unchanged', async () => {
         const visits = [buildVisit({ parkId: 'yell' }), buildVisit({ parkId: 'deva' })];
-        const phone = await openSettings({ records: { visits } });
+        const phone = await renderSettings({ records: { visits } });
 
         await importFile(phone, BACKUP_V1_TEXT);
 
@@ -62,7 +57,7 @@ describe('import', () => {
     });
 
     test('reports that a second import has nothing new', async () => {
-        const phone = await openSettings();
+        const phone = await renderSettings();
         await importFile(phone, BACKUP_V1_TEXT);
         await pressButton('Done');
 
@@ -72,7 +67,7 @@ describe('import', () => {
     });
 
     test('gives the cause and the record of an invalid file', async () => {
-        const phone = await openSettings();
+        const phone = await renderSettings();
 
         await importFile(
             phone,
@@ -85,7 +80,7 @@ describe('import', () => {
     });
 
     test('explains a file that the system cannot open', async () => {
-        const phone = await openSettings();
+        const phone = await renderSettings();
         jest.spyOn(phone.files, 'pickFile').mockRejectedValue(new Error('EACCES'));
 
         await importFile(phone, BACKUP_V1_TEXT);
@@ -94,7 +89,7 @@ describe('import', () => {
     });
 
     test('Choose another opens the picker again', async () => {
-        const phone = await openSettings();
+        const phone = await renderSettings();
         await importFile(phone, '');
         phone.files.pickedContent = BACKUP_V1_TEXT;
 
@@ -104,7 +99,7 @@ describe('import', () => {
     });
 
     test('removes the error of the previous attempt', async () => {
-        const phone = await openSettings();
+        const phone = await renderSettings();
         await importFile(phone, '');
 
         await importFile(phone, BACKUP_V1_TEXT);
@@ -113,7 +108,7 @@ describe('import', () => {
     });
 
     test('shows no error when the user cancels the picker', async () => {
-        const phone = await openSettings();
+        const phone = await renderSettings();
 
         await importFile(phone, null);
 
@@ -121,7 +116,7 @@ describe('import', () => {
     });
 
     test('reports a failed write as a storage error', async () => {
-        const phone = await openSettings();
+        const phone = await renderSettings();
         phone.storage.remainingWriteCount = 0;
 
         await importFile(phone, BACKUP_V1_TEXT);

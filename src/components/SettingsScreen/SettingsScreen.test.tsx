@@ -1,24 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { createPhone, type PhoneOptions } from '../../../test/support/phone';
-import {
-    launchApp,
-    openTab,
-    pressButton,
-    pressControl,
-    renderApp,
-} from '../../../test/support/renderApp';
+import { createPhone } from '../../../test/support/phone';
+import { launchApp, openTab, pressButton, pressControl } from '../../../test/support/renderApp';
+import { renderSettings } from '../../../test/support/settingsScreen';
 import { PARKS } from '../../catalog/parks';
 import { DARK_COLORS } from '../../theme/colors';
 
-async function openSettings(options?: PhoneOptions) {
-    const phone = await renderApp(options);
-    await openTab('Settings');
-    return phone;
-}
-
 describe('appearance', () => {
     test('stores the language that is picked by its own name', async () => {
-        const phone = await openSettings();
+        const phone = await renderSettings();
         await pressButton(/^Language/);
 
         await pressControl('radio', 'Deutsch');
@@ -27,7 +16,7 @@ describe('appearance', () => {
     });
 
     test('returns to the device language', async () => {
-        const phone = await openSettings({ records: { settings: { language: 'en' } } });
+        const phone = await renderSettings({ records: { settings: { language: 'en' } } });
         await pressButton(/^Language/);
 
         await pressControl('radio', /^Follows your device/);
@@ -36,7 +25,7 @@ describe('appearance', () => {
     });
 
     test('applies the dark theme immediately', async () => {
-        await openSettings();
+        await renderSettings();
 
         await pressControl('radio', 'Dark');
 
@@ -44,7 +33,7 @@ describe('appearance', () => {
     });
 
     test('stores the units', async () => {
-        const phone = await openSettings();
+        const phone = await renderSettings();
 
         await pressControl('radio', 'km · °C');
 
@@ -52,7 +41,7 @@ describe('appearance', () => {
     });
 
     test('keeps the previous value and shows an error when the write fails', async () => {
-        const phone = await openSettings();
+        const phone = await renderSettings();
         phone.storage.remainingWriteCount = 0;
 
         await pressControl('radio', 'Dark');
@@ -64,7 +53,7 @@ describe('appearance', () => {
 
 describe('reminders', () => {
     test('Turn on requests the permission', async () => {
-        await openSettings({ notifications: 'grant' });
+        await renderSettings({ notifications: 'grant' });
 
         await pressButton('Turn on');
 
@@ -72,7 +61,7 @@ describe('reminders', () => {
     });
 
     test('Turn on opens the system settings after a denial', async () => {
-        const phone = await openSettings({ notifications: 'denied' });
+        const phone = await renderSettings({ notifications: 'denied' });
 
         await pressButton('Turn on');
 
@@ -91,13 +80,13 @@ describe('reminders', () => {
     });
 
     test('has no exact alarm row on other platforms', async () => {
-        await openSettings();
+        await renderSettings();
 
         expect(screen.queryByText('On-time reminders')).toBeNull();
     });
 
     test('stores the default offsets', async () => {
-        const phone = await openSettings();
+        const phone = await renderSettings();
 
         await pressControl('checkbox', '1 week');
         await pressControl('checkbox', '2 hours');
@@ -108,7 +97,7 @@ describe('reminders', () => {
 
 describe('about', () => {
     test('states that the app is independent', async () => {
-        await openSettings();
+        await renderSettings();
 
         expect(
             screen.getByText(/not affiliated with or endorsed by any government/),
@@ -118,7 +107,7 @@ describe('about', () => {
     test('Data sources counts the hikes that rest on a secondary source', async () => {
         const hikes = PARKS.flatMap((park) => park.hikes);
         const secondaryCount = hikes.filter(({ evidence }) => evidence === 'secondary').length;
-        await openSettings();
+        await renderSettings();
 
         await pressButton(/^Data sources/);
 
@@ -128,7 +117,7 @@ describe('about', () => {
     });
 
     test('Data sources links to the license of a credited work', async () => {
-        const phone = await openSettings();
+        const phone = await renderSettings();
         await pressButton(/^Data sources/);
 
         await pressControl('link', /^CC BY 4.0 · NPExplorer/);
