@@ -8,7 +8,7 @@ import { refreshComputedBookings } from './bookings.thunks';
 import { syncDevice } from './commit.thunks';
 import { storeChanges } from './database.thunks';
 import { selectToday } from './locale.selectors';
-import { requestReminderPermissionOnce } from './reminders.thunks';
+import { requestReminderPermissionOnce } from './reminderPermission.thunks';
 import type { AppThunk, RootState } from './store';
 
 /** Opens the share sheet. Rejects with a `BackupError` if the file could not be imported again. */

@@ -6,7 +6,7 @@ import { reservationSchema } from '../domain/reservation';
 import { selectOpeningReservation, selectOutdatedBookings } from './bookingWindows.selectors';
 import { commitChanges } from './commit.thunks';
 import { selectTripReservations } from './records.selectors';
-import { requestReminderPermissionOnce } from './reminders.thunks';
+import { requestReminderPermissionOnce } from './reminderPermission.thunks';
 import type { AppThunk } from './store';
 
 /** Stores a reservation to book `opening`, unless one exists, and requests reminder permission. */

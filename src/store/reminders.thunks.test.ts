@@ -16,7 +16,7 @@ import {
     enableReminders,
     requestReminderPermission,
     requestReminderPermissionOnce,
-} from './reminders.thunks';
+} from './reminderPermission.thunks';
 
 describe('sync', () => {
     test('schedules the stored reminders at launch', async () => {

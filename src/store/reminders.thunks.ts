@@ -1,9 +1,7 @@
 import { shallowEqual } from 'react-redux';
 import { findRelease } from '../catalog/reservationRules';
-import type { PermissionStatus } from '../domain/permission';
 import {
     getReservationId,
-    hasFutureReminder,
     isAwaitingDelivery,
     planReminders,
     type PlannedReminder,
@@ -11,7 +9,6 @@ import {
 import type { Reservation } from '../domain/reservation';
 import { formatReminderText } from '../i18n/reminderText';
 import { updateEnvironment } from '../reducer/environment.reducer';
-import { storeChanges } from './database.thunks';
 import { selectFormatter, selectI18n, selectTimeZone } from './locale.selectors';
 import { requireTrip } from './records.selectors';
 import type { AppThunk, RootState, ThunkContext } from './store';
@@ -58,46 +55,8 @@ export function syncReminders(scope: SyncScope): AppThunk {
         });
 }
 
-/** Shows the system prompt if the system still allows it, and resolves to the new status. */
-export function requestReminderPermission(): AppThunk<Promise<PermissionStatus>> {
-    return async (dispatch, _getState, { services: { reminders, logError } }) => {
-        await dispatch(configureChannel());
-        const reminderPermission = await reminders.requestPermission();
-        dispatch(updateEnvironment({ reminderPermission }));
-        const settings = { hasRequestedNotifications: true };
-        await dispatch(storeChanges(() => ({ settings }))).catch(logError);
-        await dispatch(syncReminders('all')).catch(logError);
-        return reminderPermission;
-    };
-}
-
-/** Requests permission the first time that saved `reservations` need a reminder. Never rejects. */
-export function requestReminderPermissionOnce(reservations: Reservation[]): AppThunk {
-    return async (dispatch, getState, { services }) => {
-        const { environment, settings } = getState();
-        if (settings.hasRequestedNotifications || environment.reminderPermission === 'granted') {
-            return;
-        }
-        const nowMs = services.clock.getNowMs();
-        if (hasFutureReminder(reservations, nowMs, environment.timeZone)) {
-            await dispatch(requestReminderPermission()).catch(services.logError);
-        }
-    };
-}
-
-/** Shows the system prompt, or the system settings when the prompt is no longer available. */
-export function enableReminders(): AppThunk {
-    return async (dispatch, _getState, { services }) => {
-        if ((await services.reminders.permissionStatus()) === 'denied') {
-            await services.system.openSettings();
-        } else {
-            await dispatch(requestReminderPermission());
-        }
-    };
-}
-
 /** Never rejects: without the channel, Android delivers reminders on a generic one. */
-function configureChannel(): AppThunk {
+export function configureChannel(): AppThunk {
     return (_dispatch, getState, { services: { reminders, logError } }) => {
         const name = selectI18n(getState()).t('reminders.channelName');
         return reminders.configureChannel(name).catch(logError);

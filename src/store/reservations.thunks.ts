@@ -3,7 +3,7 @@ import { recomputeReservation } from '../catalog/reservationRules';
 import { reservationSchema, type Reservation } from '../domain/reservation';
 import { commitChanges } from './commit.thunks';
 import { requireTrip } from './records.selectors';
-import { requestReminderPermissionOnce } from './reminders.thunks';
+import { requestReminderPermissionOnce } from './reminderPermission.thunks';
 import type { AppThunk } from './store';
 
 /** Creates or replaces `reservation`, with its computed window and timestamps updated. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../providers/ServicesProvider';
 import { useSystemActions } from '../../providers/useSystemActions';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { enableReminders } from '../../store/reminders.thunks';
+import { enableReminders } from '../../store/reminderPermission.thunks';
 import { Button } from '../Button/Button';
 import { ListRow } from '../ListRow/ListRow';
 

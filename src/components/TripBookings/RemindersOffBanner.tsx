@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSystemActions } from '../../providers/useSystemActions';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectAreRemindersOff } from '../../store/records.selectors';
-import { enableReminders } from '../../store/reminders.thunks';
+import { enableReminders } from '../../store/reminderPermission.thunks';
 import { StatusBanner } from '../StatusBanner/StatusBanner';
 import { styles } from './style';
 
