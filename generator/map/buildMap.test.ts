@@ -19,7 +19,7 @@ test.each([
     expect(points.park?.y).toBeGreaterThan(218);
 });
 
-test('places a park in Washington in the upper left corner', () => {
+test('projects a park in Washington to the upper left corner', () => {
     const { points } = buildMap([{ id: 'park', states: ['WA'], lat: 48, lon: -123 }]);
 
     expect(points.park?.x).toBeLessThan(50);

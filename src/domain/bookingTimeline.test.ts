@@ -23,7 +23,7 @@ function getTimeline(trip: Trip, reservations: Reservation[] = [], today = '2027
 
 const listNames = (rows: TimelineRow[]) => rows.map(({ opening }) => opening.rule.name);
 
-test('leads with the three bookings that are most in demand, by opening time', () => {
+test('prioritizes the three bookings that are most in demand, by opening time', () => {
     expect(listNames(getTimeline(yosemiteTrip).primaryRows)).toEqual([
         'Yosemite Lodges',
         'Half Dome',
@@ -56,23 +56,23 @@ test('lists a closed lottery last', () => {
     });
 });
 
-test('leads with the next opening whatever its demand', () => {
+test('prioritizes the next opening regardless of its demand', () => {
     expect(listNames(getTimeline(yosemiteTrip, [], '2027-05-01').primaryRows)).toContain(
         'Tuolumne Meadows Campground',
     );
 });
 
-test('leads with the next opening also when an entry reservation opens later', () => {
+test('prioritizes the next opening also when an entry reservation opens later', () => {
     const { primaryRows } = getTimeline(buildTrip({ parkId: 'romo' }), [], '2027-06-20');
     expect(primaryRows.map(({ opening }) => opening.window.opensOn)).toContain('2027-07-03');
 });
 
-test('leads with a booking that has a reminder whatever its demand', () => {
+test('prioritizes a booking that has a reminder regardless of its demand', () => {
     const reservation = buildComputedBooking('yose-camp-4', yosemiteTrip);
     expect(listNames(getTimeline(yosemiteTrip, [reservation]).primaryRows)).toContain('Camp 4');
 });
 
-test('leads with no campground once a campsite is confirmed', () => {
+test('prioritizes no campground once a campsite is confirmed', () => {
     const campsite = buildReservation(yosemiteTrip, { type: 'campsite', confirmation: 'A1' });
     expect(listNames(getTimeline(yosemiteTrip, [campsite]).primaryRows)).toEqual([
         'Yosemite Lodges',

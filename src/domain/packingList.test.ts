@@ -19,7 +19,7 @@ test('lists a suggestion that has no record', () => {
     ]);
 });
 
-test('keeps a packed suggestion whose reason is gone', () => {
+test('keeps a packed suggestion whose reason no longer applies', () => {
     expect(listEntries([buildTent({ isPacked: true })])).toMatchObject([
         { gearId: 'tent', reason: null, isPacked: true },
     ]);

@@ -27,7 +27,7 @@ test('sorts the most visited park first', () => {
     expect(getParkIds(sortResultsByVisitors(results))).toEqual(['zion', 'arch']);
 });
 
-test('keeps a better search rank ahead of the sort order', () => {
+test('sorts by search rank before the sort order', () => {
     const results = [
         buildResult('arch', { annualVisitors: 1 }, 0),
         buildResult('zion', { annualVisitors: 2 }, 1),

@@ -50,7 +50,7 @@ test('states a start time only in its own zone', () => {
     );
 });
 
-test('says when the hour is unknown', () => {
+test('states that the hour is unknown', () => {
     expect(formatText({ opensOn: '2027-03-15' }).body).toBe('Mon, Mar 15, hour unknown · Yosemite');
 });
 

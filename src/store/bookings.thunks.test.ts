@@ -60,7 +60,7 @@ describe('addBookingReminder', () => {
         expect(listTriggers(phone)).toEqual(['2027-02-28T17:00', '2027-03-30T16:00']);
     });
 
-    test('says "usually" in a reminder for the default hour of a platform', async () => {
+    test('includes "usually" in a reminder for the default hour of a platform', async () => {
         const zionTrip = { ...trip, parkId: 'zion' };
         const phone = await addReminders([getOpening('zion-south-campground', zionTrip)], {
             records: { trips: [zionTrip] },

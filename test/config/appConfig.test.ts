@@ -135,7 +135,7 @@ describe('without keys', () => {
         ]);
     });
 
-    test('the app is told that neither platform has a key', () => {
+    test('hasGoogleMapsKey is false for both platforms', () => {
         expect(result.config.extra.hasGoogleMapsKey).toEqual({ ios: false, android: false });
     });
 });
@@ -156,7 +156,7 @@ describe('with Google Maps keys', () => {
         ]);
     });
 
-    test('the app is told that both platforms have a key', () => {
+    test('hasGoogleMapsKey is true for both platforms', () => {
         expect(result.config.extra.hasGoogleMapsKey).toEqual({ ios: true, android: true });
     });
 });

@@ -49,7 +49,7 @@ test.each(['Back', 'Edit trip'])('leaving by %s dismisses the Undo toast', async
     expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
 });
 
-test('says that reminders are off when permission is denied', async () => {
+test('shows that reminders are off when permission is denied', async () => {
     await openTrip(yosemiteTrip, [], { notifications: 'denied' });
     await pressButton('Remind me: Upper Pines Campground');
     expect(screen.getByText('Saved, but reminders are off')).toBeOnTheScreen();
@@ -87,7 +87,7 @@ test('Apply opens the booking site of an open lottery', async () => {
     );
 });
 
-test('says that a trip in a reservation season has no timed entry', async () => {
+test('shows that a trip in a reservation season has no timed entry', async () => {
     await openTrip(buildTrip({ parkId: 'hale', title: 'Maui' }));
     expect(screen.getByText('You have no timed entry reservation yet')).toBeOnTheScreen();
 });
@@ -108,7 +108,7 @@ describe('after the trip moves away from a confirmed booking', () => {
         await pressButton('Save trip');
     }
 
-    test('says that the timed entry is missing', async () => {
+    test('shows that the timed entry is missing', async () => {
         await moveConfirmedTrip(buildTrip({ parkId: 'acad' }), 'acad-cadillac-summit-road');
         expect(screen.getByText('You have no timed entry reservation yet')).toBeOnTheScreen();
     });

@@ -51,7 +51,7 @@ test('shows the total for the saved party', async () => {
     expect(screen.getByText('$335')).toBeOnTheScreen();
 });
 
-test('says what a pass saves across the planned trips', async () => {
+test('shows what a pass saves across the planned trips', async () => {
     await openPartySheet([yosemiteTrip, zionTrip]);
     await answerResidency('No');
     await pressButton('Save');
@@ -92,7 +92,9 @@ describe('a road trip', () => {
 
     test('shows its total cost with and without a pass', async () => {
         await openTrips([{ ...zionTrip, party }, bryceTrip]);
-        expect(screen.getByText('Entrance: $470, or $250 with the all-parks pass')).toBeOnTheScreen();
+        expect(
+            screen.getByText('Entrance: $470, or $250 with the all-parks pass'),
+        ).toBeOnTheScreen();
     });
 
     test('shows no cost while a stop has no party', async () => {

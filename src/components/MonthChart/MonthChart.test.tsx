@@ -13,7 +13,7 @@ test('a pressed month shows its figures in the units of the device', async () =>
     expect(screen.getByText('Precipitation 36 mm')).toBeOnTheScreen();
 });
 
-test('a screen reader gets every fact of a month', async () => {
+test('the accessibility label of a month contains every fact', async () => {
     await renderParkGuide('Kobuk Valley');
 
     expect(screen.getByRole('button', { name: /^August/ })).toHaveAccessibleName(
@@ -43,7 +43,7 @@ test('names the weather station and its elevation', async () => {
     ).toBeOnTheScreen();
 });
 
-test('says that the weather of a park without a station is an estimate', async () => {
+test('shows that the weather of a park without a station is an estimate', async () => {
     await renderParkGuide('Kobuk Valley');
 
     expect(screen.getByText(/model estimate/)).toBeOnTheScreen();

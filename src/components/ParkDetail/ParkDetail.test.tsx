@@ -64,7 +64,7 @@ test('a required reservation shows its area, dates, hours and price', async () =
     expect(screen.getByText('$1 per vehicle')).toBeOnTheScreen();
 });
 
-test('says when the rules of the next year are not announced', async () => {
+test('shows that the rules of the next year are not announced', async () => {
     await renderParkGuide('Arches');
 
     expect(screen.getByRole('link', { name: /2027 rules not announced yet/ })).toBeOnTheScreen();
