@@ -20,7 +20,8 @@ export default defineConfig({
         launchOptions: CHROMIUM_LAUNCH_OPTIONS,
     },
     projects: [
-        { name: 'flows', testDir: 'test/e2e' },
+        // One worker, because Metro delays the preview while it builds the iOS bundle.
+        { name: 'flows', testDir: 'test/e2e', workers: 1, timeout: 600_000 },
         { name: 'screenshots', testDir: 'test/screenshots', use: { deviceScaleFactor: 2 } },
     ],
     webServer: {

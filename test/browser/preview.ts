@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 export type PreviewQuery = Record<string, string>;
 
@@ -9,6 +9,15 @@ export async function openPreview(page: Page, query: PreviewQuery = {}) {
     // Without Metro's socket, a source edit cannot reload the page during a test.
     await page.routeWebSocket(/./, () => {});
     await page.goto(`/preview.html?${new URLSearchParams(query)}`);
+    await waitForFirstScreen(page);
+}
+
+export async function reloadPreview(page: Page) {
+    await page.reload();
+    await waitForFirstScreen(page);
+}
+
+async function waitForFirstScreen(page: Page) {
     await page.getByRole('heading').first().waitFor({ timeout: 120_000 });
 }
 
@@ -16,11 +25,27 @@ export function getButton(page: Page, name: string | RegExp) {
     return page.getByRole('button', { name }).first();
 }
 
+export async function openTab(page: Page, name: string) {
+    await page.getByRole('tab', { name }).click();
+}
+
+/**
+ * Returns the top sheet once it is inside the viewport. An earlier click makes Playwright scroll
+ * the sheet's clipped container, which displaces the sheet.
+ */
+export async function waitForSheet(page: Page, title?: string) {
+    const sheet = page.getByRole('dialog', { name: title }).last();
+    // A fractional height can keep the ratio just below 1.
+    await expect(sheet).toBeInViewport({ ratio: 0.99 });
+    return sheet;
+}
+
 /** Selects a date or time in the picker that the button `name` opens. */
 export async function pickValue(page: Page, name: string | RegExp, value: string) {
     await getButton(page, name).click();
-    await page.getByTestId('pickerInput').fill(value);
-    await page.getByRole('dialog').last().getByRole('button').last().click();
+    const sheet = await waitForSheet(page);
+    await sheet.getByTestId('pickerInput').fill(value);
+    await sheet.getByRole('button').last().click();
     await page.getByTestId('pickerInput').waitFor({ state: 'detached' });
 }
 
