@@ -6,6 +6,7 @@ const rootConfig = require('../metro.config');
 module.exports = function createMetroConfig(projectDirectory) {
     const config = getDefaultConfig(projectDirectory);
     config.transformer.getTransformOptions = rootConfig.transformer.getTransformOptions;
+    config.resolver.resolveRequest = rootConfig.resolver.resolveRequest;
     config.watchFolders = [path.join(__dirname, '..')];
     // A browser runs SQLite as WebAssembly.
     config.resolver.assetExts.push('wasm');
