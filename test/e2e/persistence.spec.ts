@@ -8,7 +8,7 @@ import { addBookingReminder, createTrip } from './support/tripSteps';
 const t = createTranslator('en');
 
 test('a trip and its booking reminders survive a reload', async ({ page }) => {
-    await openPreview(page, { now: '2027-03-12T18:00:00Z' });
+    await openPreview(page, { now: '2027-03-12T18:00:00Z', notifications: 'granted' });
     await createTrip(page, t, { parkName: 'Yosemite', startDate: '2027-07-21' });
     await addBookingReminder(page, t, 'Upper Pines Campground');
 
