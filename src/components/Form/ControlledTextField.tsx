@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextField } from './TextField';
@@ -17,7 +17,7 @@ interface ControlledTextFieldProps extends Omit<
 }
 
 /** Subscribes to one field, so typing renders no other part of the form. */
-export function ControlledTextField({
+export const ControlledTextField = memo(function ControlledTextField({
     name,
     characterLimit,
     isCounterVisible,
@@ -39,4 +39,4 @@ export function ControlledTextField({
             error={fieldState.invalid ? errorMessage : undefined}
         />
     );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getPark } from '../../catalog/parks';
@@ -14,7 +14,10 @@ interface OpeningFieldProps {
     reservation: Reservation;
 }
 
-export function OpeningField({ parkId, reservation }: OpeningFieldProps): ReactNode {
+export const OpeningField = memo(function OpeningField({
+    parkId,
+    reservation,
+}: OpeningFieldProps): ReactNode {
     const { t } = useTranslation();
     const today = useAppSelector(selectToday);
     const draft = useWatch<ReservationDraft, 'opensAt'>({ name: 'opensAt' });
@@ -33,4 +36,4 @@ export function OpeningField({ parkId, reservation }: OpeningFieldProps): ReactN
             )}
         </ZonedTimeField>
     );
-}
+});

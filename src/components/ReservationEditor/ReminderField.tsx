@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { recomputeReservation } from '../../catalog/reservationRules';
@@ -26,7 +26,10 @@ interface ReminderFieldProps {
 }
 
 /** The reminder offsets, and a preview of the times at which they trigger. */
-export function ReminderField({ trip, reservation }: ReminderFieldProps): ReactNode {
+export const ReminderField = memo(function ReminderField({
+    trip,
+    reservation,
+}: ReminderFieldProps): ReactNode {
     const { t, formatZonedDateTime } = useFormatter();
     const nowMs = useAppSelector(selectNowMs);
     const deviceTimeZone = useAppSelector(selectTimeZone);
@@ -83,7 +86,7 @@ export function ReminderField({ trip, reservation }: ReminderFieldProps): ReactN
             </View>
         </FormField>
     );
-}
+});
 
 /** `reservation` must have no future reminder. */
 function getNoReminderReason(reservation: Reservation): 'noOffsets' | 'noTime' | 'passed' {

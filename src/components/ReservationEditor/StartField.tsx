@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getPark } from '../../catalog/parks';
@@ -18,7 +18,10 @@ interface StartFieldProps {
     tripDayIndex: number;
 }
 
-export function StartField({ trip, tripDayIndex }: StartFieldProps): ReactNode {
+export const StartField = memo(function StartField({
+    trip,
+    tripDayIndex,
+}: StartFieldProps): ReactNode {
     const { t } = useTranslation();
     const park = getPark(trip.parkId);
     const draft = useWatch<ReservationDraft, 'at'>({ name: 'at' });
@@ -34,4 +37,4 @@ export function StartField({ trip, tripDayIndex }: StartFieldProps): ReactNode {
             )}
         </ZonedTimeField>
     );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,7 +8,7 @@ import { Chip } from '../Chip/Chip';
 import { RESERVATION_TYPE_ICONS } from '../Icon/reservationTypeIcons';
 import { styles } from './style';
 
-export function TypeField(): ReactNode {
+export const TypeField = memo(function TypeField(): ReactNode {
     const { t } = useTranslation();
     const { field } = useController<ReservationDraft, 'type'>({ name: 'type' });
     return (
@@ -26,4 +26,4 @@ export function TypeField(): ReactNode {
             ))}
         </View>
     );
-}
+});

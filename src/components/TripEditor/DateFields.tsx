@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { addDays, countDaysBetween, type LocalDate } from '../../domain/dates';
@@ -9,7 +9,7 @@ import { FormField } from '../Form/FormField';
 import { PickerField } from '../Form/PickerField';
 import { useStyles } from './style';
 
-export function DateFields({ isNew }: { isNew: boolean }): ReactNode {
+export const DateFields = memo(function DateFields({ isNew }: { isNew: boolean }): ReactNode {
     const { t, formatDate } = useFormatter();
     const styles = useStyles();
     const { field: start } = useController<TripForm, 'startDate'>({
@@ -67,7 +67,7 @@ export function DateFields({ isNew }: { isNew: boolean }): ReactNode {
             )}
         </View>
     );
-}
+});
 
 interface DateFieldProps {
     label: string;

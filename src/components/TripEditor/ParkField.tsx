@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 import { getPark } from '../../catalog/parks';
@@ -14,7 +14,7 @@ import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './style';
 
-export function ParkField(): ReactNode {
+export const ParkField = memo(function ParkField(): ReactNode {
     const { t } = useFormatter();
     const styles = useStyles();
     const formStyles = useFormStyles();
@@ -52,7 +52,7 @@ export function ParkField(): ReactNode {
             )}
         </FormField>
     );
-}
+});
 
 function SelectedPark({ parkId, onPress }: { parkId: string; onPress(): void }): ReactNode {
     const { t, formatStates } = useFormatter();
