@@ -12,7 +12,7 @@ interface ListCellProps extends Pick<ViewProps, 'children' | 'onLayout'> {
  * - `onLayout` throws when it is called after `data` has shrunk below the cell's index
  *   (https://github.com/Shopify/flash-list/issues/2291).
  *
- * FlashList discards layouts while it renders, so `data` must not shrink in a deferred render.
+ * FlashList discards layouts while it renders, so `data` must not change in a deferred render.
  */
 export function ListCell({ ref, style, onLayout, children }: ListCellProps): ReactNode {
     const { left, ...otherStyle } = style;

@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useCallback, useDeferredValue, useMemo, useRef, useState, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { DEFAULT_BADGE_QUERY, type BadgeQuery } from '../../domain/badges';
 import type { Region } from '../../domain/regions';
@@ -14,6 +14,7 @@ import { buildListItems, getItemKey, type ListItem } from './listItems';
 import { PassportHeader } from './PassportHeader';
 import { PassportSection } from './PassportSection';
 import { useStyles } from './style';
+import { useIsAfterFirstFrame } from './useIsAfterFirstFrame';
 
 const FIRST_FRAME_ITEMS: ListItem[] = [{ type: 'progress' }];
 
@@ -36,7 +37,7 @@ export const PassportList = memo(function PassportList({
     const gridHeaderIndex = items.findIndex(({ type }) => type === 'gridHeader');
     const listRef = useRef<FlashListRef<ListItem>>(null);
     useScrollToTop(listRef);
-    const isAfterFirstFrame = useDeferredValue(true, false);
+    const isAfterFirstFrame = useIsAfterFirstFrame();
 
     const updateQuery = useCallback(
         (fields: Partial<BadgeQuery>) => setQuery((current) => ({ ...current, ...fields })),
