@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BADGE_SORT_ORDERS, type BadgeSortOrder } from '../../domain/badges';
-import { Button } from '../Button/Button';
+import { SortButton } from '../Button/SortButton';
 import { ListCard } from '../Card/ListCard';
 import { RadioRow } from '../RadioRow/RadioRow';
 import { Sheet } from '../Sheet/Sheet';
-import { useStyles } from './style';
 
 interface BadgeSortButtonProps {
     value: BadgeSortOrder;
@@ -14,7 +13,6 @@ interface BadgeSortButtonProps {
 
 export function BadgeSortButton({ value, onChange }: BadgeSortButtonProps): ReactNode {
     const { t } = useTranslation();
-    const styles = useStyles();
     const [isOpen, setIsOpen] = useState(false);
     const order = t(`passport.sortOrders.${value}`);
 
@@ -25,14 +23,10 @@ export function BadgeSortButton({ value, onChange }: BadgeSortButtonProps): Reac
 
     return (
         <>
-            <Button
-                variant="text"
-                isSmall
-                icon="swap-vertical"
+            <SortButton
                 label={order}
                 aria-label={t('passport.sortedBy', { order })}
                 onPress={() => setIsOpen(true)}
-                style={styles.sortButton}
             />
             {isOpen && (
                 <Sheet title={t('passport.sortTitle')} onClose={() => setIsOpen(false)}>

@@ -1,5 +1,5 @@
 import { createStyleHook } from '../../theme/createStyleHook';
-import { MIN_TOUCH_SIZE, RADII } from '../../theme/layout';
+import { RADII } from '../../theme/layout';
 
 export const ROW_PADDING = 6;
 
@@ -18,7 +18,6 @@ export const useStyles = createStyleHook(({ colors }) => ({
     name: { maxWidth: '100%', marginTop: 5, fontWeight: '500' },
     earnedName: { fontWeight: '600' },
     date: { maxWidth: '100%', fontWeight: '400' },
-    sortButton: { minWidth: MIN_TOUCH_SIZE, maxWidth: '100%', paddingHorizontal: 0 },
     chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingBottom: 12 },
     emptyCard: { paddingVertical: 32 },
 }));

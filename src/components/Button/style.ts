@@ -23,6 +23,7 @@ export const useStyles = createStyleHook(({ colors }) => ({
         paddingVertical: 6,
         borderRadius: RADII.sheet,
     },
+    sortButton: { minWidth: MIN_TOUCH_SIZE, maxWidth: '100%', paddingHorizontal: 0 },
     label: { flexShrink: 1 },
     row: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
     rowItem: { flexGrow: 1, maxWidth: '100%' },

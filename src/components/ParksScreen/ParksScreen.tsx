@@ -8,11 +8,11 @@ import { FilterButton } from '../ParkFilters/FilterButton';
 import { FilterSheet, type FilterSheetScope } from '../ParkFilters/FilterSheet';
 import { QuickFilters } from '../ParkFilters/QuickFilters';
 import { NoResults } from './NoResults';
+import { ParkSortButton } from './ParkSortButton';
 import { ResultList } from './ResultList';
 import { ResultMap } from './ResultMap';
 import { ResultRow } from './ResultRow';
 import { SearchRow } from './SearchRow';
-import { SortButton } from './SortButton';
 import { useStyles } from './style';
 import { useParkResults } from './useParkResults';
 import { ViewModeToggle, type ViewMode } from './ViewModeToggle';
@@ -52,7 +52,10 @@ export function ParksScreen(): ReactNode {
             {hasCategories && <ParkCategories onSelect={setFilters} />}
             {isList && results.length > 0 && (
                 <ResultRow count={results.length}>
-                    <SortButton sortOrder={sortOrder} onPress={() => setSheetScope('sortOrder')} />
+                    <ParkSortButton
+                        sortOrder={sortOrder}
+                        onPress={() => setSheetScope('sortOrder')}
+                    />
                 </ResultRow>
             )}
         </View>

@@ -29,7 +29,6 @@ export const useStyles = createStyleHook(({ colors }) => ({
         paddingHorizontal: SCREEN_MARGIN,
         paddingVertical: 6,
     },
-    sortButton: { minWidth: MIN_TOUCH_SIZE, maxWidth: '100%', paddingHorizontal: 0 },
     wrappingText: { flexShrink: 1 },
     emptyState: {
         paddingHorizontal: 24,

@@ -1,6 +1,7 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../providers/useAnnouncement';
 import { EmptyState } from '../EmptyState/EmptyState';
 import type { IconName } from '../Icon/Icon';
 import { StatusBanner } from '../StatusBanner/StatusBanner';
@@ -23,10 +24,7 @@ export function ErrorScreen({
     children,
 }: PropsWithChildren<ErrorScreenProps>): ReactNode {
     const styles = useStyles();
-
-    useEffect(() => {
-        AccessibilityInfo.announceForAccessibility(title);
-    }, [title]);
+    useAnnouncement(title);
 
     return (
         <SafeAreaView style={styles.screen}>
