@@ -92,6 +92,10 @@ export function isPausedBooking(reservation: Reservation): boolean {
     return bookingRuleId !== null && opensOn === null && !hasConfirmation(reservation);
 }
 
+export function isStillToBook(reservation: Reservation): boolean {
+    return isPendingBooking(reservation) || isPausedBooking(reservation);
+}
+
 /** Returns `reservation` without its rule and its booking window. */
 export function detachBooking(reservation: Reservation): Reservation {
     return { ...reservation, ...NO_BOOKING_RULE, opensAt: null };

@@ -1,7 +1,8 @@
+import { isStillToBook } from '../domain/computedBookings';
 import type { Park } from '../domain/park';
 import { listUnscheduledItems } from '../domain/planDays';
 import type { PlanItem } from '../domain/planItem';
-import { isPendingBooking, type Reservation } from '../domain/reservation';
+import type { Reservation } from '../domain/reservation';
 import { listTripDates, type Trip } from '../domain/trip';
 import { getBookingDate, sortReservations } from '../domain/tripReservations';
 import { resolveTripTitle } from '../domain/tripTitle';
@@ -55,7 +56,7 @@ function formatReservations(
     const lines = sortReservations(reservations).flatMap((reservation) => {
         const { type, name, at, confirmation, notes } = reservation;
         const bookingDate = getBookingDate(reservation, trip);
-        const status = isPendingBooking(reservation) && t('reservationTicket.toBook');
+        const status = isStillToBook(reservation) && t('reservationTicket.toBook');
         const details = [
             at && formatAbsoluteTime(at, formatter),
             bookingDate && formatDate(bookingDate, 'weekdayDayMonth'),

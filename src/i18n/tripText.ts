@@ -1,5 +1,6 @@
+import { isStillToBook } from '../domain/computedBookings';
 import { countDaysBetween, type LocalDate } from '../domain/dates';
-import { isPendingBooking, type Reservation } from '../domain/reservation';
+import type { Reservation } from '../domain/reservation';
 import { countTripDays, getTripPhase, type TripDates } from '../domain/trip';
 import type { Formatter } from './formatter';
 
@@ -33,7 +34,7 @@ export function formatBookingCount(
     if (reservations.length === 0) {
         return null;
     }
-    const pendingCount = reservations.filter(isPendingBooking).length;
+    const pendingCount = reservations.filter(isStillToBook).length;
     const bookedCount = reservations.length - pendingCount;
     return joinFacts(
         bookedCount > 0 && t('trips.bookings', { count: bookedCount }),

@@ -1,0 +1,15 @@
+import { buildReservation, buildTrip } from '../../test/support/builders';
+import { createEnglishFormatter } from '../../test/support/formatter';
+import { formatBookingCount } from './tripText';
+
+test('counts a paused booking as still to book', () => {
+    const trip = buildTrip();
+    const reservations = [
+        buildReservation(trip),
+        buildReservation(trip, { bookingRuleId: 'yose-half-dome' }),
+    ];
+
+    expect(formatBookingCount(reservations, createEnglishFormatter())).toBe(
+        '1 booking · 1 to book',
+    );
+});
