@@ -9,7 +9,12 @@ import { countDaysBetween, toInstant, type Instant, type LocalDate } from './dat
 import { getDayIndexShift } from './planDays';
 import type { ReminderOffsetMin } from './reminderOffsets';
 import { hasFutureReminder } from './reminders';
-import { hasConfirmation, type Reservation, type ReservationType } from './reservation';
+import {
+    hasConfirmation,
+    isPendingBooking,
+    type Reservation,
+    type ReservationType,
+} from './reservation';
 import { countTripDays, isTripDate, type Trip, type TripDates } from './trip';
 import { getDateInZone } from './zonedTime';
 
