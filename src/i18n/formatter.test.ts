@@ -61,3 +61,11 @@ test('an interpolated value is not read as a translation expression', () => {
     const name = '$t(tabs.parks) {{name}} <b>&';
     expect(buildFormatter().t('reminders.opensNow', { name })).toBe(`Time to book: ${name}`);
 });
+
+test('each fact starts with a right-to-left mark in Arabic', () => {
+    expect(buildFormatter('ar').joinFacts('Zion', '17 يوليو')).toBe('\u200FZion · \u200F17 يوليو');
+});
+
+test('the currency symbol stays left-to-right in Arabic', () => {
+    expect(buildFormatter('ar').formatUsd(35)).toContain('\u2066US$\u2069');
+});

@@ -1,4 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import { getDirection, resolveLanguage } from '../domain/language';
+import { isolateLeftToRight } from './bidi';
 import type { FormatterOptions } from './formatter';
 
 const KM_PER_MILE = 1.609344;
@@ -28,6 +30,7 @@ export interface NumberFormatter {
 // On iOS, Hermes converts `style: 'unit'` to the locale's own unit, so units are translations.
 export function createNumberFormatter(options: FormatterOptions): NumberFormatter {
     const { t, locale } = options;
+    const isRightToLeft = getDirection(resolveLanguage([locale])) === 'rtl';
     const isMetric = options.distanceUnits === 'metric';
     const isCelsius = options.temperatureUnits === 'metric';
     const distanceUnit = isMetric ? 'kilometers' : 'miles';
@@ -42,6 +45,12 @@ export function createNumberFormatter(options: FormatterOptions): NumberFormatte
                 maximumFractionDigits: fractionDigits,
             }),
     );
+
+    function formatUsd(usd: number): string {
+        const price = getFormat('currency', Number.isInteger(usd) ? 0 : 2).format(usd);
+        // Right-to-left text would display the symbol "US$" as "$US".
+        return isRightToLeft ? price.replace('US$', isolateLeftToRight) : price;
+    }
 
     function formatNumber(value: number, maxFractionDigits = 0): string {
         return getFormat('decimal', maxFractionDigits).format(value);
@@ -63,7 +72,7 @@ export function createNumberFormatter(options: FormatterOptions): NumberFormatte
         formatDistanceValue,
         formatTemperatureValue,
         formatPercent: (fraction) => getFormat('percent', 0).format(fraction),
-        formatUsd: (usd) => getFormat('currency', Number.isInteger(usd) ? 0 : 2).format(usd),
+        formatUsd,
         formatDistance: (distanceMi) =>
             t(`units.${distanceUnit}`, { value: formatDistanceValue(distanceMi) }),
         getDistanceUnit: () => t(`units.symbols.${distanceUnit}`),
