@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
+import { RenderErrorBoundary } from './components/Startup/RenderErrorBoundary';
 import { Startup } from './components/Startup/Startup';
 import { RootNavigator } from './navigation/RootNavigator';
 import { AdProvider } from './providers/AdProvider';
@@ -14,6 +15,13 @@ import { createAppStore } from './store/store';
 
 export function App({ services }: { services: Services }): ReactNode {
     const [store] = useState(() => createAppStore(services));
+
+    function reportRenderError(error: unknown): void {
+        services.logError(error);
+        // The splash screen would cover the recovery screen.
+        services.system.hideSplashScreen();
+    }
+
     return (
         <ServicesProvider value={services}>
             <StoreProvider store={store}>
@@ -22,11 +30,13 @@ export function App({ services }: { services: Services }): ReactNode {
                         <KeyboardProvider>
                             <AppearanceProvider>
                                 <ToastProvider>
-                                    <AdProvider>
-                                        <Startup>
-                                            <RootNavigator />
-                                        </Startup>
-                                    </AdProvider>
+                                    <RenderErrorBoundary onError={reportRenderError}>
+                                        <AdProvider>
+                                            <Startup>
+                                                <RootNavigator />
+                                            </Startup>
+                                        </AdProvider>
+                                    </RenderErrorBoundary>
                                 </ToastProvider>
                             </AppearanceProvider>
                         </KeyboardProvider>

@@ -7,11 +7,10 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { startApp } from '../../store/lifecycle.thunks';
 import { DISPLAY_FONT } from '../../theme/typography';
 import { DatabaseErrorScreen } from './DatabaseErrorScreen';
-import { RenderErrorBoundary } from './RenderErrorBoundary';
 
 /** Keeps the splash screen until the fonts and the stored records have loaded. */
 export function Startup({ children }: PropsWithChildren): ReactNode {
-    const { logError, system } = useServices();
+    const { system } = useServices();
     const dispatch = useAppDispatch();
     const databaseStatus = useAppSelector((state) => state.environment.databaseStatus);
     const [areFontsLoaded, fontError] = useFonts({
@@ -36,5 +35,5 @@ export function Startup({ children }: PropsWithChildren): ReactNode {
     if (databaseStatus !== 'ready') {
         return <DatabaseErrorScreen status={databaseStatus} />;
     }
-    return <RenderErrorBoundary onError={logError}>{children}</RenderErrorBoundary>;
+    return children;
 }
