@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useIsLargeText } from '../../store/hooks';
 import { useAppTheme } from '../../theme/theme';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Text } from '../Text/Text';
@@ -26,12 +27,17 @@ export function EmptyState({
 }: PropsWithChildren<EmptyStateProps>): ReactNode {
     const { dark } = useAppTheme();
     const styles = useStyles();
+    // With large text, the full-size illustration would push the actions off the screen.
+    const isCompact = useIsLargeText();
     return (
         <View style={[styles.container, style]}>
             <View aria-hidden style={styles.illustration}>
-                <Image source={dark ? NIGHT_PICTURE : DAY_PICTURE} style={styles.picture} />
-                <View style={styles.iconTile}>
-                    <Icon name={icon} size={26} color="onBrand" />
+                <Image
+                    source={dark ? NIGHT_PICTURE : DAY_PICTURE}
+                    style={isCompact ? styles.compactPicture : styles.picture}
+                />
+                <View style={[styles.iconTile, isCompact && styles.compactIconTile]}>
+                    <Icon name={icon} size={isCompact ? 22 : 26} color="onBrand" />
                 </View>
             </View>
             <View style={styles.text}>

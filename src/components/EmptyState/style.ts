@@ -10,6 +10,7 @@ export const useStyles = createStyleHook(({ colors, shadows }) => ({
         boxShadow: shadows.card,
     },
     picture: { width: 168, height: 168, borderRadius: 84 },
+    compactPicture: { width: 80, height: 80, borderRadius: 40 },
     iconTile: {
         position: 'absolute',
         end: -6,
@@ -23,5 +24,6 @@ export const useStyles = createStyleHook(({ colors, shadows }) => ({
         borderColor: colors.surface,
         backgroundColor: colors.brandSurface,
     },
+    compactIconTile: { end: -16, bottom: -4, width: 44, height: 44, borderRadius: 14 },
     text: { width: '100%', maxWidth: 420, gap: 6 },
 }));

@@ -12,11 +12,11 @@ interface SectionHeaderProps {
 export function SectionHeader({ title, caption, action }: SectionHeaderProps): ReactNode {
     return (
         <View style={styles.header}>
-            <Text role="heading" preset="heading" style={styles.text}>
+            <Text role="heading" preset="heading" style={styles.title}>
                 {title}
             </Text>
             {caption ? (
-                <Text preset="caption" color="textSecondary" style={styles.text}>
+                <Text preset="caption" color="textSecondary" style={styles.caption}>
                     {caption}
                 </Text>
             ) : null}

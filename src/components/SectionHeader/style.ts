@@ -12,5 +12,7 @@ export const styles = StyleSheet.create({
         paddingTop: 10,
         paddingBottom: 2,
     },
-    text: { flexShrink: 1 },
+    title: { flexShrink: 1 },
+    // The padding separates a wrapped caption from the content below the header.
+    caption: { flexShrink: 1, paddingVertical: 4 },
 });
