@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { toggleItem } from '../../domain/collections';
 import type { ReminderOffsetMin } from '../../domain/reminderOffsets';
 import { Chip } from '../Chip/Chip';
+import { useIsStackedLayout } from '../Screen/useIsStackedLayout';
 import { styles } from './style';
+
+const MAX_SINGLE_ROW_CHARACTER_COUNT = 27;
 
 interface ReminderOffsetChipsProps {
     options: readonly ReminderOffsetMin[];
@@ -20,12 +23,15 @@ export function ReminderOffsetChips({
     isMuted,
 }: ReminderOffsetChipsProps): ReactNode {
     const { t } = useTranslation();
+    const isStacked = useIsStackedLayout();
+    const labels = options.map((offsetMin) => t(`reminderOffsets.${offsetMin}`));
+    const columnStyle = getColumnStyle(labels, isStacked);
     return (
         <View style={styles.chips}>
-            {options.map((offsetMin) => (
+            {options.map((offsetMin, index) => (
                 <Chip
                     key={offsetMin}
-                    label={t(`reminderOffsets.${offsetMin}`)}
+                    label={labels[index]}
                     icon={value.includes(offsetMin) ? 'check' : undefined}
                     isSelected={value.includes(offsetMin)}
                     isMuted={isMuted}
@@ -34,9 +40,18 @@ export function ReminderOffsetChips({
                             toggleItem(value, offsetMin).sort((first, second) => second - first),
                         )
                     }
-                    style={[styles.chip, options.length > 4 && styles.twoRowChip]}
+                    style={[styles.chip, columnStyle]}
                 />
             ))}
         </View>
     );
+}
+
+/** Distributes chips that exceed one row evenly, so that no chip is alone in the last row. */
+function getColumnStyle(labels: string[], isStacked: boolean): ViewStyle | null {
+    if (labels.length > 4) {
+        return styles.threeColumnChip;
+    }
+    const isSingleRow = !isStacked && labels.join('').length <= MAX_SINGLE_ROW_CHARACTER_COUNT;
+    return isSingleRow ? null : styles.twoColumnChip;
 }
