@@ -38,7 +38,7 @@ export interface DateFormatter {
     formatDateRange(startDate: LocalDate, endDate: LocalDate, endStyle?: DateStyle): string;
     /** "Nov 1 – Apr 30". */
     formatMonthDayRange(range: MonthDayRange): string;
-    /** `month` is 1 for January. */
+    /** A standalone label, capitalized in every language. `month` is 1 for January. */
     formatMonth(month: number, style?: 'month' | 'monthShort' | 'monthNarrow'): string;
     /** "May–Jun, Sep–Oct". */
     formatMonthRanges(months: number[]): string;
@@ -83,7 +83,7 @@ export function createDateFormatter(options: FormatterOptions): DateFormatter {
         return t('format.range', { start: formatDate(startDate, startStyle), end });
     }
 
-    function formatMonth(month: number, style: DateStyle = 'month'): string {
+    function getMonthName(month: number, style: DateStyle): string {
         return getDateFormat(style).format(Date.UTC(2001, month - 1));
     }
 
@@ -101,7 +101,10 @@ export function createDateFormatter(options: FormatterOptions): DateFormatter {
     return {
         formatDate,
         formatDateRange,
-        formatMonth,
+        formatMonth(month, style = 'month') {
+            const name = getMonthName(month, style);
+            return name.charAt(0).toUpperCase() + name.slice(1);
+        },
         formatTime,
         formatZonedTime,
         formatZonedDateTime: (time) =>
@@ -118,8 +121,8 @@ export function createDateFormatter(options: FormatterOptions): DateFormatter {
         formatMonthRanges: (months) =>
             groupConsecutiveMonths(months)
                 .map(({ first, last }) => {
-                    const start = formatMonth(first, 'monthShort');
-                    const end = formatMonth(last, 'monthShort');
+                    const start = getMonthName(first, 'monthShort');
+                    const end = getMonthName(last, 'monthShort');
                     return first === last ? start : t('format.monthRange', { start, end });
                 })
                 .join(t('format.listSeparator')),

@@ -31,6 +31,10 @@ test('months are grouped across the new year', () => {
     expect(buildFormatter().formatMonthRanges([1, 2, 5, 11, 12])).toBe('May, Nov–Feb');
 });
 
+test('a standalone month name is capitalized', () => {
+    expect(buildFormatter('fi-FI').formatMonth(9)).toBe('Syyskuu');
+});
+
 test('midnight on a 24-hour clock is hour 0', () => {
     expect(buildFormatter().formatTime('00:05')).toBe('00:05');
 });
