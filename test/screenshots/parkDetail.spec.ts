@@ -91,7 +91,7 @@ defineScreenshots('park states', { scenario: 'sample', ad: 'sample' }, async (pa
     await capture('park-state-drive');
     await getButton(page, t('common.close')).click();
     await openSection(page, 'fees');
-    await page.getByText(t('parkFees.forResidents')).scrollIntoViewIfNeeded();
+    await page.getByText(t('parkFees.forResidents'), { exact: true }).scrollIntoViewIfNeeded();
     await capture('park-state-seasonal-fees');
     await openSection(page, 'camping');
     await page.getByRole('button', { expanded: false }).click();

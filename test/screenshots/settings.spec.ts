@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
-import { getButton, scrollContent } from '../browser/preview';
+import { getButton, openTab, scrollContent } from '../browser/preview';
 import type { Fakes } from '../fakes/fakes';
 import { defineScreenshots, t } from './capture';
 
@@ -9,10 +9,6 @@ declare const fakes: Fakes;
 const BACKUP_TEXT = readFileSync('test/fixtures/backup-v1.json', 'utf8');
 const PAGE_HEIGHT = 640;
 const END_DISTANCE = 20_000;
-
-function openTab(page: Page, name: string) {
-    return page.getByRole('tab', { name }).click();
-}
 
 async function importFile(page: Page, text: string) {
     await page.evaluate((content) => (fakes.files.pickedContent = content), text);
@@ -25,7 +21,7 @@ defineScreenshots(
     async (page, capture) => {
         await openTab(page, t('tabs.settings'));
         await capture('settings');
-        await page.getByText(t('settings.bookOverline')).scrollIntoViewIfNeeded();
+        await page.getByText(t('settings.bookOverline'), { exact: true }).scrollIntoViewIfNeeded();
         await capture('settings-middle');
         await scrollContent(page, END_DISTANCE);
         await capture('settings-end');
@@ -83,9 +79,10 @@ defineScreenshots(
     'ads',
     { scenario: 'sample', ad: 'sample', region: 'DE' },
     async (page, capture) => {
-        await getButton(page, t('ads.allow')).waitFor();
+        const allowButton = page.getByRole('button', { name: t('ads.allow'), exact: true });
+        await allowButton.waitFor();
         await capture('ad-consent');
-        await getButton(page, t('ads.allow')).click();
+        await allowButton.click();
 
         await openTab(page, t('tabs.trips'));
         await page.getByRole('link', { name: 'Sample Camper Vans' }).scrollIntoViewIfNeeded();
