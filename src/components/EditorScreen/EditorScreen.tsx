@@ -10,6 +10,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { Button } from '../Button/Button';
 import { IconButton } from '../Button/IconButton';
 import { FieldError } from '../Form/FieldError';
+import { useIsStackedLayout } from '../Screen/useIsStackedLayout';
 import { Text } from '../Text/Text';
 import { DiscardSheet } from './DiscardSheet';
 import { FormFooter } from './FormFooter';
@@ -18,6 +19,8 @@ import type { Editor } from './useEditor';
 
 /** Keeps a focused field's frame and error visible above the footer. */
 const FIELD_CLEARANCE = 48;
+/** At the large size, a title with more characters wraps and takes height from the form. */
+const MAX_LARGE_TITLE_LENGTH = 19;
 
 interface EditorScreenProps {
     editor: Editor;
@@ -41,11 +44,13 @@ export function EditorScreen({
     const insets = useSafeAreaInsets();
     const navigation = useAppNavigation();
     const [footerHeight, setFooterHeight] = useState(0);
+    const isStacked = useIsStackedLayout();
+    const titlePreset = isStacked || title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'titleLarge';
 
     return (
         <View style={[styles.screen, { paddingTop: insets.top }]}>
             <View style={styles.header}>
-                <Text role="heading" preset="titleLarge" style={styles.title}>
+                <Text role="heading" preset={titlePreset} style={styles.title}>
                     {title}
                 </Text>
                 <IconButton icon="close" label={t('common.close')} onPress={navigation.goBack} />
