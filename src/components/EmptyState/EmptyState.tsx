@@ -1,9 +1,9 @@
 import { Image } from 'expo-image';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { useIsLargeText } from '../../store/hooks';
 import { useAppTheme } from '../../theme/theme';
 import { Icon, type IconName } from '../Icon/Icon';
+import { useIsStackedLayout } from '../Screen/useIsStackedLayout';
 import { Text } from '../Text/Text';
 import { useStyles } from './style';
 
@@ -27,8 +27,8 @@ export function EmptyState({
 }: PropsWithChildren<EmptyStateProps>): ReactNode {
     const { dark } = useAppTheme();
     const styles = useStyles();
-    // With large text, the full-size illustration would push the actions off the screen.
-    const isCompact = useIsLargeText();
+    // With large text or a small window, the full-size picture would push the actions off screen.
+    const isCompact = useIsStackedLayout();
     return (
         <View style={[styles.container, style]}>
             <View aria-hidden style={styles.illustration}>
