@@ -11,6 +11,7 @@ import {
 import { groupConsecutiveMonths } from '../domain/monthRanges';
 import { getLocalDate, getLocalTime, hasSameOffset, type ZonedTime } from '../domain/zonedTime';
 import { getZoneAbbreviation } from '../domain/zoneAbbreviation';
+import { capitalizeFirstLetter } from './capitalization';
 import type { FormatterOptions } from './formatter';
 
 const DATE_STYLES = {
@@ -34,8 +35,8 @@ export interface DateFormatter {
     /** The default style is `dayMonthYear`. */
     formatDate(date: LocalDate, style?: DateStyle): string;
     formatPartialDate(date: PartialDate): string;
-    /** "Jul 17 – Jul 21, 2027". `endStyle` `dayMonth` omits the year. */
-    formatDateRange(startDate: LocalDate, endDate: LocalDate, endStyle?: DateStyle): string;
+    /** "Jul 17 – Jul 21, 2027". `style` `dayMonth` omits the year. */
+    formatDateRange(startDate: LocalDate, endDate: LocalDate, style?: DateStyle): string;
     /** "Nov 1 – Apr 30". */
     formatMonthDayRange(range: MonthDayRange): string;
     /** A standalone label, capitalized in every language. `month` is 1 for January. */
@@ -70,17 +71,22 @@ export function createDateFormatter(options: FormatterOptions): DateFormatter {
         return getDateFormat(style).format(Date.parse(date));
     }
 
+    const isYearFirst = weakMapMemoize(() => formatDate('2001-12-31').startsWith('2001'));
+
     function formatDateRange(
         startDate: LocalDate,
         endDate: LocalDate,
-        endStyle: DateStyle = 'dayMonthYear',
+        style: DateStyle = 'dayMonthYear',
     ): string {
-        const end = formatDate(endDate, endStyle);
         if (startDate === endDate) {
-            return end;
+            return formatDate(endDate, style);
         }
-        const startStyle = getYear(startDate) === getYear(endDate) ? 'dayMonth' : endStyle;
-        return t('format.range', { start: formatDate(startDate, startStyle), end });
+        // A year that both dates share is written once, on the side where the locale puts it.
+        const shortStyle = getYear(startDate) === getYear(endDate) ? 'dayMonth' : style;
+        return t('format.range', {
+            start: formatDate(startDate, isYearFirst() ? style : shortStyle),
+            end: formatDate(endDate, isYearFirst() ? shortStyle : style),
+        });
     }
 
     function getMonthName(month: number, style: DateStyle): string {
@@ -101,10 +107,7 @@ export function createDateFormatter(options: FormatterOptions): DateFormatter {
     return {
         formatDate,
         formatDateRange,
-        formatMonth(month, style = 'month') {
-            const name = getMonthName(month, style);
-            return name.charAt(0).toUpperCase() + name.slice(1);
-        },
+        formatMonth: (month, style = 'month') => capitalizeFirstLetter(getMonthName(month, style)),
         formatTime,
         formatZonedTime,
         formatZonedDateTime: (time) =>

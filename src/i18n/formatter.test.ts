@@ -73,3 +73,9 @@ test('each fact starts with a right-to-left mark in Arabic', () => {
 test('the currency symbol stays left-to-right in Arabic', () => {
     expect(buildFormatter('ar').formatUsd(35)).toContain('\u2066US$\u2069');
 });
+
+test('a Japanese date range starts with the year', () => {
+    expect(buildFormatter('ja').formatDateRange('2027-07-17', '2027-07-21')).toMatch(
+        /^2027年7月17日.7月21日$/,
+    );
+});
