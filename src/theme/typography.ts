@@ -10,7 +10,7 @@ interface PresetStyle extends TextStyle {
     maxScale?: number;
 }
 
-const TEXT_PRESETS = {
+export const TEXT_PRESETS = {
     display: { fontSize: 46, lineHeight: 52, fontFamily: DISPLAY_FONT, maxScale: 1.3 },
     displaySmall: { fontSize: 34, lineHeight: 40, fontFamily: DISPLAY_FONT, maxScale: 1.3 },
     wordmark: { fontSize: 24, lineHeight: 30, fontFamily: DISPLAY_FONT, maxScale: 1.3 },

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { getFirstDate, type PartialDate } from '../../domain/dates';
+import { getFirstDate, getMonth, type PartialDate } from '../../domain/dates';
 import {
     findNearestDecade,
     isFutureDate,
@@ -11,11 +11,10 @@ import {
 } from '../../domain/visitDateOptions';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectToday } from '../../store/locale.selectors';
+import { estimateTextWidth } from '../../theme/textWidth';
+import { TEXT_PRESETS } from '../../theme/typography';
 import { OptionGrid } from './OptionGrid';
 import { useStyles } from './style';
-
-/** The length of a decade's label varies by language: "1930s", "1930-talet". */
-const DECADE_CHARACTER_WIDTH = 8.4;
 
 interface DateGridProps {
     value: PartialDate | null;
@@ -32,6 +31,15 @@ export function YearGrid({ value, onChange }: DateGridProps): ReactNode {
         value: String(year),
         label: t('visitDate.decade', { year }),
     }));
+    // Label widths vary by language: "1930s", "1930-luku", "1930年代", "1930年".
+    const decadeLabelWidth = estimateTextWidth(
+        t('visitDate.decade', { year: decade }),
+        TEXT_PRESETS.label.fontSize,
+    );
+    const yearLabelWidth = estimateTextWidth(
+        formatPartialDate(String(decade)),
+        TEXT_PRESETS.headline.fontSize,
+    );
     const yearOptions = listDecadeYears(decade).map((year) => ({
         value: year,
         label: formatPartialDate(year),
@@ -44,7 +52,7 @@ export function YearGrid({ value, onChange }: DateGridProps): ReactNode {
                 isPlain
                 options={decadeOptions}
                 value={String(decade)}
-                labelWidth={t('visitDate.decade', { year: decade }).length * DECADE_CHARACTER_WIDTH}
+                labelWidth={decadeLabelWidth}
                 maxColumnCount={5}
                 onChange={(year) => setDecade(Number(year))}
             />
@@ -52,7 +60,7 @@ export function YearGrid({ value, onChange }: DateGridProps): ReactNode {
             <OptionGrid
                 options={yearOptions}
                 value={value}
-                labelWidth={42}
+                labelWidth={yearLabelWidth}
                 maxColumnCount={5}
                 onChange={onChange}
             />
@@ -61,11 +69,11 @@ export function YearGrid({ value, onChange }: DateGridProps): ReactNode {
 }
 
 export function MonthGrid({ year, ...props }: DateGridProps & { year: PartialDate }): ReactNode {
-    const { formatDate } = useFormatter();
+    const { formatMonth } = useFormatter();
     const today = useAppSelector(selectToday);
     const options = listYearMonths(year).map((month) => ({
         value: month,
-        label: formatDate(getFirstDate(month), 'month'),
+        label: formatMonth(getMonth(getFirstDate(month))),
         isDisabled: isFutureDate(month, today),
     }));
     return <OptionGrid {...props} options={options} labelWidth={88} maxColumnCount={3} />;
