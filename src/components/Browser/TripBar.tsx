@@ -6,6 +6,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useFormatter, useIsLargeText } from '../../store/hooks';
 import { AddButton } from '../Button/AddButton';
 import { ParkImage } from '../ParkImage/ParkImage';
+import { useIsStackedLayout } from '../Screen/useIsStackedLayout';
 import { Text } from '../Text/Text';
 import { useStyles } from './style';
 
@@ -15,6 +16,7 @@ export function TripBar({ trip, page }: { trip: Trip; page: BrowserPage }): Reac
     const styles = useStyles();
     const navigation = useAppNavigation();
     const isLargeText = useIsLargeText();
+    const hasPicture = !useIsStackedLayout();
     const { reservationId, reservationType = 'other', title, url } = page;
 
     function openEditor(): void {
@@ -28,9 +30,9 @@ export function TripBar({ trip, page }: { trip: Trip; page: BrowserPage }): Reac
 
     return (
         <View style={styles.tripBar}>
-            <View style={styles.tripBarRow}>
-                <View accessible style={styles.tripDates}>
-                    {!isLargeText && (
+            <View style={[styles.tripBarRow, isLargeText && styles.stackedTripBarRow]}>
+                <View accessible style={[styles.tripDates, isLargeText && styles.stackedTripDates]}>
+                    {hasPicture && (
                         <ParkImage
                             parkId={trip.parkId}
                             size="thumbnail"

@@ -29,13 +29,14 @@ export const useStyles = createStyleHook(({ colors }) => ({
     tripBarRow: {
         ...CENTERED_COLUMN,
         ...ROW,
-        flexWrap: 'wrap',
         justifyContent: 'space-between',
-        columnGap: 8,
+        columnGap: 12,
         paddingHorizontal: SCREEN_MARGIN,
         paddingVertical: 10,
     },
-    tripDates: { ...ROW, flexShrink: 1, gap: 12 },
+    stackedTripBarRow: { flexDirection: 'column', alignItems: 'flex-start' },
+    tripDates: { ...ROW, gap: 12, maxWidth: '55%' },
+    stackedTripDates: { maxWidth: '100%' },
     tripDatesText: { flexShrink: 1 },
     tripPicture: { width: 44, height: 44, borderRadius: RADII.tile },
 }));

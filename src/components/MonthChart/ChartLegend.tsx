@@ -24,7 +24,7 @@ export function ChartLegend(): ReactNode {
                     </Text>
                 </View>
             ))}
-            <Text preset="caption" color="textSecondary" align="end" style={styles.legendUnit}>
+            <Text preset="caption" color="textSecondary" style={styles.legendUnit}>
                 {getTemperatureUnit()}
             </Text>
         </View>

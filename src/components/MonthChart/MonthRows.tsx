@@ -53,9 +53,14 @@ export function MonthRows({ profiles, selectedMonth, onSelect }: MonthListProps)
                             {text.temperatures}
                         </Text>
                         {isSelected && (
-                            <Text preset="caption" color="textSecondary">
-                                {formatter.joinFacts(text.precipitation, text.visitors)}
-                            </Text>
+                            <>
+                                <Text preset="caption" color="textSecondary">
+                                    {text.precipitation}
+                                </Text>
+                                <Text preset="caption" color="textSecondary">
+                                    {text.visitors}
+                                </Text>
+                            </>
                         )}
                     </Touchable>
                 );

@@ -66,6 +66,6 @@ export const useStyles = createStyleHook(({ colors }) => ({
 
     legend: { ...ROW, flexWrap: 'wrap', columnGap: 14, rowGap: 4, paddingHorizontal: 4 },
     legendItem: { ...ROW, flexShrink: 1, gap: 6 },
-    legendUnit: { flexGrow: 1 },
+    legendUnit: { marginStart: 'auto' },
     swatch: { width: 10, height: 10, borderRadius: 3 },
 }));

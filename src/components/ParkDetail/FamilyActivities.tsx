@@ -5,9 +5,9 @@ import type { FamilyActivityKind, Park } from '../../domain/park';
 import { Card } from '../Card/Card';
 import type { IconName } from '../Icon/Icon';
 import { IconTile } from '../Icon/IconTile';
-import { Prose } from '../Prose/Prose';
 import { useIsStackedLayout } from '../Screen/useIsStackedLayout';
 import { SectionHeader } from '../SectionHeader/SectionHeader';
+import { Text } from '../Text/Text';
 import { useStyles } from './style';
 
 const KIND_ICONS: Record<FamilyActivityKind, IconName> = {
@@ -40,7 +40,9 @@ export function FamilyActivities({ park }: { park: Park }): ReactNode {
                             icon={KIND_ICONS[park.familyActivityKinds[index]!]}
                             tone="warning"
                         />
-                        <Prose preset="label">{activity}</Prose>
+                        <Text preset="label" style={styles.familyLabel}>
+                            {activity}
+                        </Text>
                     </Card>
                 ))}
             </View>

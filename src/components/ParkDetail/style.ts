@@ -31,7 +31,8 @@ export const useStyles = createStyleHook(({ colors }) => ({
 
     familyGrid: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
     familyTile: { flexGrow: 1, flexBasis: '40%', gap: 10, padding: 14 },
-    wideFamilyTile: { flexBasis: '100%' },
+    wideFamilyTile: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center', gap: 12 },
+    familyLabel: { flexShrink: 1 },
     nearbyList: { gap: 8 },
 
     footer: { alignItems: 'center', gap: 8, paddingHorizontal: 16, paddingTop: 28 },

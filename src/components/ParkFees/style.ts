@@ -12,7 +12,7 @@ export const useStyles = createStyleHook(({ colors }) => ({
     column: { flex: 1, alignItems: 'center', paddingHorizontal: 4 },
     dividedColumn: { borderStartWidth: 1, borderColor: colors.divider },
     columnPrice: { marginTop: 8 },
-    stackedPrices: { paddingHorizontal: 12 },
+    stackedPrices: { paddingHorizontal: 8 },
     panel: { paddingHorizontal: 12, borderRadius: RADII.panel },
     warningPanel: { backgroundColor: colors.warningSurface },
     row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },

@@ -32,7 +32,7 @@ export const useStyles = createStyleHook(({ colors }) => ({
     wrappingText: { flexShrink: 1 },
     emptyState: {
         paddingHorizontal: 24,
-        paddingTop: 64,
+        paddingTop: 32,
         paddingBottom: TAB_CONTENT_BOTTOM_PADDING,
     },
     clearButton: { minWidth: 176 },
