@@ -64,10 +64,12 @@ defineScreenshots(
 defineScreenshots('import', { scenario: 'sample' }, async (page, capture) => {
     await openTab(page, t('tabs.settings'));
     await importFile(page, BACKUP_TEXT);
+    await getButton(page, t('common.done')).waitFor();
     await capture('import-report');
     await getButton(page, t('common.done')).click();
 
     await importFile(page, BACKUP_TEXT);
+    await getButton(page, t('common.done')).waitFor();
     await capture('import-unchanged');
     await getButton(page, t('common.done')).click();
 
