@@ -1,4 +1,4 @@
-import { addDays } from '../domain/dates';
+import { addDays, type LocalDate } from '../domain/dates';
 import type { DayEntry } from '../domain/dayEntries';
 import type { Daylight } from '../domain/daylight';
 import { estimateHikeDurationMin, MAX_DAY_HIKE_DURATION_MIN } from '../domain/hikeDuration';
@@ -6,7 +6,13 @@ import type { Hike } from '../domain/park';
 import type { TripDates } from '../domain/trip';
 import { getZoneAbbreviation } from '../domain/zoneAbbreviation';
 import { createZonedTime } from '../domain/zonedTime';
+import { capitalizeFirstLetter } from './capitalization';
 import type { Formatter } from './formatter';
+
+/** "Sunday, July 18". */
+export function formatDayTitle(date: LocalDate, { formatDate }: Formatter): string {
+    return capitalizeFirstLetter(formatDate(date, 'weekdayDayMonthLong'));
+}
 
 /** "Park time (PDT)", with the offset that applies at noon. */
 export function formatParkTimeZone({ date, timeZone }: Daylight, { t }: Formatter): string {

@@ -6,6 +6,7 @@ import { getMoon } from '../../domain/moon';
 import type { Park } from '../../domain/park';
 import { useFormatter, useIsLargeText } from '../../store/hooks';
 import { IconTile } from '../Icon/IconTile';
+import { useIsStackedLayout } from '../Screen/useIsStackedLayout';
 import { Text } from '../Text/Text';
 import { MoonTile } from './MoonTile';
 import { useStyles } from './style';
@@ -67,16 +68,17 @@ function ConditionRow({ tile, titleFacts, captionFacts }: ConditionRowProps): Re
     const { joinFacts } = useFormatter();
     const styles = useStyles();
     const isLargeText = useIsLargeText();
-    const formatFacts = (facts: string[]): string =>
-        isLargeText ? facts.join('\n') : joinFacts(...facts);
+    const isStacked = useIsStackedLayout();
+    const title = isLargeText ? titleFacts.join('\n') : joinFacts(...titleFacts);
+    const caption = isStacked ? captionFacts.join('\n') : joinFacts(...captionFacts);
     return (
         <View accessible style={styles.conditionRow}>
             {tile}
             <View style={styles.conditionText}>
-                <Text preset="label">{formatFacts(titleFacts)}</Text>
+                <Text preset="label">{title}</Text>
                 {captionFacts.length > 0 && (
                     <Text preset="caption" color="textSecondary">
-                        {formatFacts(captionFacts)}
+                        {caption}
                     </Text>
                 )}
             </View>

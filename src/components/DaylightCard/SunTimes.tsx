@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import type { Daylight } from '../../domain/daylight';
 import { getLocalDate, getLocalTime, toZonedTime } from '../../domain/zonedTime';
 import { formatDuration } from '../../i18n/dayText';
-import { useFormatter, useIsLargeText } from '../../store/hooks';
+import { useFormatter } from '../../store/hooks';
+import { useIsStackedLayout } from '../Screen/useIsStackedLayout';
 import { Text, type TextProps } from '../Text/Text';
 import { useStyles } from './style';
 
@@ -11,7 +12,7 @@ export function SunTimes({ daylight }: { daylight: Daylight }): ReactNode {
     const formatter = useFormatter();
     const { t, formatTime } = formatter;
     const styles = useStyles();
-    const isLargeText = useIsLargeText();
+    const isStacked = useIsStackedLayout();
     const { kind, date, timeZone, sunriseMs, sunsetMs, durationMin } = daylight;
 
     if (kind !== 'regular') {
@@ -29,7 +30,7 @@ export function SunTimes({ daylight }: { daylight: Daylight }): ReactNode {
     const sunset = sunsetMs === null ? null : toZonedTime(sunsetMs, timeZone);
     const isAfterMidnight = sunset !== null && getLocalDate(sunset) > date;
     return (
-        <View style={[styles.figures, !isLargeText && styles.figureColumns]}>
+        <View style={[styles.figures, !isStacked && styles.figureColumns]}>
             <Figure
                 label={t('daylight.sunrise')}
                 value={sunrise ? formatTime(getLocalTime(sunrise)) : t('daylight.noSunrise')}
@@ -60,20 +61,25 @@ interface FigureProps extends Pick<TextProps, 'preset' | 'align'> {
 
 function Figure({ label, value, note, preset, align }: FigureProps): ReactNode {
     const styles = useStyles();
-    const isLargeText = useIsLargeText();
-    const textAlign = isLargeText ? undefined : align;
+    const isStacked = useIsStackedLayout();
+    const textAlign = isStacked ? undefined : align;
     return (
-        <View accessible style={isLargeText ? styles.figureRow : styles.figureColumn}>
+        <View accessible style={isStacked ? styles.figureRow : styles.figureColumn}>
             <Text preset="caption" color="textSecondary" align={textAlign}>
                 {label}
             </Text>
             <View style={styles.figureValue}>
-                <Text preset={isLargeText ? 'headline' : preset} align={textAlign}>
+                <Text preset={isStacked ? 'headline' : preset} align={textAlign}>
                     {value}
                 </Text>
             </View>
             {note ? (
-                <Text preset="micro" color="textSecondary" align={textAlign}>
+                <Text
+                    preset="micro"
+                    color="textSecondary"
+                    align={align}
+                    style={isStacked && styles.figureRowNote}
+                >
                     {note}
                 </Text>
             ) : null}

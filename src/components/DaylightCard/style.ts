@@ -22,6 +22,7 @@ export const useStyles = createStyleHook(({ colors }) => ({
         justifyContent: 'space-between',
         columnGap: 12,
     },
+    figureRowNote: { width: '100%' },
     figureValue: { justifyContent: 'center', minHeight: 26 },
     conditions: {
         gap: 8,

@@ -6,7 +6,7 @@ import type { DayEntry } from '../../domain/dayEntries';
 import { getDaylight } from '../../domain/daylight';
 import { getDaylightWarnings } from '../../domain/daylightWarnings';
 import type { Trip } from '../../domain/trip';
-import { formatParkTimeZone } from '../../i18n/dayText';
+import { formatDayTitle, formatParkTimeZone } from '../../i18n/dayText';
 import { useSave } from '../../providers/useSave';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectDayEntries } from '../../store/planItems.selectors';
@@ -18,6 +18,7 @@ import { SortableList } from '../SortableList/SortableList';
 import { EmptyDay } from './EmptyDay';
 import { EntryRow } from './EntryRow';
 import { useStyles } from './style';
+import { useTimeColumnWidth } from './useTimeColumnWidth';
 
 interface DayPlanProps {
     trip: Trip;
@@ -29,6 +30,7 @@ export function DayPlan({ trip, dayIndex }: DayPlanProps): ReactNode {
     const styles = useStyles();
     const save = useSave();
     const isStacked = useIsStackedLayout();
+    const timeColumnWidth = useTimeColumnWidth();
     const entries = useAppSelector((state) => selectDayEntries(state, trip, dayIndex));
     const park = getPark(trip.parkId);
     const daylight = useMemo(
@@ -47,7 +49,7 @@ export function DayPlan({ trip, dayIndex }: DayPlanProps): ReactNode {
     return (
         <>
             <SectionHeader
-                title={formatter.formatDate(daylight.date, 'weekdayDayMonthLong')}
+                title={formatDayTitle(daylight.date, formatter)}
                 caption={formatParkTimeZone(daylight, formatter)}
             />
             <DaylightCard park={park} daylight={daylight} />
@@ -62,6 +64,7 @@ export function DayPlan({ trip, dayIndex }: DayPlanProps): ReactNode {
                             entry={entry}
                             warning={warnings.get(entry.id)}
                             hasTimeColumn={hasTimeColumn}
+                            timeColumnWidth={timeColumnWidth}
                         />
                     )}
                     onMove={moveEntry}

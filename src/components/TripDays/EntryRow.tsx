@@ -17,6 +17,7 @@ interface EntryRowProps {
     warning: DaylightWarning | undefined;
     /** Without the column, the time is inside the card. */
     hasTimeColumn: boolean;
+    timeColumnWidth: number;
 }
 
 export const EntryRow = memo(function EntryRow({
@@ -24,6 +25,7 @@ export const EntryRow = memo(function EntryRow({
     entry,
     warning,
     hasTimeColumn,
+    timeColumnWidth,
 }: EntryRowProps): ReactNode {
     const formatter = useFormatter();
     const styles = useStyles();
@@ -31,12 +33,7 @@ export const EntryRow = memo(function EntryRow({
     return (
         <View style={styles.entryRow}>
             {hasTimeColumn && (
-                <View
-                    style={[
-                        styles.timeColumn,
-                        formatter.is24HourClock() && styles.narrowTimeColumn,
-                    ]}
-                >
+                <View style={[styles.timeColumn, { width: timeColumnWidth }]}>
                     {entry.time && (
                         <Text preset="label" color="textSecondary" align="end">
                             {formatter.formatTime(entry.time)}

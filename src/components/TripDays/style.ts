@@ -10,8 +10,7 @@ export const useStyles = createStyleHook((theme) => ({
     entries: { paddingTop: CARD_GAP },
     emptyDay: { marginBottom: 8, paddingVertical: 6 },
     entryRow: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
-    timeColumn: { justifyContent: 'center', width: 66, minHeight: CARD_HEIGHT },
-    narrowTimeColumn: { width: 48 },
+    timeColumn: { justifyContent: 'center', minHeight: CARD_HEIGHT },
     card: { ...getCardSurface(theme), flexGrow: 1, flexShrink: 1 },
     cardRow: { flexDirection: 'row' },
     cardButton: {
