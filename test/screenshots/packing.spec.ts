@@ -67,5 +67,6 @@ defineScreenshots('packing: complete and empty', NOW, async (page, capture) => {
     for (const checkbox of checkboxes.reverse()) {
         await checkbox.locator('..').getByRole('button').dispatchEvent('click');
     }
+    await page.getByText(t('packing.emptyTitle')).waitFor();
     await capture('packing-empty');
 });

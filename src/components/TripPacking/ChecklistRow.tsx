@@ -4,7 +4,7 @@ import { shallowEqual } from 'react-redux';
 import type { Trip } from '../../domain/trip';
 import { formatEntryName, formatReason } from '../../i18n/packingText';
 import { useSave } from '../../providers/useSave';
-import { useAppSelector, useFormatter } from '../../store/hooks';
+import { useAppSelector, useFormatter, useIsLargeText } from '../../store/hooks';
 import { selectPackingEntry } from '../../store/packing.selectors';
 import { togglePackingEntry } from '../../store/packing.thunks';
 import { Checkbox } from '../Checkbox/Checkbox';
@@ -28,6 +28,7 @@ export const ChecklistRow = memo(function ChecklistRow({
 }: ChecklistRowProps): ReactNode {
     const formatter = useFormatter();
     const styles = useStyles();
+    const isLargeText = useIsLargeText();
     const save = useSave();
     const entry = useAppSelector(
         (state) => selectPackingEntry(state, trip, entryKey),
@@ -48,7 +49,9 @@ export const ChecklistRow = memo(function ChecklistRow({
                 style={styles.toggle}
             >
                 <Checkbox isChecked={isPacked} />
-                <View style={[styles.wrappingRow, styles.fill]}>
+                <View
+                    style={[isLargeText ? styles.stackedLabels : styles.wrappingRow, styles.fill]}
+                >
                     <Text
                         preset="input"
                         color={isPacked ? 'textSecondary' : 'textPrimary'}

@@ -27,6 +27,7 @@ export function PackingFooter({ trip }: { trip: Trip }): ReactNode {
             {removedIds.length > 0 && (
                 <Button
                     variant="text"
+                    isSmall
                     icon="restore"
                     label={t('packing.restore', { count: removedIds.length })}
                     onPress={() => void save(restoreSuggestions(trip, removedIds))}

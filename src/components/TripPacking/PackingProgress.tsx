@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { getPark } from '../../catalog/parks';
 import type { Trip } from '../../domain/trip';
 import { getTripClimate } from '../../domain/tripClimate';
-import { isolateLeftToRight } from '../../i18n/bidi';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectPackingEntries } from '../../store/packing.selectors';
 import { Card } from '../Card/Card';
@@ -55,11 +54,11 @@ export function PackingProgress({ trip }: { trip: Trip }): ReactNode {
 }
 
 const ClimatePill = memo(function ClimatePill({ trip }: { trip: Trip }): ReactNode {
-    const { t, formatMonthRanges, formatTemperature, joinFacts } = useFormatter();
+    const { t, directionMark, formatMonthRanges, formatTemperature, joinFacts } = useFormatter();
     const { months, highF, lowF } = getTripClimate(getPark(trip.parkId), trip);
     const temperatures = t('packing.temperatures', {
-        high: isolateLeftToRight(formatTemperature(highF)),
-        low: isolateLeftToRight(formatTemperature(lowF)),
+        high: formatTemperature(highF),
+        low: `${directionMark}${formatTemperature(lowF)}`,
     });
     return (
         <Pill

@@ -5,11 +5,12 @@ import { shallowEqual } from 'react-redux';
 import type { PackingCategory } from '../../domain/packingItem';
 import type { Trip } from '../../domain/trip';
 import { useAppNavigation } from '../../navigation/routes';
-import { useAppSelector, useIsLargeText } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { selectPackingKeys } from '../../store/packing.selectors';
 import { AddButton } from '../Button/AddButton';
 import { ListCard } from '../Card/ListCard';
 import { Icon } from '../Icon/Icon';
+import { useIsStackedLayout } from '../Screen/useIsStackedLayout';
 import { SectionHeader } from '../SectionHeader/SectionHeader';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
@@ -25,7 +26,7 @@ export function PackingSection({ trip, category }: PackingSectionProps): ReactNo
     const { t } = useTranslation();
     const styles = useStyles();
     const navigation = useAppNavigation();
-    const isLargeText = useIsLargeText();
+    const isStacked = useIsStackedLayout();
     const [isEditing, setIsEditing] = useState(false);
     const entryKeys = useAppSelector(
         (state) => selectPackingKeys(state, trip, category),
@@ -59,7 +60,7 @@ export function PackingSection({ trip, category }: PackingSectionProps): ReactNo
                         <AddButton
                             label={t('common.add')}
                             aria-label={t('packing.addToCategory', { category: title })}
-                            isLabelHidden={isLargeText}
+                            isLabelHidden={isStacked}
                             onPress={() =>
                                 navigation.navigate('PackingItemEditor', {
                                     tripId: trip.id,

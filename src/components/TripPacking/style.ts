@@ -19,7 +19,7 @@ export const useStyles = createStyleHook(({ colors }) => ({
         minHeight: MIN_TOUCH_SIZE,
     },
     emptyState: { paddingTop: 32 },
-    footer: { gap: 4, paddingHorizontal: 8, paddingTop: 20 },
+    footer: { gap: 10, paddingHorizontal: 8, paddingTop: 20 },
 
     progressCard: { gap: 12, marginTop: 14 },
     bar: { overflow: 'hidden', flexDirection: 'row', height: 8, borderRadius: RADII.full },
@@ -38,6 +38,7 @@ export const useStyles = createStyleHook(({ colors }) => ({
         minHeight: MIN_TOUCH_SIZE,
         paddingVertical: 8,
     },
+    stackedLabels: { alignItems: 'flex-start', gap: 4 },
     name: { flexShrink: 1, fontWeight: '500' },
     entryActions: { flexDirection: 'row', marginEnd: -12 },
 }));
