@@ -5,6 +5,8 @@ import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectToday } from '../../store/locale.selectors';
 import { selectNextTrip } from '../../store/visits.selectors';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export function useProgressMessage({ visitCount, remainingCount }: Progress): string {
     const { t, formatDate } = useFormatter();
     const today = useAppSelector(selectToday);
@@ -15,9 +17,10 @@ export function useProgressMessage({ visitCount, remainingCount }: Progress): st
     }
     if (nextTrip) {
         const isThisYear = getYear(nextTrip.startDate) === getYear(today);
+        const date = formatDate(nextTrip.startDate, isThisYear ? 'dayMonth' : 'dayMonthYear');
         return t('passport.nextTrip', {
             park: getPark(nextTrip.parkId).name,
-            date: formatDate(nextTrip.startDate, isThisYear ? 'dayMonth' : 'dayMonthYear'),
+            date: date.replaceAll(' ', NO_BREAK_SPACE),
         });
     }
     return visitCount === 0 ? t('passport.firstBadgeHint') : t('passport.nextBadgeHint');

@@ -2,8 +2,9 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Progress } from '../../domain/progress';
 import type { Region } from '../../domain/regions';
-import { useFormatter, useIsLargeText } from '../../store/hooks';
+import { useFormatter } from '../../store/hooks';
 import { Icon } from '../Icon/Icon';
+import { useIsStackedLayout } from '../Screen/useIsStackedLayout';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './style';
@@ -25,7 +26,7 @@ export const RegionBar = memo(function RegionBar({
 }: RegionBarProps): ReactNode {
     const { t, joinFacts } = useFormatter();
     const styles = useStyles();
-    const isLargeText = useIsLargeText();
+    const isStacked = useIsStackedLayout();
     const name = t(`passport.regions.${region}`);
     const progressText = t('passport.progress', { visitCount, parkCount });
     const isComplete = remainingCount === 0;
@@ -37,7 +38,7 @@ export const RegionBar = memo(function RegionBar({
             onPress={() => onSelect(region)}
             style={[
                 styles.region,
-                isLargeText && styles.fullWidthRegion,
+                isStacked && styles.fullWidthRegion,
                 isSelected && styles.selectedRegion,
             ]}
         >
@@ -45,10 +46,12 @@ export const RegionBar = memo(function RegionBar({
                 <Text preset="label" style={styles.name}>
                     {name}
                 </Text>
-                {isComplete && <Icon name="check-decagram" size={14} color="positiveText" />}
-                <Text preset="caption" color={isComplete ? 'positiveText' : 'textSecondary'}>
-                    {progressText}
-                </Text>
+                <View style={styles.count}>
+                    {isComplete && <Icon name="check-decagram" size={14} color="positiveText" />}
+                    <Text preset="caption" color={isComplete ? 'positiveText' : 'textSecondary'}>
+                        {progressText}
+                    </Text>
+                </View>
             </View>
             <View style={styles.track}>
                 <View style={[styles.fill, { width: `${fraction * 100}%` }]} />

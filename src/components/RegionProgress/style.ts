@@ -14,8 +14,9 @@ export const useStyles = createStyleHook(({ colors }) => ({
     },
     fullWidthRegion: { flexBasis: '100%' },
     selectedRegion: { backgroundColor: colors.surfaceMuted },
-    labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 4 },
+    labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
     name: { flexGrow: 1, flexShrink: 1 },
+    count: { flexDirection: 'row', alignItems: 'center', gap: 4 },
     track: {
         flexDirection: 'row',
         height: 6,

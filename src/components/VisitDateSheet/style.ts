@@ -7,7 +7,8 @@ const OPTION_INSET = 3;
 const PANEL_HEIGHT = 5 * MIN_TOUCH_SIZE;
 
 export const useStyles = createStyleHook(({ colors }) => ({
-    hint: { marginTop: -10 },
+    // A top margin that exceeds the sheet's content padding clips tall characters.
+    hint: { marginTop: -6, marginBottom: -4 },
     tabs: { flexDirection: 'row', flexWrap: 'wrap', gap: 2 * OPTION_INSET },
     tab: {
         flexGrow: 1,
