@@ -28,10 +28,10 @@ export function ReminderOffsetChips({
     const columnStyle = getColumnStyle(labels, isStacked);
     return (
         <View style={styles.chips}>
-            {options.map((offsetMin, index) => (
+            {options.map((offsetMin) => (
                 <Chip
                     key={offsetMin}
-                    label={labels[index]}
+                    label={t(`reminderOffsets.${offsetMin}`)}
                     icon={value.includes(offsetMin) ? 'check' : undefined}
                     isSelected={value.includes(offsetMin)}
                     isMuted={isMuted}
