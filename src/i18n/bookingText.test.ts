@@ -11,11 +11,15 @@ const createBookingText = (timeZone = 'Europe/Berlin') =>
     createBookingTextFormatter(createEnglishFormatter(timeZone), timeZone, '2027-03-12');
 
 test.each([
-    [UPPER_PINES, 'Europe/Berlin', 'Mon, Mar 15, 15:00 your time · 07:00 PDT'],
+    [UPPER_PINES, 'Europe/Berlin', 'Mon, Mar 15, 15:00 your time · 07:00\u00A0PDT'],
     [UPPER_PINES, 'America/Los_Angeles', 'Mon, Mar 15, 07:00'],
     ['zion-south-campground', 'America/New_York', 'Sat, Jul 3, usually 10:00'],
     [UPPER_PINES, 'Australia/Sydney', 'Tue, Mar 16, 01:00 your time · Mon, Mar 15, 07:00 PDT'],
-    ['zion-south-campground', 'Europe/Berlin', 'Sat, Jul 3, usually 16:00 your time · 10:00 EDT'],
+    [
+        'zion-south-campground',
+        'Europe/Berlin',
+        'Sat, Jul 3, usually 16:00 your time · 10:00\u00A0EDT',
+    ],
     [HALF_DOME, 'Europe/Berlin', 'Mon, Mar 1, hour unknown'],
     ['dena-riley-creek-campground', 'Europe/Berlin', 'Dec 1, 2026, hour unknown'],
 ])('states the opening time of %s in %s', (ruleId, timeZone, expectedText) => {

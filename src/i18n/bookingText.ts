@@ -11,6 +11,8 @@ import {
 } from '../domain/zonedTime';
 import type { Formatter } from './formatter';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export interface BookingTextFormatter {
     /** "Half Dome lottery". */
     formatTitle(opening: BookingOpening): string;
@@ -67,7 +69,9 @@ export function createBookingTextFormatter(
             return null;
         }
         const isSameDate = getDateInZone(time, deviceTimeZone) === getLocalDate(time);
-        return isSameDate ? formatZonedTime(time) : formatZonedDateTime(time);
+        return isSameDate
+            ? formatZonedTime(time).replaceAll(' ', NO_BREAK_SPACE)
+            : formatZonedDateTime(time);
     }
 
     function formatBothTimes(date: LocalDate, time?: ZonedTime, isUsualHour = false): string {

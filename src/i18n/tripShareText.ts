@@ -36,7 +36,7 @@ export function formatTripShareText(sharedTrip: SharedTrip, formatter: Formatter
         .filter((lines) => lines.length > 0)
         .map((lines) => lines.join('\n'))
         .join('\n\n');
-    return shouldIncludeCodes ? text : redactCodes(text, reservations);
+    return formatter.directionMark + (shouldIncludeCodes ? text : redactCodes(text, reservations));
 }
 
 function formatHeading({ trip, park }: SharedTrip, formatter: Formatter): string[] {

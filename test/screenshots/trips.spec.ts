@@ -10,8 +10,14 @@ async function openTrips(page: Page) {
     await page.getByRole('tab', { name: t('tabs.trips') }).click();
 }
 
+/** The tabs and their content mount after the first frame. */
+async function waitForTripTabs(page: Page) {
+    await page.getByRole('tab', { name: t('tripDetail.tabs.bookings') }).waitFor();
+}
+
 async function openTrip(page: Page) {
     await page.getByRole('button', { name: new RegExp(`^${TRIP_TITLE}`) }).click();
+    await waitForTripTabs(page);
 }
 
 function getHeading(page: Page, name: string) {
@@ -40,6 +46,7 @@ defineScreenshots('trips: first trip', { now: '2027-03-12T18:00:00Z' }, async (p
     await getButton(page, 'Yosemite').click();
     await pickValue(page, t('tripEditor.startDate'), '2028-05-05');
     await getButton(page, t('tripEditor.save')).click();
+    await waitForTripTabs(page);
     await capture('trip-detail-new');
     await scrollToElement(page, getHeading(page, t('tripDetail.reservations')));
     await capture('trip-detail-no-reservations');

@@ -7,9 +7,9 @@ import type { Reservation } from '../../domain/reservation';
 import type { Trip } from '../../domain/trip';
 import { useFormatter } from '../../store/hooks';
 import { Card } from '../Card/Card';
+import { FactsCaption } from '../FactsCaption/FactsCaption';
 import { Icon } from '../Icon/Icon';
 import { Pill } from '../Pill/Pill';
-import { Prose } from '../Prose/Prose';
 import { useLocalizedPark } from '../Prose/useLocalizedPark';
 import { Text } from '../Text/Text';
 import { useStyles } from './style';
@@ -69,7 +69,7 @@ function NoticeIcon({ notice }: { notice: EntryNotice }): ReactNode {
 }
 
 function EntryRuleText({ rule }: { rule: EntryRule }): ReactNode {
-    const { t, formatDateRange, formatTime, joinFacts } = useFormatter();
+    const { t, formatDateRange, formatTime } = useFormatter();
     const { area, startDate, endDate, startTime, endTime } = rule;
     const isAllYear = startDate.endsWith('-01-01') && endDate.endsWith('-12-31');
     const dates = isAllYear
@@ -81,10 +81,8 @@ function EntryRuleText({ rule }: { rule: EntryRule }): ReactNode {
         t('format.range', { start: formatTime(startTime), end: formatTime(endTime) });
     return (
         <View>
-            <Prose preset="caption">{area}</Prose>
-            <Text preset="caption" color="textSecondary">
-                {joinFacts(dates, hours)}
-            </Text>
+            <Text preset="caption">{area}</Text>
+            <FactsCaption facts={[dates, hours]} />
         </View>
     );
 }

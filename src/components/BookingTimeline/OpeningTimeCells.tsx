@@ -1,25 +1,20 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { BookingWindow } from '../../domain/bookingWindows';
 import { getZoneAbbreviation } from '../../domain/zoneAbbreviation';
 import { convertToZone, getLocalDate, getLocalTime, hasSameOffset } from '../../domain/zonedTime';
-import { useAppSelector, useFormatter, useIsLargeText } from '../../store/hooks';
+import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectTimeZone } from '../../store/locale.selectors';
 import { Text } from '../Text/Text';
 import { useStyles } from './style';
 import { useBookingText } from './useBookingText';
 
-/** In a narrower window the cells wrap, so they have no dividers. */
-const MIN_DIVIDED_WIDTH = 375;
-
 /** The opening date, the device's time and the booking site's time. */
 export function OpeningTimeCells({ window }: { window: BookingWindow }): ReactNode {
     const { t, formatDate, formatTime, joinFacts } = useFormatter();
     const { formatDay } = useBookingText();
-    const { width } = useWindowDimensions();
     const styles = useStyles();
     const timeZone = useAppSelector(selectTimeZone);
-    const hasDividers = !useIsLargeText() && width >= MIN_DIVIDED_WIDTH;
 
     function listCells(): [label: string, value: string][] {
         const { opensAt, opensOn, isEstimate } = window;
@@ -48,21 +43,19 @@ export function OpeningTimeCells({ window }: { window: BookingWindow }): ReactNo
     }
 
     return (
-        <View style={styles.timeCells}>
-            {listCells().map(([label, value], index) => (
-                <View
-                    key={label}
-                    accessible
-                    style={[styles.timeCell, hasDividers && index > 0 && styles.dividedTimeCell]}
-                >
-                    <Text preset="caption" color="textSecondary">
-                        {label}
-                    </Text>
-                    <Text preset="headline" isBold>
-                        {value}
-                    </Text>
-                </View>
-            ))}
+        <View style={styles.timeCellsClip}>
+            <View style={styles.timeCells}>
+                {listCells().map(([label, value], index) => (
+                    <View key={label} accessible style={styles.timeCell}>
+                        <Text preset="caption" color="textSecondary">
+                            {label}
+                        </Text>
+                        <Text preset="headline" isBold>
+                            {value}
+                        </Text>
+                    </View>
+                ))}
+            </View>
         </View>
     );
 }

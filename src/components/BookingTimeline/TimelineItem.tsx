@@ -1,7 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useIsLargeText } from '../../store/hooks';
+import { useFormatter, useIsLargeText } from '../../store/hooks';
 import { getHitSlop } from '../../theme/layout';
 import { Icon } from '../Icon/Icon';
 import { Text } from '../Text/Text';
@@ -33,7 +32,7 @@ export function TimelineItem({
     onPress,
     children,
 }: PropsWithChildren<TimelineItemProps>): ReactNode {
-    const { t } = useTranslation();
+    const { t, directionMark } = useFormatter();
     const styles = useStyles();
     const isLargeText = useIsLargeText();
     return (
@@ -53,7 +52,9 @@ export function TimelineItem({
                                 aria-label={title}
                                 color={nodeKind === 'closed' ? 'textSecondary' : 'textPrimary'}
                             >
+                                {directionMark}
                                 {title}
+                                {directionMark}
                                 {NO_BREAK_SPACE}
                                 <Icon name="information-outline" size={14} color="textSecondary" />
                             </Text>

@@ -3,7 +3,10 @@ import { MIN_TOUCH_SIZE, RADII } from '../../theme/layout';
 
 export const TEXT_BUTTON_HEIGHT = 32;
 export const SUMMARY_HEIGHT = 24;
+const MIN_SUMMARY_WIDTH = 116;
 const NODE_SIZE = 24;
+const TIME_CELL_GAP = 8;
+const TIME_CELL_BORDER_WIDTH = 1;
 
 const ROW = { flexDirection: 'row', alignItems: 'center' } as const;
 
@@ -30,9 +33,15 @@ export const useStyles = createStyleHook(({ colors }) => ({
     hollowDot: { width: 12, height: 12, borderWidth: 2, borderColor: colors.outline },
     line: { flex: 1, width: 2, marginVertical: 3, backgroundColor: colors.divider },
     itemBody: { flex: 1, gap: 6, paddingBottom: 16 },
-    itemHeader: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
+    itemHeader: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 8 },
     itemText: { gap: 2 },
-    summary: { flex: 1, gap: 4, minHeight: SUMMARY_HEIGHT, paddingTop: 1 },
+    summary: {
+        flexGrow: 1,
+        flexBasis: MIN_SUMMARY_WIDTH,
+        gap: 4,
+        minHeight: SUMMARY_HEIGHT,
+        paddingTop: 1,
+    },
     captions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
     stackedTrailing: { alignItems: 'flex-start' },
 
@@ -47,9 +56,22 @@ export const useStyles = createStyleHook(({ colors }) => ({
         backgroundColor: colors.surfaceMuted,
     },
     panelButton: { minHeight: MIN_TOUCH_SIZE },
-    timeCells: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 6 },
-    timeCell: { flexGrow: 1, maxWidth: '100%' },
-    dividedTimeCell: { paddingStart: 8, borderStartWidth: 1, borderStartColor: colors.divider },
+    timeCellsClip: { overflow: 'hidden' },
+    timeCells: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        columnGap: TIME_CELL_GAP,
+        rowGap: 6,
+        // Moves the border of each line's first cell outside `timeCellsClip`.
+        marginStart: -(TIME_CELL_GAP + TIME_CELL_BORDER_WIDTH),
+    },
+    timeCell: {
+        flexGrow: 1,
+        maxWidth: '100%',
+        paddingStart: TIME_CELL_GAP,
+        borderStartWidth: TIME_CELL_BORDER_WIDTH,
+        borderStartColor: colors.divider,
+    },
 
     notice: { flexDirection: 'row', gap: 10, paddingHorizontal: 16, paddingVertical: 12 },
     noticeIcon: { alignItems: 'center', width: NODE_SIZE },

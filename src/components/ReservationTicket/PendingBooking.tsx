@@ -13,6 +13,7 @@ import { selectNowMs, selectToday } from '../../store/locale.selectors';
 import { useBookingText } from '../BookingTimeline/useBookingText';
 import { Button } from '../Button/Button';
 import { Pill } from '../Pill/Pill';
+import { useIsStackedLayout } from '../Screen/useIsStackedLayout';
 import { Text } from '../Text/Text';
 import { useStyles } from './style';
 
@@ -26,6 +27,7 @@ export function PendingBooking({ trip, reservation }: PendingBookingProps): Reac
     const { t } = useTranslation();
     const { formatStatus, formatOpeningTime, formatClosingTime } = useBookingText();
     const styles = useStyles();
+    const isStacked = useIsStackedLayout();
     const openBrowser = useOpenBrowser();
     const today = useAppSelector(selectToday);
     const park = getPark(trip.parkId);
@@ -42,6 +44,7 @@ export function PendingBooking({ trip, reservation }: PendingBookingProps): Reac
     const action = release?.kind === 'lottery' ? t('booking.apply') : t('booking.book');
     const url = getBookingUrl(reservation, park);
     const isOpen = status === 'open';
+    const isButtonInline = !isOpen && !isStacked;
     const { id: reservationId, name } = reservation;
     const bookButton = url !== null && (
         <Button
@@ -49,23 +52,25 @@ export function PendingBooking({ trip, reservation }: PendingBookingProps): Reac
             label={action}
             aria-label={t('booking.actionLabel', { action, name })}
             trailingIcon="arrow-top-right"
-            isSmall={!isOpen}
+            isSmall={isButtonInline}
             onPress={() => openBrowser({ url, title: name, tripId: trip.id, reservationId })}
-            style={isOpen ? styles.wideButton : styles.inlineButton}
+            style={!isButtonInline && styles.wideButton}
         />
     );
     return (
         <View style={styles.pending}>
-            <View style={styles.pendingStatus}>
-                <Pill tone="attention" label={t('reservationTicket.toBook')} />
-                <Text
-                    preset="label"
-                    color={isOpen ? 'positiveText' : 'textPrimary'}
-                    style={styles.shrink}
-                >
-                    {formatStatus(schedule, status)}
-                </Text>
-                {!isOpen && bookButton}
+            <View style={styles.pendingHeader}>
+                <View style={styles.pendingStatus}>
+                    <Pill tone="attention" label={t('reservationTicket.toBook')} />
+                    <Text
+                        preset="label"
+                        color={isOpen ? 'positiveText' : 'textPrimary'}
+                        style={styles.shrink}
+                    >
+                        {formatStatus(schedule, status)}
+                    </Text>
+                </View>
+                {isButtonInline && bookButton}
             </View>
             {status === 'upcoming' && (
                 <Text preset="caption" color="textSecondary">
@@ -77,7 +82,7 @@ export function PendingBooking({ trip, reservation }: PendingBookingProps): Reac
                     {t('booking.status.closesOn', { date: closingTime })}
                 </Text>
             )}
-            {isOpen && bookButton}
+            {!isButtonInline && bookButton}
         </View>
     );
 }

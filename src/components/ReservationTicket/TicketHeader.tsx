@@ -10,6 +10,7 @@ import { selectTimeZone } from '../../store/locale.selectors';
 import { ContourLines } from '../ContourLines/ContourLines';
 import { IconTile } from '../Icon/IconTile';
 import { RESERVATION_TYPE_ICONS } from '../Icon/reservationTypeIcons';
+import { useIsStackedLayout } from '../Screen/useIsStackedLayout';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './style';
@@ -24,6 +25,7 @@ export function TicketHeader({ trip, reservation, onPress }: TicketHeaderProps):
     const { t, formatDate } = useFormatter();
     const styles = useStyles();
     const isLargeText = useIsLargeText();
+    const isStacked = useIsStackedLayout();
     const { type, name, at } = reservation;
     const bookingDate = getBookingDate(reservation, trip);
     return (
@@ -34,7 +36,9 @@ export function TicketHeader({ trip, reservation, onPress }: TicketHeaderProps):
                 onPress={onPress}
                 style={[styles.header, !isLargeText && styles.headerRow]}
             >
-                <IconTile icon={RESERVATION_TYPE_ICONS[type]} tone="highlight" size={44} />
+                {!isStacked && (
+                    <IconTile icon={RESERVATION_TYPE_ICONS[type]} tone="highlight" size={44} />
+                )}
                 <View style={isLargeText ? styles.stackedName : styles.name}>
                     <Text preset="overline" color="brandHighlight">
                         {t(`reservationTypes.${type}`)}

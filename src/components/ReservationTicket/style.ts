@@ -19,9 +19,15 @@ export const useStyles = createStyleHook(({ colors }) => ({
         borderBottomWidth: 1,
         borderColor: colors.divider,
     },
-    pendingStatus: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+    pendingHeader: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    pendingStatus: {
+        flex: 1,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        gap: 8,
+    },
     wideButton: { marginTop: 4 },
-    inlineButton: { marginStart: 'auto' },
     row: {
         flexDirection: 'row',
         alignItems: 'center',

@@ -4,6 +4,7 @@ import type { TripRoute } from '../../domain/tripRoute';
 import { formatTripLength } from '../../i18n/tripText';
 import { useFormatter } from '../../store/hooks';
 import { useRouteCostText } from '../EntranceCost/useRouteCostText';
+import { FactsCaption } from '../FactsCaption/FactsCaption';
 import { ParkImage } from '../ParkImage/ParkImage';
 import { Text } from '../Text/Text';
 import { CountdownPill } from '../TripCard/CountdownPill';
@@ -31,12 +32,12 @@ export const RouteCard = memo(function RouteCard({ route }: { route: TripRoute }
                 <Text role="heading" preset="headline">
                     {joinFacts(t('trips.roadTrip'), t('trips.stops', { count: trips.length }))}
                 </Text>
-                <Text preset="caption" color="textSecondary">
-                    {joinFacts(
+                <FactsCaption
+                    facts={[
                         formatDateRange(startDate, endDate),
                         formatTripLength(route, formatter),
-                    )}
-                </Text>
+                    ]}
+                />
                 {costText ? (
                     <Text preset="caption" color="positiveText" isBold>
                         {costText}

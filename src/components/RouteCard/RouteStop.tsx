@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { getTripPhase, type Trip } from '../../domain/trip';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectToday } from '../../store/locale.selectors';
+import { FactsCaption } from '../FactsCaption/FactsCaption';
 import { Icon } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
@@ -21,7 +22,7 @@ export const RouteStop = memo(function RouteStop({
     index,
     isLast,
 }: RouteStopProps): ReactNode {
-    const { t, formatDateRange, formatNumber, joinFacts } = useFormatter();
+    const { t, formatDateRange, formatNumber } = useFormatter();
     const styles = useStyles();
     const { title, parkName, bookingCountText, openTrip } = useTripSummary(trip);
     const phase = getTripPhase(trip, useAppSelector(selectToday));
@@ -44,13 +45,13 @@ export const RouteStop = memo(function RouteStop({
             </View>
             <View style={styles.stopText}>
                 <Text preset="headline">{title}</Text>
-                <Text preset="caption" color="textSecondary">
-                    {joinFacts(
+                <FactsCaption
+                    facts={[
                         parkName,
                         formatDateRange(trip.startDate, trip.endDate, 'dayMonth'),
                         bookingCountText ?? t('trips.noBookings'),
-                    )}
-                </Text>
+                    ]}
+                />
                 {phase !== 'upcoming' && <TripStatus trip={trip} />}
             </View>
             <Icon name="chevron-right" color="textSecondary" />

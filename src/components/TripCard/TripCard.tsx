@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { Trip } from '../../domain/trip';
 import { formatTripLength } from '../../i18n/tripText';
 import { useFormatter } from '../../store/hooks';
+import { FactsCaption } from '../FactsCaption/FactsCaption';
 import { ParkImage } from '../ParkImage/ParkImage';
 import { Pill } from '../Pill/Pill';
 import { Text } from '../Text/Text';
@@ -21,13 +22,13 @@ export const TripCard = memo(function TripCard({ trip }: { trip: Trip }): ReactN
             <View style={styles.body}>
                 <View style={styles.text}>
                     <Text preset="headline">{title}</Text>
-                    <Text preset="caption" color="textSecondary">
-                        {formatter.joinFacts(
+                    <FactsCaption
+                        facts={[
                             parkName,
                             formatter.formatDateRange(trip.startDate, trip.endDate),
                             formatTripLength(trip, formatter),
-                        )}
-                    </Text>
+                        ]}
+                    />
                 </View>
                 {bookingCountText ? (
                     <Pill tone="positive" icon="ticket-confirmation" label={bookingCountText} />

@@ -10,6 +10,7 @@ import { selectToday } from '../../store/locale.selectors';
 import { IconButton } from '../Button/IconButton';
 import { DeletedTripScreen } from '../DeletedTripScreen/DeletedTripScreen';
 import { HeroScreen } from '../HeroScreen/HeroScreen';
+import { useIsStackedLayout } from '../Screen/useIsStackedLayout';
 import { SegmentTabs } from '../SegmentTabs/SegmentTabs';
 import { TripBookings } from '../TripBookings/TripBookings';
 import { TripDays } from '../TripDays/TripDays';
@@ -34,6 +35,7 @@ function TripContent({ trip, params }: TripContentProps): ReactNode {
     const formatter = useFormatter();
     const { t, formatDateRange, joinFacts } = formatter;
     const navigation = useAppNavigation();
+    const isStacked = useIsStackedLayout();
     const today = useAppSelector(selectToday);
     const { tab, selectTab, screenRef, onContentLayout } = useTripTabs(trip, params);
 
@@ -48,7 +50,7 @@ function TripContent({ trip, params }: TripContentProps): ReactNode {
             title={resolveTripTitle(trip.title, getPark(trip.parkId))}
             subtitle={joinFacts(
                 formatDateRange(trip.startDate, trip.endDate, 'dayMonth'),
-                formatTripStatus(trip, today, formatter),
+                !isStacked && formatTripStatus(trip, today, formatter),
             )}
             renderAction={(isCollapsed) => (
                 <IconButton
