@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { RouteSection } from '../../domain/tripRoute';
 import { useAppNavigation } from '../../navigation/routes';
-import { useIsLargeText } from '../../store/hooks';
 import { AdBanner } from '../AdBanner/AdBanner';
 import { AddButton } from '../Button/AddButton';
 import { ListCell } from '../ListCell/ListCell';
 import { NextBookingCard } from '../NextBookingCard/NextBookingCard';
 import { RouteCard } from '../RouteCard/RouteCard';
 import { TabHeader } from '../Screen/TabHeader';
+import { useIsStackedLayout } from '../Screen/useIsStackedLayout';
 import { useTabScroll } from '../Screen/useTabScroll';
 import { SectionHeader } from '../SectionHeader/SectionHeader';
 import { TripCard } from '../TripCard/TripCard';
@@ -23,7 +23,7 @@ export function TripList({ sections }: { sections: RouteSection[] }): ReactNode 
     const { t } = useTranslation();
     const styles = useStyles();
     const navigation = useAppNavigation();
-    const isLargeText = useIsLargeText();
+    const isStacked = useIsStackedLayout();
     const { isCollapsed, scrollProps } = useTabScroll();
     const items = useMemo(() => buildListItems(sections), [sections]);
     const listRef = useRef<FlashListRef<ListItem>>(null);
@@ -37,7 +37,7 @@ export function TripList({ sections }: { sections: RouteSection[] }): ReactNode 
                 action={
                     <AddButton
                         label={t('trips.newTrip')}
-                        isLabelHidden={isLargeText}
+                        isLabelHidden={isStacked}
                         onPress={() => navigation.navigate('TripEditor', {})}
                     />
                 }
