@@ -57,6 +57,7 @@ defineScreenshots('reminder tap', { scenario: 'sample' }, async (page, capture) 
     );
     await capture('reminder-deleted');
 
+    await page.waitForFunction(() => fakes.reminders.pending.length > 0);
     await tapReminder(0);
     await getButton(page, t('tripDetail.edit')).click();
     await page.getByRole('textbox').first().fill('Unsaved title');
