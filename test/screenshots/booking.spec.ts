@@ -37,17 +37,29 @@ defineScreenshots('booking: timeline', SAMPLE, async (page, capture) => {
     await getButton(page, t('booking.remindMe')).click();
     await getButton(page, t('booking.sameTime', { count: 4 })).click();
     await capture('booking-reminder-set');
-    await getButton(page, t('common.dismiss')).click();
+    await page
+        .getByRole('button', { name: t('common.dismiss'), exact: true })
+        .first()
+        .click();
     await getButton(page, t('booking.sameTime', { count: 4 })).click();
     await getButton(page, t('booking.lottery', { name: 'Half Dome' })).click();
     await capture('booking-sheet-lottery');
-    await getButton(page, t('common.close')).click();
+    await page
+        .getByRole('button', { name: t('common.close'), exact: true })
+        .first()
+        .click();
     await getButton(page, t('booking.reminderSet')).click();
     await capture('booking-sheet-campground');
-    await getButton(page, t('common.close')).click();
+    await page
+        .getByRole('button', { name: t('common.close'), exact: true })
+        .first()
+        .click();
     await getButton(page, t('booking.basedOnDates')).click();
     await capture('booking-help');
-    await getButton(page, t('common.close')).click();
+    await page
+        .getByRole('button', { name: t('common.close'), exact: true })
+        .first()
+        .click();
     await getButton(page, t('booking.showAll', { total: 10 })).click();
     await scrollContent(page, 480);
     await capture('booking-timeline-all');
@@ -90,7 +102,10 @@ defineScreenshots(
         await createTrip(page, 'Acadia', '2027-07-14');
         await getButton(page, t('booking.remindMe')).click();
         await capture('booking-reminders-off');
-        await getButton(page, t('common.dismiss')).click();
+        await page
+            .getByRole('button', { name: t('common.dismiss'), exact: true })
+            .first()
+            .click();
         await getButton(page, t('tripDetail.edit')).click();
         await pickValue(page, t('tripEditor.startDate'), '2027-12-10');
         await getButton(page, t('tripEditor.save')).click();

@@ -65,7 +65,10 @@ defineScreenshots('trips: list and detail', { ...SAMPLE, ad: 'sample' }, async (
     await capture('trip-detail-end');
     await getButton(page, t('tripShare.title')).click();
     await capture('trip-share');
-    await getButton(page, t('common.close')).click();
+    await page
+        .getByRole('button', { name: t('common.close'), exact: true })
+        .first()
+        .click();
     await getButton(page, t('tripDetail.addNextPark')).click();
     await capture('trip-next-park');
     await getButton(page, t('common.back')).click();
@@ -142,7 +145,10 @@ defineScreenshots(
         await page.getByRole('dialog').getByRole('radio').first().click();
         await pickValue(page, t('reservationEditor.dateLabels.opensAt'), '2027-03-15');
         await pickValue(page, t('reservationEditor.timeLabels.opensAt'), '10:00');
-        await getButton(page, t('common.close')).click();
+        await page
+            .getByRole('button', { name: t('common.close'), exact: true })
+            .first()
+            .click();
         await capture('reservation-time-zone-unanswered');
         await getButton(page, t('reservationEditor.save')).click();
         await capture('reservation-opening-time-zone');
@@ -173,7 +179,10 @@ defineScreenshots(
 defineScreenshots('trips: computed booking', SAMPLE, async (page, capture) => {
     await openTrips(page);
     await getButton(page, t('booking.remindMe')).click();
-    await getButton(page, t('common.dismiss')).click();
+    await page
+        .getByRole('button', { name: t('common.dismiss'), exact: true })
+        .first()
+        .click();
     await openTrip(page);
     await scrollToElement(page, getHeading(page, t('tripDetail.reservations')));
     await capture('trip-detail-computed-booking');
