@@ -33,7 +33,8 @@
             [dir='auto'][style*='text-align: left'] {
                 text-align: var(--start-edge) !important;
             }
-            div[class*='r-textAlign-1ff274t'] {
+            /* react-native-web ends the class name of textAlign "right" with this hash. */
+            div[class*='-1ff274t'] {
                 text-align: var(--end-edge) !important;
             }
         </style>
