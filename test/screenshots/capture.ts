@@ -2,12 +2,10 @@ import { expect, test, type Page } from '@playwright/test';
 import { openPreview, type PreviewQuery } from '../browser/preview';
 import { createTranslator } from '../browser/translator';
 
-const {
-    SCREENSHOT_THEMES = 'light,dark',
-    SCREENSHOT_LANGUAGE: language = 'en',
-    SCREENSHOT_FONT_SCALE: fontScale = '1',
-    SCREENSHOT_SIZE: size = '390x844',
-} = process.env;
+const themes = (process.env.SCREENSHOT_THEMES ?? 'light,dark').split(',');
+const language = process.env.SCREENSHOT_LANGUAGE ?? 'en';
+const fontScale = process.env.SCREENSHOT_FONT_SCALE ?? '1';
+const size = process.env.SCREENSHOT_SIZE ?? '390x844';
 const ANIMATION_DURATION_MS = 700;
 
 export const t = createTranslator(language);
@@ -31,7 +29,7 @@ export function defineScreenshots(
         await openPreview(page, { language, fontScale, ...query });
 
         await runSteps(page, async (name) => {
-            for (const theme of SCREENSHOT_THEMES.split(',')) {
+            for (const theme of themes) {
                 await page.emulateMedia({ colorScheme: theme as 'light' | 'dark' });
                 await page.waitForTimeout(ANIMATION_DURATION_MS);
                 await page.screenshot({
