@@ -103,8 +103,9 @@ describe.each(Object.entries(WRITE_ACTIONS))('%s', (_name, action) => {
 test('WRITE_ACTIONS has an entry for every write thunk', () => {
     const directory = path.join(__dirname, '../../src/store');
     // The write path itself and the syncs have their own fault tests.
-    const infrastructurePattern = /^(calendar|commit|database|lifecycle|reminders|reminderTaps)\./;
-    const readOnlyNames = ['exportBackup', 'pickBackup'];
+    const infrastructurePattern =
+        /^(calendar|commit|database|lifecycle|reminderPermission|reminders|reminderTaps)\./;
+    const readOnlyNames = ['exportBackup', 'pickBackup', 'prepareSearchIndex'];
 
     const thunkNames = readdirSync(directory)
         .filter((name) => name.endsWith('.thunks.ts') && !infrastructurePattern.test(name))
