@@ -1,7 +1,7 @@
-import { isPausedBooking } from './computedBookings';
+import { isStillToBook } from './computedBookings';
 import { getYear, isInMonthDayRange } from './dates';
 import type { EntryRule, ParkReservation } from './park';
-import { hasConfirmation, isPendingBooking, type Reservation } from './reservation';
+import { hasConfirmation, type Reservation } from './reservation';
 import { listTripDates, type TripDates } from './trip';
 
 /** What is known about entry reservations on a trip's dates. */
@@ -43,6 +43,5 @@ export function hasTimedEntry(reservations: Reservation[]): boolean {
 
 /** Requires a confirmation code, or `at` on a reservation that is not still to book. */
 function isBooked(reservation: Reservation): boolean {
-    const isStillToBook = isPendingBooking(reservation) || isPausedBooking(reservation);
-    return hasConfirmation(reservation) || (reservation.at !== null && !isStillToBook);
+    return hasConfirmation(reservation) || (reservation.at !== null && !isStillToBook(reservation));
 }
