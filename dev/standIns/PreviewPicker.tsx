@@ -11,7 +11,7 @@ import { useAppTheme } from '../../src/theme/theme';
 
 /** Stands in for the iOS picker: an input that browser tests can fill, and a month grid. */
 export function PreviewPicker(props: InlinePickerProps): ReactNode {
-    const { mode, value, minDate, maxDate, isDark, onChange } = props;
+    const { mode, value, isDark, onChange } = props;
     const { colors } = useAppTheme();
 
     function changeIfComplete(text: string): void {
@@ -25,8 +25,6 @@ export function PreviewPicker(props: InlinePickerProps): ReactNode {
             data-testid="pickerInput"
             type={mode}
             value={value}
-            min={minDate}
-            max={maxDate}
             onChange={(event) => changeIfComplete(event.target.value)}
             style={{
                 alignSelf: 'center',
@@ -65,12 +63,7 @@ export function PreviewPicker(props: InlinePickerProps): ReactNode {
     );
 }
 
-function MonthGrid({
-    value,
-    minDate = '0000',
-    maxDate = '9999',
-    onChange,
-}: InlinePickerProps): ReactNode {
+function MonthGrid({ value, onChange }: InlinePickerProps): ReactNode {
     const { formatDate } = useFormatter();
     const firstDate = getFirstDate(value.slice(0, 7));
     const dates = listTripDates({
@@ -97,7 +90,6 @@ function MonthGrid({
                             role="radio"
                             label={String(Number(date.slice(8)))}
                             isSelected={date === value}
-                            disabled={date < minDate || date > maxDate}
                             onPress={() => onChange(date)}
                             style={styles.day}
                         />

@@ -1,12 +1,9 @@
 import type { ComponentType } from 'react';
-import type { LocalDate } from '../domain/dates';
 
 export interface PickerOptions {
     mode: 'date' | 'time';
     /** A `LocalDate` or a `LocalTime`, according to `mode`. */
     value: string;
-    minDate?: LocalDate;
-    maxDate?: LocalDate;
     is24HourClock: boolean;
 }
 
