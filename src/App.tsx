@@ -9,7 +9,6 @@ import { RootNavigator } from './navigation/RootNavigator';
 import { AdProvider } from './providers/AdProvider';
 import { AppearanceProvider } from './providers/AppearanceProvider';
 import { ServicesProvider } from './providers/ServicesProvider';
-import { ToastProvider } from './providers/ToastProvider';
 import type { Services } from './services/services';
 import { createAppStore } from './store/store';
 
@@ -29,15 +28,13 @@ export function App({ services }: { services: Services }): ReactNode {
                     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                         <KeyboardProvider>
                             <AppearanceProvider>
-                                <ToastProvider>
-                                    <RenderErrorBoundary onError={reportRenderError}>
-                                        <AdProvider>
-                                            <Startup>
-                                                <RootNavigator />
-                                            </Startup>
-                                        </AdProvider>
-                                    </RenderErrorBoundary>
-                                </ToastProvider>
+                                <RenderErrorBoundary onError={reportRenderError}>
+                                    <AdProvider>
+                                        <Startup>
+                                            <RootNavigator />
+                                        </Startup>
+                                    </AdProvider>
+                                </RenderErrorBoundary>
                             </AppearanceProvider>
                         </KeyboardProvider>
                     </SafeAreaProvider>

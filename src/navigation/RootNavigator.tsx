@@ -4,6 +4,7 @@ import { ExactAlarmPrompt } from '../components/ExactAlarmPrompt/ExactAlarmPromp
 import { BrowserProvider } from '../providers/BrowserProvider';
 import { EnvironmentSync } from '../providers/EnvironmentSync';
 import { SheetProvider } from '../providers/SheetProvider';
+import { ToastProvider } from '../providers/ToastProvider';
 import { useAppSelector } from '../store/hooks';
 import { selectDirection } from '../store/locale.selectors';
 import { useAppTheme } from '../theme/theme';
@@ -22,21 +23,23 @@ export function RootNavigator(): ReactNode {
 
     return (
         <NavigationContainer theme={theme} direction={direction}>
-            <SheetProvider>
-                <BrowserProvider>
-                    <Stack.Navigator screenOptions={{ headerShown: false }}>
-                        <Stack.Screen name="Tabs" component={TabNavigator} />
-                        {renderParkScreens()}
-                        {renderTripScreens()}
-                        {renderDayScreens()}
-                        {renderPassportScreens()}
-                        {renderSettingsScreens()}
-                    </Stack.Navigator>
-                    <EnvironmentSync />
-                    <ReminderTapHandler />
-                    <ExactAlarmPrompt />
-                </BrowserProvider>
-            </SheetProvider>
+            <ToastProvider>
+                <SheetProvider>
+                    <BrowserProvider>
+                        <Stack.Navigator screenOptions={{ headerShown: false }}>
+                            <Stack.Screen name="Tabs" component={TabNavigator} />
+                            {renderParkScreens()}
+                            {renderTripScreens()}
+                            {renderDayScreens()}
+                            {renderPassportScreens()}
+                            {renderSettingsScreens()}
+                        </Stack.Navigator>
+                        <EnvironmentSync />
+                        <ReminderTapHandler />
+                        <ExactAlarmPrompt />
+                    </BrowserProvider>
+                </SheetProvider>
+            </ToastProvider>
         </NavigationContainer>
     );
 }
