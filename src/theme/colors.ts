@@ -14,7 +14,6 @@ const SHARED_COLORS = {
     heroScrimMedium: 'rgba(7, 48, 58, 0.66)',
     heroScrimClear: 'rgba(7, 48, 58, 0)',
     statusBarScrim: 'rgba(7, 48, 58, 0.45)',
-    modalScrim: 'rgba(11, 47, 59, 0.58)',
     toastSurface: '#12242B',
     toastError: '#FFA69E',
     transparent: 'transparent',
@@ -43,6 +42,7 @@ export const LIGHT_COLORS = {
     /** A hairline on `canvas`. */
     canvasDivider: '#C5D2D0',
     mapLand: '#D3E3DF',
+    modalScrim: 'rgba(11, 47, 59, 0.58)',
 };
 
 export type Colors = typeof LIGHT_COLORS;
@@ -70,6 +70,7 @@ export const DARK_COLORS: Colors = {
     divider: '#2C424B',
     canvasDivider: '#2C424B',
     mapLand: '#2F4A54',
+    modalScrim: 'rgba(2, 8, 11, 0.66)',
 };
 
 /** The foreground and background pairs of pills, icon tiles and banners. */
@@ -79,6 +80,7 @@ export const TONES = {
     attention: { foreground: 'attentionText', background: 'attentionSurface' },
     warning: { foreground: 'warningText', background: 'warningSurface' },
     brand: { foreground: 'onBrand', background: 'brandSurface' },
+    brandAccent: { foreground: 'brandHighlight', background: 'brandSurface' },
     highlight: { foreground: 'onHighlight', background: 'brandHighlight' },
     surface: { foreground: 'textPrimary', background: 'surface' },
     muted: { foreground: 'textPrimary', background: 'surfaceMuted' },

@@ -34,7 +34,8 @@ export const useStyles = createStyleHook(({ colors }) => ({
         borderRadius: RADII.card,
     },
     addButton: {
-        ...CENTERED,
+        alignItems: 'center',
+        justifyContent: 'flex-end',
         flexDirection: 'row',
         flexShrink: 1,
         gap: 8,

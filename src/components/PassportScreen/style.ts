@@ -12,6 +12,6 @@ export const useStyles = createStyleHook(({ colors }) => ({
     content: { paddingTop: 4, paddingBottom: TAB_CONTENT_BOTTOM_PADDING },
     column: { ...CENTERED_COLUMN, paddingHorizontal: SCREEN_MARGIN },
     headerActions: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: 4 },
-    mapCard: { marginTop: CARD_GAP, paddingHorizontal: 14, paddingVertical: 8 },
+    mapCard: { marginTop: CARD_GAP, paddingHorizontal: 28, paddingVertical: 8 },
     shareButton: { minWidth: MIN_TOUCH_SIZE, maxWidth: '100%', paddingHorizontal: 0 },
 }));

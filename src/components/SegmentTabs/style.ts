@@ -1,6 +1,8 @@
 import { createStyleHook } from '../../theme/createStyleHook';
 import { CENTERED_COLUMN, MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../theme/layout';
 
+const TAB_PADDING = 6;
+
 export const useStyles = createStyleHook(({ colors }) => ({
     bar: {
         borderBottomWidth: 1,
@@ -8,13 +10,13 @@ export const useStyles = createStyleHook(({ colors }) => ({
         backgroundColor: colors.canvas,
     },
     scrollView: CENTERED_COLUMN,
-    tabs: { paddingHorizontal: SCREEN_MARGIN },
+    tabs: { paddingHorizontal: SCREEN_MARGIN - TAB_PADDING },
     tab: {
         alignItems: 'center',
         justifyContent: 'center',
         minWidth: MIN_TOUCH_SIZE,
         minHeight: MIN_TOUCH_SIZE,
-        paddingHorizontal: 7,
+        paddingHorizontal: TAB_PADDING,
         paddingVertical: 8,
     },
     underline: {
