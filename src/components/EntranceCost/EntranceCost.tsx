@@ -1,7 +1,7 @@
 import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { FEE_RULES } from '../../catalog/feeRules';
-import { isFreePark } from '../../domain/entranceCost';
+import { isFreePark } from '../../domain/tariff';
 import type { Trip } from '../../domain/trip';
 import { formatParty } from '../../i18n/costText';
 import { useOpenBrowser } from '../../providers/BrowserProvider';

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { createParkStay, FEE_RULES } from '../../catalog/feeRules';
 import { getPark } from '../../catalog/parks';
-import { isFreePark } from '../../domain/entranceCost';
 import { comparePass } from '../../domain/passComparison';
+import { isFreePark } from '../../domain/tariff';
 import type { Trip } from '../../domain/trip';
 import type { Formatter } from '../../i18n/formatter';
 import { useFormatter } from '../../store/hooks';
