@@ -7,7 +7,7 @@ import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './style';
 
-interface PickerFieldProps extends Pick<DateTimePromptProps, 'mode' | 'minDate' | 'maxDate'> {
+interface PickerFieldProps extends Pick<DateTimePromptProps, 'mode'> {
     /** The picker's title and the start of the accessibility label. */
     label: string;
     /** A `LocalDate` or a `LocalTime`, according to `mode`. */
@@ -22,6 +22,7 @@ interface PickerFieldProps extends Pick<DateTimePromptProps, 'mode' | 'minDate' 
 
 /** A date or time control. Wrap it in `FormField` for a visible label. */
 export function PickerField({
+    mode,
     label,
     value,
     defaultValue,
@@ -29,12 +30,11 @@ export function PickerField({
     dateStyle,
     isInvalid,
     onChange,
-    ...promptProps
 }: PickerFieldProps): ReactNode {
     const { formatDate, formatTime, formatList } = useFormatter();
     const styles = useStyles();
     const [isOpen, setIsOpen] = useState(false);
-    const isDate = promptProps.mode === 'date';
+    const isDate = mode === 'date';
     const formattedValue = value && (isDate ? formatDate(value, dateStyle) : formatTime(value));
     const text = formattedValue ?? placeholder ?? '';
 
@@ -59,7 +59,7 @@ export function PickerField({
             </Touchable>
             {isOpen && (
                 <DateTimePrompt
-                    {...promptProps}
+                    mode={mode}
                     title={label}
                     value={value ?? defaultValue}
                     onSelect={onChange}

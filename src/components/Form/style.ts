@@ -24,5 +24,6 @@ export const useStyles = createStyleHook(({ colors, shadows }) => ({
     invalidFrame: { borderColor: colors.errorText },
     multiline: { minHeight: 96, paddingVertical: 12, textAlignVertical: 'top' },
     picker: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    checkboxRow: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: MIN_TOUCH_SIZE },
     error: { flexDirection: 'row', gap: 6 },
 }));

@@ -11,11 +11,10 @@ import { useAppSelector } from '../../store/hooks';
 import { saveParty } from '../../store/party.thunks';
 import { selectPlannedTrips } from '../../store/trips.selectors';
 import { Button } from '../Button/Button';
-import { Chip } from '../Chip/Chip';
+import { CheckboxField } from '../Form/CheckboxField';
 import { Sheet } from '../Sheet/Sheet';
 import { ChoiceField } from './ChoiceField';
 import { PersonCountField } from './PersonCountField';
-import { styles } from './style';
 
 /** Residency has no default: the user must state it. */
 const DEFAULT_PARTY: Omit<Party, 'isUsResident'> = {
@@ -88,13 +87,10 @@ export function PartySheet({ trip, onClose }: PartySheetProps): ReactNode {
                 options={answers}
             />
             {otherTrips.length > 0 && (
-                <Chip
-                    isMuted
+                <CheckboxField
                     label={t('party.applyToAll')}
-                    icon={shouldApplyToAll ? 'checkbox-marked' : 'checkbox-blank-outline'}
-                    isSelected={shouldApplyToAll}
-                    onPress={() => setShouldApplyToAll(!shouldApplyToAll)}
-                    style={styles.applyToAll}
+                    isChecked={shouldApplyToAll}
+                    onChange={setShouldApplyToAll}
                 />
             )}
         </Sheet>

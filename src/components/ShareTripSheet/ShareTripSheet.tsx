@@ -9,7 +9,7 @@ import { useSystemActions } from '../../providers/useSystemActions';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectTripPlanItems, selectTripReservations } from '../../store/records.selectors';
 import { Button } from '../Button/Button';
-import { Chip } from '../Chip/Chip';
+import { CheckboxField } from '../Form/CheckboxField';
 import { Sheet } from '../Sheet/Sheet';
 import { Text } from '../Text/Text';
 import { useStyles } from './style';
@@ -37,13 +37,10 @@ export function ShareTripSheet({ trip, onClose }: { trip: Trip; onClose(): void 
     const footer = (
         <View style={styles.footer}>
             {reservations.some(hasConfirmation) && (
-                <Chip
-                    isMuted
-                    icon={shouldIncludeCodes ? 'checkbox-marked' : 'checkbox-blank-outline'}
+                <CheckboxField
                     label={t('tripShare.includeCodes')}
-                    isSelected={shouldIncludeCodes}
-                    onPress={() => setShouldIncludeCodes(!shouldIncludeCodes)}
-                    style={styles.codesChip}
+                    isChecked={shouldIncludeCodes}
+                    onChange={setShouldIncludeCodes}
                 />
             )}
             <Button icon="share-variant-outline" label={t('tripShare.share')} onPress={shareText} />

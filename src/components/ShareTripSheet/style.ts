@@ -3,6 +3,5 @@ import { RADII } from '../../theme/layout';
 
 export const useStyles = createStyleHook(({ colors }) => ({
     preview: { padding: 16, borderRadius: RADII.card, backgroundColor: colors.surfaceMuted },
-    footer: { gap: 12 },
-    codesChip: { alignSelf: 'flex-start' },
+    footer: { gap: 8 },
 }));
