@@ -32,7 +32,9 @@ test('prioritizes the three bookings that are most in demand, by opening time', 
 });
 
 test('groups the campgrounds that open together', () => {
-    expect(getTimeline(yosemiteTrip).nextRow?.otherOpenings.map(({ rule }) => rule.name)).toEqual([
+    expect(
+        getTimeline(yosemiteTrip).featuredRow?.otherOpenings.map(({ rule }) => rule.name),
+    ).toEqual([
         'Lower Pines Campground',
         'North Pines Campground',
         'Wawona Campground',
@@ -83,12 +85,39 @@ test('prioritizes no campground once a campsite is confirmed', () => {
 
 test('skips the later release of a permit that is confirmed', () => {
     const permit = buildComputedBooking(HALF_DOME, yosemiteTrip, { confirmation: 'A1' });
-    expect(getTimeline(yosemiteTrip, [permit], '2027-07-13').nextRow).toBeUndefined();
+    expect(getTimeline(yosemiteTrip, [permit], '2027-07-13').featuredRow).toBeUndefined();
 });
 
 test('skips a permit that was confirmed under the name of its rule', () => {
     const permit = buildReservation(yosemiteTrip, { name: 'Half Dome', confirmation: 'A1' });
     expect(listNames(getTimeline(yosemiteTrip, [permit]).primaryRows)).not.toContain('Half Dome');
+});
+
+describe('the featured row', () => {
+    function getFeaturedName(parkId: string, today: string) {
+        return getTimeline(buildTrip({ parkId }), [], today).featuredRow?.opening.rule.name;
+    }
+
+    test('is an entry reservation, although a campground opens earlier', () => {
+        expect(getFeaturedName('romo', '2027-01-04')).toBe('Timed Entry + Bear Lake Road');
+    });
+
+    test('is the campground most in demand, although a lottery opens earlier', () => {
+        expect(getFeaturedName('yose', '2027-01-04')).toBe('Upper Pines Campground');
+    });
+
+    test('is a campground, although a permit is more in demand', () => {
+        expect(getFeaturedName('zion', '2027-01-04')).toBe('Watchman Campground');
+    });
+
+    test('is a permit once every other sale has opened', () => {
+        expect(getFeaturedName('arch', '2027-03-12')).toBe('Fiery Furnace');
+    });
+
+    test('is a primary row regardless of its demand', () => {
+        const { featuredRow, primaryRows } = getTimeline(buildTrip({ parkId: 'mora' }));
+        expect(primaryRows).toContain(featuredRow);
+    });
 });
 
 describe('a closed campground', () => {

@@ -24,8 +24,8 @@ export interface Timeline {
     rows: TimelineRow[];
     /** The subset of `rows` that is listed before "Show all". */
     primaryRows: TimelineRow[];
-    /** The next entry reservation to open, or else the next booking. */
-    nextRow: TimelineRow | undefined;
+    /** The upcoming row that is expanded. */
+    featuredRow: TimelineRow | undefined;
 }
 
 /** `openings` must be in descending order of demand, and earliest first within a rule. */
@@ -41,8 +41,10 @@ export function buildTimeline(
         row.status !== 'closed' &&
         listRowOpenings(row).some((opening) => isStillNeeded(opening, reservations));
 
-    const upcomingRows = rows.filter((row) => row.status === 'upcoming' && isActionable(row));
-    const [nextRow] = upcomingRows;
+    const upcomingRows = rowsByDemand.filter(
+        (row) => row.status === 'upcoming' && isActionable(row),
+    );
+    const featuredRow = findFeaturedRow(upcomingRows);
     const [earliestRow] = [...upcomingRows].sort(compareOpeningTimes);
     const highDemandRows = rowsByDemand
         .filter((row) => !row.isEntryReservation && isActionable(row))
@@ -52,12 +54,13 @@ export function buildTimeline(
         .slice(0, HIGH_DEMAND_ROW_COUNT);
     const primaryRows = rows.filter(
         (row) =>
+            row === featuredRow ||
             row === earliestRow ||
             highDemandRows.includes(row) ||
             (row.isEntryReservation && isActionable(row)) ||
             listRowOpenings(row).some(({ reservation }) => reservation),
     );
-    return { rows, primaryRows, nextRow };
+    return { rows, primaryRows, featuredRow };
 }
 
 /**
@@ -73,6 +76,22 @@ export function isStillNeeded(opening: BookingOpening, reservations: Reservation
         return false;
     }
     return !reservations.some((other) => hasConfirmation(other) && isSubstitute(other, opening));
+}
+
+/**
+ * Prefers the next entry reservation, then the general sale that is most in demand. Permits and
+ * lotteries come last, earliest first, because few of a park's visitors need them.
+ */
+function findFeaturedRow(upcomingRowsByDemand: TimelineRow[]): TimelineRow | undefined {
+    const [firstRow] = [...upcomingRowsByDemand].sort(compareRows);
+    if (firstRow?.isEntryReservation) {
+        return firstRow;
+    }
+    return upcomingRowsByDemand.find(isGeneralSale) ?? firstRow;
+}
+
+function isGeneralSale({ opening: { rule, release } }: TimelineRow): boolean {
+    return rule.type !== 'permit' && release.kind !== 'lottery';
 }
 
 function isSubstitute(reservation: Reservation, { rule, tripDayIndex }: BookingOpening): boolean {

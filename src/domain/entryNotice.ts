@@ -12,8 +12,10 @@ export interface EntryNotice {
      */
     basis: 'announced' | 'standing_rule' | 'no_change_found' | 'not_announced';
     year: number;
-    /** The rules that cover a trip date. With `not_announced`, they are of an earlier year. */
+    /** The rules that cover a trip date. */
     rules: EntryRule[];
+    /** The year for which `rules` were published. */
+    rulesYear: number;
 }
 
 export function getEntryNotice(reservation: ParkReservation, trip: TripDates): EntryNotice {
@@ -24,17 +26,18 @@ export function getEntryNotice(reservation: ParkReservation, trip: TripDates): E
     });
     // Across a new year, a requirement in the first year suffices, but its absence does not.
     const year = getYear(rules.length > 0 ? trip.startDate : trip.endDate);
-    const { outlook } = reservation;
+    const { outlook, year: rulesYear } = reservation;
+    const notice = { year, rules, rulesYear };
 
-    if (year === reservation.year) {
-        return { basis: 'announced', year, rules };
+    if (year === rulesYear) {
+        return { ...notice, basis: 'announced' };
     }
     if (year !== outlook.year) {
-        return { basis: 'not_announced', year, rules };
+        return { ...notice, basis: 'not_announced' };
     }
     return outlook.status === 'not_required'
-        ? { basis: 'announced', year, rules: [] }
-        : { basis: outlook.status, year, rules };
+        ? { ...notice, basis: 'announced', rules: [] }
+        : { ...notice, basis: outlook.status };
 }
 
 export function hasTimedEntry(reservations: Reservation[]): boolean {

@@ -5,6 +5,7 @@ import type { BookingRule } from '../../domain/bookingRule';
 import type { LocalDate } from '../../domain/dates';
 import { useFormatter } from '../../store/hooks';
 import { ClosureNote } from '../BookingTimeline/ClosureNote';
+import { useFormatSeason } from '../ParkCampgrounds/useFormatSeason';
 import { Prose } from '../Prose/Prose';
 import { useLocalizedPark } from '../Prose/useLocalizedPark';
 import { Text } from '../Text/Text';
@@ -19,10 +20,11 @@ export function RuleFacts({ rule, firstNight }: RuleFactsProps): ReactNode {
     const { t, formatDate, formatMonthDayRange, joinFacts } = useFormatter();
     const styles = useStyles();
     const campground = findRuleCampground(useLocalizedPark(rule.parkId), rule);
+    const formatCampgroundSeason = useFormatSeason(rule.parkId);
 
     function formatSeason(): string | null {
         if (campground) {
-            return t('booking.season', { season: campground.season });
+            return t('booking.season', { season: formatCampgroundSeason(campground) });
         }
         if (!rule.season) {
             return null;

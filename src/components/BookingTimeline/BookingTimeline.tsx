@@ -3,13 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { isPausedBooking } from '../../domain/computedBookings';
+import { getEntryNotice, hasTimedEntry } from '../../domain/entryNotice';
 import type { Trip } from '../../domain/trip';
 import { selectApplicableReservations } from '../../store/bookingWindows.selectors';
 import { useAppSelector } from '../../store/hooks';
+import { useLocalizedPark } from '../Prose/useLocalizedPark';
 import { SectionHeader } from '../SectionHeader/SectionHeader';
 import { StatusBanner } from '../StatusBanner/StatusBanner';
 import { BookingHelp } from './BookingHelp';
 import { EntryNoticeCard } from './EntryNoticeCard';
+import { NoEntryRuleNote } from './NoEntryRuleNote';
 import { useStyles } from './style';
 import { TripOpenings } from './TripOpenings';
 
@@ -21,12 +24,16 @@ export const BookingTimeline = memo(function BookingTimeline({ trip }: { trip: T
         (state) => selectApplicableReservations(state, trip),
         shallowEqual,
     );
+    const notice = getEntryNotice(useLocalizedPark(trip.parkId).reservation, trip);
+    const hasEntryRules = notice.rules.length > 0;
 
     return (
         <View>
             <SectionHeader title={t('booking.title')} action={<BookingHelp />} />
             <View style={styles.sections}>
-                <EntryNoticeCard trip={trip} reservations={reservations} />
+                {hasEntryRules && (
+                    <EntryNoticeCard notice={notice} isBooked={hasTimedEntry(reservations)} />
+                )}
                 {reservations.filter(isPausedBooking).map(({ id, name }) => (
                     <StatusBanner
                         key={id}
@@ -35,6 +42,7 @@ export const BookingTimeline = memo(function BookingTimeline({ trip }: { trip: T
                     />
                 ))}
                 <TripOpenings trip={trip} reservations={reservations} />
+                {!hasEntryRules && <NoEntryRuleNote notice={notice} />}
             </View>
         </View>
     );

@@ -1,70 +1,70 @@
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { getEntryNotice, hasTimedEntry, type EntryNotice } from '../../domain/entryNotice';
+import type { EntryNotice } from '../../domain/entryNotice';
 import type { EntryRule } from '../../domain/park';
-import type { Reservation } from '../../domain/reservation';
-import type { Trip } from '../../domain/trip';
 import { useFormatter } from '../../store/hooks';
 import { Card } from '../Card/Card';
 import { FactsCaption } from '../FactsCaption/FactsCaption';
 import { Icon } from '../Icon/Icon';
-import { Pill } from '../Pill/Pill';
-import { useLocalizedPark } from '../Prose/useLocalizedPark';
 import { Text } from '../Text/Text';
 import { useStyles } from './style';
 
+const APPEARANCE = {
+    booked: { icon: 'check-circle', color: 'positiveText', titleKey: 'entryNotice.saved' },
+    missing: {
+        icon: 'ticket-confirmation-outline',
+        color: 'attentionText',
+        titleKey: 'entryNotice.missing',
+    },
+} as const;
+
 interface EntryNoticeCardProps {
-    trip: Trip;
-    reservations: Reservation[];
+    notice: EntryNotice;
+    isBooked: boolean;
 }
 
-/** States whether the trip's dates need an entry reservation, and whether the trip has one. */
-export function EntryNoticeCard({ trip, reservations }: EntryNoticeCardProps): ReactNode {
+/** States whether a trip in a reservation season has a timed entry, and until then the rules. */
+export function EntryNoticeCard({ notice, isBooked }: EntryNoticeCardProps): ReactNode {
     const { t } = useFormatter();
     const styles = useStyles();
-    const park = useLocalizedPark(trip.parkId);
-    const notice = getEntryNotice(park.reservation, trip);
-    const { title, detail } = formatNotice(notice, park.reservation.year, t);
-    const hasReservation = hasTimedEntry(reservations);
-
+    const { icon, color, titleKey } = APPEARANCE[isBooked ? 'booked' : 'missing'];
     return (
         <Card accessible style={styles.notice}>
             <View style={styles.noticeIcon}>
-                <NoticeIcon notice={notice} />
+                <Icon name={icon} size={18} color={color} />
             </View>
             <View style={styles.noticeBody}>
-                <View>
-                    <Text preset="label">{title}</Text>
-                    {detail !== undefined && (
-                        <Text preset="caption" color="textSecondary">
-                            {detail}
-                        </Text>
-                    )}
-                </View>
-                {notice.rules.map((rule) => (
-                    <EntryRuleText key={rule.area} rule={rule} />
-                ))}
-                {notice.rules.length > 0 && (
-                    <Pill
-                        tone={hasReservation ? 'positive' : 'attention'}
-                        label={t(hasReservation ? 'entryNotice.saved' : 'entryNotice.missing')}
-                        style={styles.noticePill}
-                    />
+                <Text preset="label" color={color}>
+                    {t(titleKey)}
+                </Text>
+                {!isBooked && (
+                    <>
+                        <NoticeBasis notice={notice} />
+                        {notice.rules.map((rule) => (
+                            <EntryRuleText key={rule.area} rule={rule} />
+                        ))}
+                    </>
                 )}
             </View>
         </Card>
     );
 }
 
-function NoticeIcon({ notice }: { notice: EntryNotice }): ReactNode {
-    if (notice.rules.length > 0) {
-        return <Icon name="ticket-confirmation-outline" color="attentionText" />;
-    }
-    return notice.basis === 'not_announced' ? (
-        <Icon name="information-outline" color="textSecondary" />
-    ) : (
-        <Icon name="check-circle-outline" color="positiveText" />
+function NoticeBasis({ notice: { basis, year, rulesYear } }: { notice: EntryNotice }): ReactNode {
+    const { t } = useFormatter();
+    const isUnannounced = basis === 'not_announced';
+    return (
+        <View>
+            <Text preset="caption">
+                {t(isUnannounced ? 'entryNotice.notAnnounced' : 'entryNotice.required', { year })}
+            </Text>
+            <FactsCaption
+                facts={[
+                    isUnannounced && t('entryNotice.previouslyRequired', { year: rulesYear }),
+                    basis === 'standing_rule' && t('entryNotice.standingRule'),
+                ]}
+            />
+        </View>
     );
 }
 
@@ -85,31 +85,4 @@ function EntryRuleText({ rule }: { rule: EntryRule }): ReactNode {
             <FactsCaption facts={[dates, hours]} />
         </View>
     );
-}
-
-function formatNotice(
-    { basis, year, rules }: EntryNotice,
-    rulesYear: number,
-    t: TFunction,
-): { title: string; detail?: string } {
-    const hasRules = rules.length > 0;
-    if (basis === 'not_announced') {
-        const detailKey = hasRules
-            ? 'entryNotice.previouslyRequired'
-            : 'entryNotice.previouslyNotRequired';
-        return {
-            title: t('entryNotice.notAnnounced', { year }),
-            detail: t(detailKey, { year: rulesYear }),
-        };
-    }
-    if (hasRules) {
-        const detail = basis === 'standing_rule' ? t('entryNotice.standingRule') : undefined;
-        return { title: t('entryNotice.required', { year }), detail };
-    }
-    return {
-        title: t(
-            basis === 'no_change_found' ? 'entryNotice.noneFound' : 'entryNotice.notRequired',
-            { year },
-        ),
-    };
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { getOpeningKey, type BookingOpening } from '../../domain/bookingOpenings';
 import type { TimelineRow } from '../../domain/bookingTimeline';
 import { isOpeningBooked } from '../../domain/computedBookings';
-import { getHitSlop } from '../../theme/layout';
+import { MIN_TOUCH_SIZE } from '../../theme/layout';
 import { Icon } from '../Icon/Icon';
 import { Pill } from '../Pill/Pill';
 import { Text } from '../Text/Text';
@@ -32,7 +32,8 @@ export function GroupMembers({ row, actions, onShowDetails }: GroupMembersProps)
         <View>
             <Touchable
                 aria-expanded={isExpanded}
-                hitSlop={getHitSlop(TEXT_BUTTON_HEIGHT)}
+                // The source link is directly above.
+                hitSlop={{ bottom: MIN_TOUCH_SIZE - TEXT_BUTTON_HEIGHT }}
                 onPress={() => setIsExpanded(!isExpanded)}
                 style={styles.textButton}
             >

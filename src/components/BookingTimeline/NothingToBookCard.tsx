@@ -3,26 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { getPark } from '../../catalog/parks';
 import type { Trip } from '../../domain/trip';
 import { useOpenBrowser } from '../../providers/BrowserProvider';
-import { Button } from '../Button/Button';
-import { Card } from '../Card/Card';
-import { Text } from '../Text/Text';
-import { useStyles } from './style';
+import { ListCard } from '../Card/ListCard';
+import { ListRow } from '../ListRow/ListRow';
 
 export function NothingToBookCard({ trip }: { trip: Trip }): ReactNode {
     const { t } = useTranslation();
-    const styles = useStyles();
     const openBrowser = useOpenBrowser();
     const { name, reserveUrl } = getPark(trip.parkId);
     return (
-        <Card style={styles.emptyCard}>
-            <Text color="textSecondary">{t('booking.nothingToBook')}</Text>
-            <Button
-                isSmall
-                variant="tonal"
-                label={t('booking.searchBookingSite')}
-                trailingIcon="arrow-top-right"
+        <ListCard>
+            <ListRow
+                icon="calendar-search"
+                title={t('booking.searchBookingSite')}
+                subtitle={t('booking.nothingToBook')}
                 onPress={() => openBrowser({ url: reserveUrl, title: name, tripId: trip.id })}
             />
-        </Card>
+        </ListCard>
     );
 }

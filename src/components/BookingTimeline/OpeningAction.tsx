@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BookingOpening } from '../../domain/bookingOpenings';
 import type { OpeningStatus } from '../../domain/bookingStatus';
+import { getHitSlop } from '../../theme/layout';
 import { IconButton } from '../Button/IconButton';
 import { BookButton } from './BookButton';
 import { REMINDER_APPEARANCE } from './reminderAppearance';
+import { BELL_BUTTON_SIZE, useStyles } from './style';
 import type { BookingActions } from './useBookingActions';
 import { useBookingText } from './useBookingText';
 import { useReminderState } from './useReminderState';
@@ -25,6 +27,7 @@ export function OpeningAction({
 }: OpeningActionProps): ReactNode {
     const { t } = useTranslation();
     const { formatTitle } = useBookingText();
+    const styles = useStyles();
     const reminderState = useReminderState(opening);
     if (status === 'closed' || reminderState === 'booked') {
         return null;
@@ -40,7 +43,9 @@ export function OpeningAction({
             icon={icon}
             tone={reminderState === 'set' ? 'positive' : 'muted'}
             label={t('booking.actionLabel', { action: t(labelKey), name: formatTitle(opening) })}
+            hitSlop={getHitSlop(BELL_BUTTON_SIZE, BELL_BUTTON_SIZE)}
             onPress={() => handlePress(opening)}
+            style={styles.bellButton}
         />
     );
 }

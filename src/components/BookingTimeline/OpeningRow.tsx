@@ -7,29 +7,29 @@ import { Pill } from '../Pill/Pill';
 import { Text } from '../Text/Text';
 import { ClosureNote } from './ClosureNote';
 import { GroupMembers } from './GroupMembers';
-import { NextOpeningPanel } from './NextOpeningPanel';
 import { OpeningAction } from './OpeningAction';
+import { OpeningPanel } from './OpeningPanel';
 import { OpeningStatusText } from './OpeningStatusText';
 import { OpeningTimeText } from './OpeningTimeText';
+import { RowSourceLink } from './RowSourceLink';
 import { TimelineItem } from './TimelineItem';
+import type { NodeKind } from './TimelineNode';
 import type { BookingActions } from './useBookingActions';
 import { useBookingText } from './useBookingText';
 
 interface OpeningRowProps {
     row: TimelineRow;
-    isNext: boolean;
+    isFeatured: boolean;
     isLast: boolean;
     actions: BookingActions;
     onShowDetails(opening: BookingOpening): void;
 }
 
-export function OpeningRow({ row, isNext, isLast, ...handlers }: OpeningRowProps): ReactNode {
+export function OpeningRow({ row, isFeatured, isLast, ...handlers }: OpeningRowProps): ReactNode {
     const { t, formatDate, joinFacts } = useFormatter();
     const { formatTitle, formatCountdown, formatReleaseKind } = useBookingText();
     const { opening, status } = row;
-    const isBooked = isOpeningBooked(opening);
-    const isExpanded = isNext && !isBooked;
-    const pendingNodeKind = isNext ? 'next' : status;
+    const isExpanded = isFeatured && !isOpeningBooked(opening);
     const facts = joinFacts(
         opening.tripDayIndex !== null &&
             t('booking.forDay', { date: formatDate(opening.arrivalDate, 'weekdayDayMonth') }),
@@ -38,20 +38,19 @@ export function OpeningRow({ row, isNext, isLast, ...handlers }: OpeningRowProps
 
     return (
         <TimelineItem
-            nodeKind={isBooked ? 'booked' : pendingNodeKind}
+            nodeKind={isExpanded ? 'featured' : getNodeKind(row)}
             isLast={isLast}
             title={formatTitle(opening)}
-            captions={
-                <>
-                    {!isExpanded && (
-                        <OpeningStatusText preset="caption" opening={opening} status={status} />
-                    )}
-                    {facts !== '' && (
-                        <Text preset="caption" color="textSecondary">
-                            {facts}
-                        </Text>
-                    )}
-                </>
+            caption={
+                (!isExpanded || facts !== '') && (
+                    <Text preset="caption" color="textSecondary">
+                        {!isExpanded && (
+                            <OpeningStatusText preset="caption" opening={opening} status={status} />
+                        )}
+                        {!isExpanded && facts !== '' && ' · '}
+                        {facts}
+                    </Text>
+                )
             }
             time={!isExpanded && <OpeningTimeText opening={opening} status={status} />}
             trailing={
@@ -64,8 +63,16 @@ export function OpeningRow({ row, isNext, isLast, ...handlers }: OpeningRowProps
             onPress={() => handlers.onShowDetails(opening)}
         >
             {opening.rule.isClosed && <ClosureNote rule={opening.rule} />}
-            {isExpanded && <NextOpeningPanel opening={opening} {...handlers} />}
+            {isExpanded && <OpeningPanel opening={opening} {...handlers} />}
+            <RowSourceLink rule={opening.rule} actions={handlers.actions} />
             {row.otherOpenings.length > 0 && <GroupMembers row={row} {...handlers} />}
         </TimelineItem>
     );
+}
+
+function getNodeKind({ opening, status }: TimelineRow): NodeKind {
+    if (isOpeningBooked(opening)) {
+        return 'booked';
+    }
+    return opening.rule.isClosed ? 'closed' : status;
 }

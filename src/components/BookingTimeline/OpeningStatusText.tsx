@@ -5,7 +5,6 @@ import type { OpeningStatus } from '../../domain/bookingStatus';
 import { isOpeningBooked } from '../../domain/computedBookings';
 import type { ColorName } from '../../theme/colors';
 import { Text } from '../Text/Text';
-import { useStyles } from './style';
 import { useBookingText } from './useBookingText';
 
 const STATUS_COLORS: Record<OpeningStatus, ColorName> = {
@@ -23,7 +22,6 @@ interface OpeningStatusTextProps {
 export function OpeningStatusText({ opening, status, preset }: OpeningStatusTextProps): ReactNode {
     const { t } = useTranslation();
     const { formatStatus } = useBookingText();
-    const styles = useStyles();
 
     function getAppearance(): { label: string; color: ColorName } {
         if (isOpeningBooked(opening)) {
@@ -38,7 +36,7 @@ export function OpeningStatusText({ opening, status, preset }: OpeningStatusText
 
     const { label, color } = getAppearance();
     return (
-        <Text isBold preset={preset} color={color} style={styles.shrink}>
+        <Text preset={preset} color={color} isBold={color === 'positiveText'}>
             {label}
         </Text>
     );

@@ -45,7 +45,7 @@ export function OpeningTimeCells({ window }: { window: BookingWindow }): ReactNo
     return (
         <View style={styles.timeCellsClip}>
             <View style={styles.timeCells}>
-                {listCells().map(([label, value], index) => (
+                {listCells().map(([label, value]) => (
                     <View key={label} accessible style={styles.timeCell}>
                         <Text preset="caption" color="textSecondary">
                             {label}

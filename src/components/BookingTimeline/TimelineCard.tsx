@@ -8,6 +8,7 @@ import { Card } from '../Card/Card';
 import { Text } from '../Text/Text';
 import { BookButton } from './BookButton';
 import { OpeningRow } from './OpeningRow';
+import { RowSourceLink } from './RowSourceLink';
 import { useStyles } from './style';
 import { TimelineItem } from './TimelineItem';
 import type { BookingActions } from './useBookingActions';
@@ -29,7 +30,7 @@ export function TimelineCard({
     const { t } = useTranslation();
     const styles = useStyles();
     const [isExpanded, setIsExpanded] = useState(false);
-    const { rows, primaryRows, nextRow } = timeline;
+    const { rows, primaryRows, featuredRow } = timeline;
     const isCollapsible = primaryRows.length > 0 && primaryRows.length < rows.length;
     const visibleRows = isCollapsible && !isExpanded ? primaryRows : rows;
     const total = rows.length + undatedRules.length;
@@ -40,7 +41,7 @@ export function TimelineCard({
                 <OpeningRow
                     key={row.key}
                     row={row}
-                    isNext={row === nextRow}
+                    isFeatured={row === featuredRow}
                     isLast={row === visibleRows.at(-1) && undatedRules.length === 0}
                     actions={actions}
                     onShowDetails={({ rule, tripDayIndex }) => onShowDetails(rule, tripDayIndex)}
@@ -52,14 +53,16 @@ export function TimelineCard({
                     nodeKind="upcoming"
                     isLast={rule === undatedRules.at(-1)}
                     title={rule.name}
-                    captions={
+                    caption={
                         <Text preset="caption" color="textSecondary">
                             {t('booking.status.undated')}
                         </Text>
                     }
                     trailing={<BookButton rule={rule} actions={actions} />}
                     onPress={() => onShowDetails(rule, null)}
-                />
+                >
+                    <RowSourceLink rule={rule} actions={actions} />
+                </TimelineItem>
             ))}
             {isCollapsible && (
                 <View style={styles.cardFooter}>

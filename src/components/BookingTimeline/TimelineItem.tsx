@@ -14,8 +14,8 @@ interface TimelineItemProps {
     nodeKind: NodeKind;
     isLast: boolean;
     title: string;
-    captions: ReactNode;
-    /** Spans the full width below the captions. */
+    caption: ReactNode;
+    /** Spans the full width below the caption. */
     time?: ReactNode;
     trailing: ReactNode;
     onPress(): void;
@@ -26,7 +26,7 @@ export function TimelineItem({
     nodeKind,
     isLast,
     title,
-    captions,
+    caption,
     time,
     trailing,
     onPress,
@@ -39,31 +39,29 @@ export function TimelineItem({
         <View style={styles.item}>
             <TimelineNode kind={nodeKind} isLast={isLast} />
             <View style={styles.itemBody}>
-                <View style={styles.itemText}>
-                    <View style={styles.itemHeader}>
-                        <Touchable
-                            accessibilityHint={t('booking.showDetails')}
-                            hitSlop={getHitSlop(SUMMARY_HEIGHT)}
-                            onPress={onPress}
-                            style={styles.summary}
+                <View style={styles.itemHeader}>
+                    <Touchable
+                        accessibilityHint={t('booking.showDetails')}
+                        hitSlop={getHitSlop(SUMMARY_HEIGHT)}
+                        onPress={onPress}
+                        style={styles.summary}
+                    >
+                        <Text
+                            preset="headline"
+                            aria-label={title}
+                            color={nodeKind === 'closed' ? 'textSecondary' : 'textPrimary'}
                         >
-                            <Text
-                                preset="headline"
-                                aria-label={title}
-                                color={nodeKind === 'closed' ? 'textSecondary' : 'textPrimary'}
-                            >
-                                {directionMark}
-                                {title}
-                                {directionMark}
-                                {NO_BREAK_SPACE}
-                                <Icon name="information-outline" size={14} color="textSecondary" />
-                            </Text>
-                            <View style={styles.captions}>{captions}</View>
-                        </Touchable>
-                        {!isLargeText && trailing}
-                    </View>
-                    {time}
+                            {directionMark}
+                            {title}
+                            {directionMark}
+                            {NO_BREAK_SPACE}
+                            <Icon name="chevron-right" size={16} color="textSecondary" />
+                        </Text>
+                        {caption}
+                    </Touchable>
+                    {!isLargeText && trailing}
                 </View>
+                {time}
                 {isLargeText && <View style={styles.stackedTrailing}>{trailing}</View>}
                 {children}
             </View>

@@ -6,7 +6,7 @@ import { Icon } from '../Icon/Icon';
 import { useStyles } from './style';
 
 const NODE_COLORS = {
-    next: { halo: 'attentionSurface', dot: 'attentionFill' },
+    featured: { halo: 'attentionSurface', dot: 'attentionFill' },
     open: { halo: 'positiveSurface', dot: 'progressFill' },
     booked: { halo: 'positiveSurface', dot: 'positiveText' },
     upcoming: { halo: 'transparent', dot: 'transparent' },

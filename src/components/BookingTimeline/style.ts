@@ -3,6 +3,8 @@ import { MIN_TOUCH_SIZE, RADII } from '../../theme/layout';
 
 export const TEXT_BUTTON_HEIGHT = 32;
 export const SUMMARY_HEIGHT = 24;
+export const SOURCE_LINK_HEIGHT = 24;
+export const BELL_BUTTON_SIZE = 36;
 const MIN_SUMMARY_WIDTH = 116;
 const NODE_SIZE = 24;
 const TIME_CELL_GAP = 8;
@@ -16,7 +18,6 @@ export const useStyles = createStyleHook(({ colors }) => ({
     textButton: { ...ROW, flexShrink: 1, gap: 4, minHeight: TEXT_BUTTON_HEIGHT },
 
     card: { paddingBottom: 0 },
-    emptyCard: { gap: 12, alignItems: 'flex-start' },
     cardFooter: { borderTopWidth: 1, borderTopColor: colors.divider },
     footerButton: { minHeight: MIN_TOUCH_SIZE },
 
@@ -32,26 +33,38 @@ export const useStyles = createStyleHook(({ colors }) => ({
     dot: { width: 10, height: 10, borderRadius: RADII.full },
     hollowDot: { width: 12, height: 12, borderWidth: 2, borderColor: colors.outline },
     line: { flex: 1, width: 2, marginVertical: 3, backgroundColor: colors.divider },
-    itemBody: { flex: 1, gap: 6, paddingBottom: 16 },
+    itemBody: { flex: 1, paddingBottom: 16 },
     itemHeader: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 8 },
-    itemText: { gap: 2 },
     summary: {
         flexGrow: 1,
         flexBasis: MIN_SUMMARY_WIDTH,
-        gap: 4,
+        gap: 2,
         minHeight: SUMMARY_HEIGHT,
         paddingTop: 1,
     },
-    captions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
-    stackedTrailing: { alignItems: 'flex-start' },
+    stackedTrailing: { alignItems: 'flex-start', paddingVertical: 6 },
+    bellButton: { width: BELL_BUTTON_SIZE, height: BELL_BUTTON_SIZE, borderRadius: RADII.full },
+    sourceLink: {
+        ...ROW,
+        alignSelf: 'flex-start',
+        gap: 2,
+        maxWidth: '100%',
+        minHeight: SOURCE_LINK_HEIGHT,
+    },
+    sourceText: { flexShrink: 1, fontWeight: '400' },
 
     groupMember: { ...ROW, gap: 8, borderTopWidth: 1, borderTopColor: colors.divider },
-    groupMemberName: { justifyContent: 'center', flex: 1, minHeight: 56, paddingVertical: 6 },
+    groupMemberName: {
+        justifyContent: 'center',
+        flex: 1,
+        minHeight: MIN_TOUCH_SIZE,
+        paddingVertical: 6,
+    },
 
     panel: {
         gap: 10,
+        marginVertical: 6,
         padding: 12,
-        paddingBottom: 4,
         borderRadius: RADII.panel,
         backgroundColor: colors.surfaceMuted,
     },
@@ -75,6 +88,6 @@ export const useStyles = createStyleHook(({ colors }) => ({
 
     notice: { flexDirection: 'row', gap: 10, paddingHorizontal: 16, paddingVertical: 12 },
     noticeIcon: { alignItems: 'center', width: NODE_SIZE },
-    noticePill: { alignSelf: 'flex-start' },
-    noticeBody: { flex: 1, gap: 8, justifyContent: 'center' },
+    noticeBody: { flex: 1, gap: 6 },
+    footnote: { paddingVertical: 4 },
 }));

@@ -3,7 +3,6 @@ import { useStore } from 'react-redux';
 import type { BookingOpening } from '../../domain/bookingOpenings';
 import type { BookingRule } from '../../domain/bookingRule';
 import { RESERVATION_TYPE_BY_RULE_TYPE } from '../../domain/computedBookings';
-import { useAppNavigation } from '../../navigation/routes';
 import { useOpenBrowser } from '../../providers/BrowserProvider';
 import { useServices } from '../../providers/ServicesProvider';
 import { useShowToast } from '../../providers/ToastProvider';
@@ -25,21 +24,12 @@ export function useBookingActions(tripId: string): BookingActions {
     const { t } = useTranslation();
     const { system } = useServices();
     const store = useStore<RootState>();
-    const navigation = useAppNavigation();
     const openBrowser = useOpenBrowser();
     const save = useSave();
     const showToast = useShowToast();
 
     function removeReminder(reservationId: string): void {
         void save(removeBookingReminder(reservationId));
-    }
-
-    /** A toast with an action has no timeout, so it would otherwise cover every later screen. */
-    function dismissToastOnBlur(): void {
-        const unsubscribe = navigation.addListener('blur', () => {
-            unsubscribe();
-            showToast(null);
-        });
     }
 
     async function addReminder(opening: BookingOpening): Promise<void> {
@@ -58,7 +48,6 @@ export function useBookingActions(tripId: string): BookingActions {
                 detail: reservation.name,
                 action: { label: t('common.undo'), onPress: () => removeReminder(reservation.id) },
             });
-            dismissToastOnBlur();
         }
     }
 

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { BookingOpening } from '../../domain/bookingOpenings';
 import { Button } from '../Button/Button';
-import { SourceLink } from '../SourceLink/SourceLink';
 import { Text } from '../Text/Text';
 import { BookButton } from './BookButton';
 import { OpeningTimeCells } from './OpeningTimeCells';
@@ -13,15 +12,17 @@ import type { BookingActions } from './useBookingActions';
 import { useBookingText } from './useBookingText';
 import { useReminderState } from './useReminderState';
 
-interface NextOpeningPanelProps {
+const BUTTON_VARIANTS = { available: 'primary', set: 'tonal', silent: 'secondary' } as const;
+
+interface OpeningPanelProps {
     opening: BookingOpening;
     actions: BookingActions;
     onShowDetails(opening: BookingOpening): void;
 }
 
-export function NextOpeningPanel(props: NextOpeningPanelProps): ReactNode {
-    const { opening, actions } = props;
-    const { rule, release, window } = opening;
+export function OpeningPanel(props: OpeningPanelProps): ReactNode {
+    const { opening } = props;
+    const { release, window } = opening;
     const { t } = useTranslation();
     const { formatEstimateCaveat } = useBookingText();
     const styles = useStyles();
@@ -39,19 +40,12 @@ export function NextOpeningPanel(props: NextOpeningPanelProps): ReactNode {
                     {caveat}
                 </Text>
             ))}
-            <View>
-                <PanelButton {...props} />
-                <SourceLink
-                    checkedOn={rule.checkedOn}
-                    sourceYear={rule.sourceYear}
-                    onPress={() => actions.openOfficialPage(rule)}
-                />
-            </View>
+            <PanelButton {...props} />
         </View>
     );
 }
 
-function PanelButton({ opening, actions, onShowDetails }: NextOpeningPanelProps): ReactNode {
+function PanelButton({ opening, actions, onShowDetails }: OpeningPanelProps): ReactNode {
     const { t } = useTranslation();
     const { formatTitle } = useBookingText();
     const styles = useStyles();
@@ -67,7 +61,7 @@ function PanelButton({ opening, actions, onShowDetails }: NextOpeningPanelProps)
     const handlePress = reminderState === 'available' ? actions.addReminder : onShowDetails;
     return (
         <Button
-            variant={reminderState === 'available' ? 'primary' : 'tonal'}
+            variant={BUTTON_VARIANTS[reminderState]}
             icon={icon}
             label={t(labelKey)}
             aria-label={t('booking.actionLabel', {

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import type { BookingRule } from '../../domain/bookingRule';
+import { formatSourceCheck } from '../../i18n/sourceText';
+import { useFormatter } from '../../store/hooks';
+import { getHitSlop } from '../../theme/layout';
+import { Icon } from '../Icon/Icon';
+import { Text } from '../Text/Text';
+import { Touchable } from '../Touchable/Touchable';
+import { SOURCE_LINK_HEIGHT, useStyles } from './style';
+import type { BookingActions } from './useBookingActions';
+
+interface RowSourceLinkProps {
+    rule: BookingRule;
+    actions: BookingActions;
+}
+
+/** A compact `SourceLink` for the last line of every timeline row. */
+export function RowSourceLink({ rule, actions }: RowSourceLinkProps): ReactNode {
+    const formatter = useFormatter();
+    const { t, joinFacts } = formatter;
+    const styles = useStyles();
+    const text = joinFacts(formatSourceCheck(rule, formatter), t('booking.officialPage'));
+    return (
+        <Touchable
+            role="link"
+            aria-label={t('booking.actionLabel', { action: text, name: rule.name })}
+            hitSlop={getHitSlop(SOURCE_LINK_HEIGHT)}
+            onPress={() => actions.openOfficialPage(rule)}
+            style={styles.sourceLink}
+        >
+            <Text preset="micro" color="textSecondary" style={styles.sourceText}>
+                {text}
+            </Text>
+            <Icon name="arrow-top-right" size={12} color="textSecondary" />
+        </Touchable>
+    );
+}
