@@ -6,15 +6,11 @@ import { useShowToast } from '../../providers/ToastProvider';
 import { addTripToCalendar } from '../../store/calendar.thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsTripOnCalendar } from '../../store/records.selectors';
-import { Button, type ButtonProps } from '../Button/Button';
+import { TripActionButton } from '../TripDetail/TripActionButton';
 import { CalendarDeniedSheet } from './CalendarDeniedSheet';
 
-interface CalendarButtonProps extends Pick<ButtonProps, 'style'> {
-    tripId: string;
-}
-
 /** Adds the trip to the device calendar. A later press updates its events. */
-export function CalendarButton({ tripId, style }: CalendarButtonProps): ReactNode {
+export function CalendarButton({ tripId }: { tripId: string }): ReactNode {
     const { t } = useTranslation();
     const { logError, system } = useServices();
     const dispatch = useAppDispatch();
@@ -56,14 +52,12 @@ export function CalendarButton({ tripId, style }: CalendarButtonProps): ReactNod
 
     return (
         <>
-            <Button
-                variant="text"
+            <TripActionButton
                 icon={isOnCalendar ? 'calendar-check' : 'calendar-plus'}
                 label={isOnCalendar ? t('tripCalendar.isAdded') : t('tripCalendar.add')}
                 accessibilityHint={isOnCalendar ? t('tripCalendar.updateHint') : undefined}
                 disabled={isWriting}
                 onPress={() => void writeEvents()}
-                style={style}
             />
             {refusedStatus && (
                 <CalendarDeniedSheet

@@ -4,7 +4,7 @@ import type { Trip } from '../../domain/trip';
 import { Button, type ButtonProps } from '../Button/Button';
 import { useVisitActions } from '../VisitActions/useVisitActions';
 
-interface MarkVisitedButtonProps extends Pick<ButtonProps, 'variant' | 'style'> {
+interface MarkVisitedButtonProps extends Pick<ButtonProps, 'variant' | 'isSmall' | 'style'> {
     trip: Trip;
 }
 

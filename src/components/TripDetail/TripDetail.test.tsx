@@ -97,7 +97,21 @@ describe('road trip', () => {
             endDate: trip.startDate,
         });
         await renderTripDetail({ records: { trips: [previousTrip, trip] } });
-        expect(screen.getByText('Nearest: Sequoia, Pinnacles, Death Valley')).toBeOnTheScreen();
+        await pressButton('Add next park');
+        const [nearestPark] = screen.getAllByRole('button', { name: /California/ });
+        expect(nearestPark).toHaveTextContent(/^Sequoia/);
+    });
+
+    test('Next stop opens the following trip', async () => {
+        const nextTrip = buildTrip({
+            parkId: 'kica',
+            title: 'Big trees',
+            startDate: trip.endDate,
+            endDate: '2027-07-24',
+        });
+        await renderTripDetail({ records: { trips: [trip, nextTrip] } });
+        await pressButton('Next stop: Kings Canyon');
+        expect(screen.getByRole('heading', { name: 'Big trees' })).toBeOnTheScreen();
     });
 });
 

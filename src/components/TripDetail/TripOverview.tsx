@@ -1,10 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import type { Trip } from '../../domain/trip';
-import { CalendarButton } from '../CalendarButton/CalendarButton';
 import { ListCard } from '../Card/ListCard';
 import { DateRange } from './DateRange';
 import { MarkVisitedButton } from './MarkVisitedButton';
 import { useStyles } from './style';
+import { TripActions } from './TripActions';
 import { useVisitPromptStatus } from './useVisitPromptStatus';
 import { VisitPrompt } from './VisitPrompt';
 
@@ -17,9 +17,14 @@ export const TripOverview = memo(function TripOverview({ trip }: { trip: Trip })
             {promptStatus === 'visible' && <VisitPrompt trip={trip} />}
             <ListCard style={styles.datesCard}>
                 <DateRange dates={trip} />
-                <CalendarButton tripId={trip.id} style={styles.cardAction} />
+                {promptStatus !== 'visible' && <TripActions trip={trip} />}
                 {promptStatus === 'dismissed' && (
-                    <MarkVisitedButton trip={trip} variant="text" style={styles.cardAction} />
+                    <MarkVisitedButton
+                        isSmall
+                        trip={trip}
+                        variant="text"
+                        style={styles.cardAction}
+                    />
                 )}
             </ListCard>
         </>
