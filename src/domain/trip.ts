@@ -67,7 +67,7 @@ export function getTripPhase(trip: TripDates, today: LocalDate): TripPhase {
     return today > trip.endDate ? 'past' : 'in_progress';
 }
 
-function getDateRangeError(dates: TripDates): 'endBeforeStart' | 'tripTooLong' | null {
+export function getDateRangeError(dates: TripDates): 'endBeforeStart' | 'tripTooLong' | null {
     const dayCount = countTripDays(dates);
     if (dayCount < 1) {
         return 'endBeforeStart';

@@ -22,7 +22,7 @@ export type TripRoutes = {
         /** The preceding stop of a road trip, whose screen the new trip replaces. */
         previousTripId?: string;
     };
-    ParkPicker: { selectedParkId: string };
+    ParkPicker: { selectedParkId?: string };
     NextParkPicker: { tripId: string };
     ReservationEditor: {
         tripId: string;
@@ -32,12 +32,19 @@ export type TripRoutes = {
     };
 };
 
+// A selection pops the picker. With a slide, that step forward would look like a step back.
+const PARK_PICKER_OPTIONS = { animation: 'fade', animationDuration: 180 } as const;
+
 export function renderTripScreens(): ReactNode {
     return (
         <>
             <Stack.Screen name="TripDetail" getComponent={() => TripDetail} />
             <Stack.Screen name="TripEditor" getComponent={() => TripEditor} />
-            <Stack.Screen name="ParkPicker" getComponent={() => ParkPicker} />
+            <Stack.Screen
+                name="ParkPicker"
+                getComponent={() => ParkPicker}
+                options={PARK_PICKER_OPTIONS}
+            />
             <Stack.Screen name="NextParkPicker" getComponent={() => NextParkPicker} />
             <Stack.Screen name="ReservationEditor" getComponent={() => ReservationEditor} />
         </>

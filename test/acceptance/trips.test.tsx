@@ -15,7 +15,6 @@ async function saveNewTrip(startDate = '2027-03-12', endDate = '2027-03-15') {
     const phone = await renderApp();
     await openTab('Trips');
     await pressButton('New trip');
-    await pressButton(/^Choose a park/);
     await enterText('Search by park or state', 'Yosemite');
     await pressButton('Yosemite');
     await pickValue(phone, /^Start date/, startDate);

@@ -4,28 +4,18 @@ import { buildComputedBooking, buildParty, UPPER_PINES } from '../support/bookin
 import { buildTrip } from '../support/builders';
 import { defineScreenshots, t } from './capture';
 import { importRecords } from './tripImport';
+import { closeSheet, dismissToast, openTrips, scrollToSection } from './tripSteps';
 
 const SAMPLE = { scenario: 'sample', timeZone: 'Europe/Berlin' };
 const EMPTY = { now: '2027-03-12T18:00:00Z', timeZone: 'America/Los_Angeles' };
 
-async function openTrips(page: Page) {
-    await page.getByRole('tab', { name: t('tabs.trips') }).click();
-}
-
 async function createTrip(page: Page, parkName: string, startDate: string) {
     await getButton(page, t('trips.newTrip')).click();
-    await getButton(page, t('parkPicker.title')).click();
     await page.getByRole('searchbox').fill(parkName);
     await getButton(page, parkName).click();
     await pickValue(page, t('tripEditor.startDate'), startDate);
     await getButton(page, t('tripEditor.save')).click();
     await scrollToSection(page, t('booking.title'));
-}
-
-/** Scrolls the heading `name` to just below the pinned tabs. */
-async function scrollToSection(page: Page, name: string) {
-    const box = await page.getByRole('heading', { name, exact: true }).boundingBox();
-    await scrollContent(page, box!.y - 165);
 }
 
 defineScreenshots('booking: timeline', SAMPLE, async (page, capture) => {
@@ -37,29 +27,17 @@ defineScreenshots('booking: timeline', SAMPLE, async (page, capture) => {
     await getButton(page, t('booking.remindMe')).click();
     await getButton(page, t('booking.sameTime', { count: 4 })).click();
     await capture('booking-reminder-set');
-    await page
-        .getByRole('button', { name: t('common.dismiss'), exact: true })
-        .first()
-        .click();
+    await dismissToast(page);
     await getButton(page, t('booking.sameTime', { count: 4 })).click();
     await getButton(page, t('booking.lottery', { name: 'Half Dome' })).click();
     await capture('booking-sheet-lottery');
-    await page
-        .getByRole('button', { name: t('common.close'), exact: true })
-        .first()
-        .click();
+    await closeSheet(page);
     await getButton(page, t('booking.reminderSet')).click();
     await capture('booking-sheet-campground');
-    await page
-        .getByRole('button', { name: t('common.close'), exact: true })
-        .first()
-        .click();
+    await closeSheet(page);
     await getButton(page, t('booking.basedOnDates')).click();
     await capture('booking-help');
-    await page
-        .getByRole('button', { name: t('common.close'), exact: true })
-        .first()
-        .click();
+    await closeSheet(page);
     await getButton(page, t('booking.showAll', { total: 10 })).click();
     await scrollContent(page, 480);
     await capture('booking-timeline-all');
@@ -79,6 +57,17 @@ defineScreenshots('booking: entry reservations', EMPTY, async (page, capture) =>
     await capture('booking-next-expected');
     await createTrip(page, 'Haleakalā', '2027-06-13');
     await capture('booking-entry-standing-rule');
+});
+
+defineScreenshots('booking: booked entry', EMPTY, async (page, capture) => {
+    const trip = buildTrip({ parkId: 'acad', title: 'Sunrise in Acadia' });
+    const booking = buildComputedBooking('acad-cadillac-summit-road', trip, {
+        confirmation: 'CAD-4821',
+    });
+    await importRecords(page, { trips: [trip], reservations: [booking] });
+    await openTrips(page);
+    await getButton(page, trip.title).click();
+    await capture('booking-entry-booked');
 });
 
 defineScreenshots('booking: few rules', EMPTY, async (page, capture) => {
@@ -102,10 +91,7 @@ defineScreenshots(
         await createTrip(page, 'Acadia', '2027-07-14');
         await getButton(page, t('booking.remindMe')).click();
         await capture('booking-reminders-off');
-        await page
-            .getByRole('button', { name: t('common.dismiss'), exact: true })
-            .first()
-            .click();
+        await dismissToast(page);
         await getButton(page, t('tripDetail.edit')).click();
         await pickValue(page, t('tripEditor.startDate'), '2027-12-10');
         await getButton(page, t('tripEditor.save')).click();

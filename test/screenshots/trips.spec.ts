@@ -1,14 +1,11 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import type { Fakes } from '../fakes/fakes';
 import { getButton, pickValue, scrollContent } from '../browser/preview';
 import { defineScreenshots, t } from './capture';
+import { closeSheet, dismissToast, openTrips, scrollToSection } from './tripSteps';
 
 const SAMPLE = { scenario: 'sample', timeZone: 'America/Los_Angeles' };
 const TRIP_TITLE = 'Summer in Yosemite';
-
-async function openTrips(page: Page) {
-    await page.getByRole('tab', { name: t('tabs.trips') }).click();
-}
 
 /** The tabs and their content mount after the first frame. */
 async function waitForTripTabs(page: Page) {
@@ -24,21 +21,16 @@ function getHeading(page: Page, name: string) {
     return page.getByRole('heading', { name, exact: true });
 }
 
-/** Scrolls `element` to just below the pinned tabs. */
-async function scrollToElement(page: Page, element: Locator) {
-    const box = await element.boundingBox();
-    await scrollContent(page, box!.y - 175);
-}
-
 defineScreenshots('trips: first trip', { now: '2027-03-12T18:00:00Z' }, async (page, capture) => {
     await openTrips(page);
     await capture('trips-empty');
     await getButton(page, t('trips.newTrip')).click();
+    await capture('trip-park-picker');
+    await getButton(page, t('common.back')).click();
     await capture('trip-editor-new');
     await getButton(page, t('tripEditor.save')).click();
     await capture('trip-editor-no-park');
     await getButton(page, t('parkPicker.title')).click();
-    await capture('trip-park-picker');
     await page.getByRole('searchbox').fill('xyz');
     await capture('trip-park-picker-empty');
     await page.getByRole('searchbox').fill('half dome');
@@ -48,7 +40,7 @@ defineScreenshots('trips: first trip', { now: '2027-03-12T18:00:00Z' }, async (p
     await getButton(page, t('tripEditor.save')).click();
     await waitForTripTabs(page);
     await capture('trip-detail-new');
-    await scrollToElement(page, getHeading(page, t('tripDetail.reservations')));
+    await scrollToSection(page, t('tripDetail.reservations'));
     await capture('trip-detail-no-reservations');
 });
 
@@ -59,16 +51,13 @@ defineScreenshots('trips: list and detail', { ...SAMPLE, ad: 'sample' }, async (
     await capture('trips-list-road-trip');
     await openTrip(page);
     await capture('trip-detail');
-    await scrollToElement(page, getHeading(page, t('tripDetail.reservations')));
+    await scrollToSection(page, t('tripDetail.reservations'));
     await capture('trip-detail-reservations');
     await scrollContent(page, 10_000);
     await capture('trip-detail-end');
     await getButton(page, t('tripShare.title')).click();
     await capture('trip-share');
-    await page
-        .getByRole('button', { name: t('common.close'), exact: true })
-        .first()
-        .click();
+    await closeSheet(page);
     await getButton(page, t('tripDetail.addNextPark')).click();
     await capture('trip-next-park');
     await getButton(page, t('common.back')).click();
@@ -96,7 +85,10 @@ defineScreenshots(
     async (page, capture) => {
         await openTrips(page);
         await openTrip(page);
+        await scrollToSection(page, t('tripDetail.reservations'));
+        await scrollContent(page, -64);
         await capture('trip-detail-reminders-off');
+        await scrollContent(page, -10_000);
         await getButton(page, t('tripCalendar.add')).click();
         await capture('trip-calendar-denied');
     },
@@ -145,19 +137,18 @@ defineScreenshots(
         await page.getByRole('dialog').getByRole('radio').first().click();
         await pickValue(page, t('reservationEditor.dateLabels.opensAt'), '2027-03-15');
         await pickValue(page, t('reservationEditor.timeLabels.opensAt'), '10:00');
-        await page
-            .getByRole('button', { name: t('common.close'), exact: true })
-            .first()
-            .click();
+        await closeSheet(page);
         await capture('reservation-time-zone-unanswered');
         await getButton(page, t('reservationEditor.save')).click();
         await capture('reservation-opening-time-zone');
         await page.getByRole('dialog').getByRole('radio').last().click();
+        await page.getByRole('dialog').waitFor({ state: 'detached' });
+        await scrollContent(page, -10_000);
         await capture('reservation-editor');
         await scrollContent(page, 10_000);
         await capture('reservation-editor-reminders');
         await getButton(page, t('reservationEditor.save')).click();
-        await scrollToElement(page, getHeading(page, t('tripDetail.reservations')));
+        await scrollToSection(page, t('tripDetail.reservations'));
         await capture('trip-detail-to-book');
 
         await getButton(page, t('common.back')).click();
@@ -179,12 +170,9 @@ defineScreenshots(
 defineScreenshots('trips: computed booking', SAMPLE, async (page, capture) => {
     await openTrips(page);
     await getButton(page, t('booking.remindMe')).click();
-    await page
-        .getByRole('button', { name: t('common.dismiss'), exact: true })
-        .first()
-        .click();
+    await dismissToast(page);
     await openTrip(page);
-    await scrollToElement(page, getHeading(page, t('tripDetail.reservations')));
+    await scrollToSection(page, t('tripDetail.reservations'));
     await capture('trip-detail-computed-booking');
     await getButton(page, t('reservationTicket.addCode')).click();
     await scrollContent(page, 10_000);

@@ -2,8 +2,8 @@ import { createStyleHook } from '../../theme/createStyleHook';
 import { RADII } from '../../theme/layout';
 
 export const useStyles = createStyleHook(({ colors, shadows }) => ({
-    introduction: { alignItems: 'center', gap: 20, paddingTop: 28, paddingBottom: 20 },
-    illustration: { width: '100%', maxWidth: 380, paddingBottom: 20 },
+    introduction: { alignItems: 'center', gap: 20, paddingTop: 32, paddingBottom: 20 },
+    illustration: { width: '100%', maxWidth: 380, paddingBottom: 24 },
     postcards: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center' },
     postcard: {
         paddingHorizontal: 6,
@@ -12,14 +12,14 @@ export const useStyles = createStyleHook(({ colors, shadows }) => ({
         backgroundColor: colors.onBrand,
         boxShadow: shadows.overImage,
     },
-    centerPostcard: { zIndex: 1, width: '41%', marginHorizontal: '-4%' },
-    sidePostcard: { width: '31%' },
-    startPostcard: { transform: [{ translateY: 12 }, { rotate: '-10deg' }] },
-    endPostcard: { transform: [{ translateY: 12 }, { rotate: '10deg' }] },
+    centerPostcard: { zIndex: 1, width: '41%', marginHorizontal: '-6.5%' },
+    sidePostcard: { width: '33%' },
+    startPostcard: { transform: [{ translateY: 6 }, { rotate: '-10deg' }] },
+    endPostcard: { transform: [{ translateY: 6 }, { rotate: '10deg' }] },
     postcardPicture: { width: '100%', aspectRatio: 0.87, borderRadius: RADII.panel },
     // The lettering is a part of the illustration, so it has a fixed size.
-    postcardName: { paddingHorizontal: 4, fontSize: 13, lineHeight: 30 },
-    text: { width: '100%', maxWidth: 320, gap: 6 },
+    postcardName: { paddingHorizontal: 4, fontSize: 14, lineHeight: 32 },
+    text: { width: '100%', maxWidth: 300, gap: 6 },
     button: { minWidth: 176, maxWidth: '100%' },
     suggestions: { gap: 8 },
 }));

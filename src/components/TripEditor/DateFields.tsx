@@ -2,7 +2,8 @@ import { memo, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { addDays, countDaysBetween, type LocalDate } from '../../domain/dates';
-import { countTripDays, MAX_TRIP_DAYS, type TripForm } from '../../domain/trip';
+import { getDateRangeError, MAX_TRIP_DAYS, type TripForm } from '../../domain/trip';
+import { formatTripLength } from '../../i18n/tripText';
 import { useFormatter } from '../../store/hooks';
 import { FieldError } from '../Form/FieldError';
 import { FormField } from '../Form/FormField';
@@ -10,7 +11,8 @@ import { PickerField } from '../Form/PickerField';
 import { useStyles } from './style';
 
 export const DateFields = memo(function DateFields({ isNew }: { isNew: boolean }): ReactNode {
-    const { t, formatDate } = useFormatter();
+    const formatter = useFormatter();
+    const { t, formatDate } = formatter;
     const styles = useStyles();
     const { field: start } = useController<TripForm, 'startDate'>({
         name: 'startDate',
@@ -19,12 +21,12 @@ export const DateFields = memo(function DateFields({ isNew }: { isNew: boolean }
     const { field: end, fieldState } = useController<TripForm, 'endDate'>({ name: 'endDate' });
     const [hasPickedEndDate, setHasPickedEndDate] = useState(false);
     const errorCode = fieldState.error?.message;
+    const dates = { startDate: start.value, endDate: end.value };
 
     /** A default end date follows the start. A stored one follows only to stay valid. */
     function changeStartDate(startDate: LocalDate): void {
         const nightCount = countDaysBetween(start.value, end.value);
-        const dayCount = countTripDays({ startDate, endDate: end.value });
-        const isRangeValid = dayCount >= 1 && dayCount <= MAX_TRIP_DAYS;
+        const isRangeValid = getDateRangeError({ ...dates, startDate }) === null;
         start.onChange(startDate);
         if (!hasPickedEndDate && (isNew || !isRangeValid)) {
             end.onChange(addDays(startDate, nightCount));
@@ -46,6 +48,7 @@ export const DateFields = memo(function DateFields({ isNew }: { isNew: boolean }
                 />
                 <DateField
                     label={t('tripEditor.endDate')}
+                    hint={getDateRangeError(dates) ? undefined : formatTripLength(dates, formatter)}
                     value={end.value}
                     isInvalid={fieldState.invalid}
                     onChange={changeEndDate}
@@ -71,16 +74,17 @@ export const DateFields = memo(function DateFields({ isNew }: { isNew: boolean }
 
 interface DateFieldProps {
     label: string;
+    hint?: string;
     value: LocalDate;
     isInvalid?: boolean;
     onChange(date: LocalDate): void;
 }
 
-function DateField(props: DateFieldProps): ReactNode {
+function DateField({ hint, ...props }: DateFieldProps): ReactNode {
     const styles = useStyles();
     const { label, value, isInvalid } = props;
     return (
-        <FormField label={label} isInvalid={isInvalid} style={styles.dateField}>
+        <FormField label={label} hint={hint} isInvalid={isInvalid} style={styles.dateField}>
             <PickerField {...props} mode="date" defaultValue={value} />
         </FormField>
     );

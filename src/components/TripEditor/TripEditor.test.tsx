@@ -16,10 +16,26 @@ async function openStoredTrip() {
 }
 
 async function selectPark(name: string) {
-    await pressButton(/^(Choose a park|Change park)/);
     await enterText('Search by park or state', name);
     await pressButton(name);
 }
+
+test('a new trip starts with the park picker', async () => {
+    await openNewTrip();
+    expect(screen.getByRole('heading', { name: 'Choose a park' })).toBeOnTheScreen();
+});
+
+test('opens one editor after a double tap on New trip', async () => {
+    await renderTripList({ records: {} });
+    const newTripButton = screen.getByRole('button', { name: 'New trip' });
+    await flushUpdates(() => {
+        fireEvent.press(newTripButton);
+        fireEvent.press(newTripButton);
+    });
+    await pressButton('Back');
+    await pressButton('Close');
+    expect(screen.getByText('No trips yet')).toBeOnTheScreen();
+});
 
 test('opens a new trip after saving it', async () => {
     const phone = await openNewTrip();
@@ -45,11 +61,18 @@ test('stores one trip after a double tap on Save', async () => {
 
 test('reports a missing park and an end before the start together', async () => {
     const phone = await openNewTrip();
+    await pressButton('Back');
     await pickValue(phone, /^End date/, '2027-07-14');
     await pickValue(phone, /^Start date/, '2027-07-17');
     await pressButton('Save trip');
     expect(screen.getByText('Choose the park you’re going to.')).toBeOnTheScreen();
     expect(screen.getByText('This trip ends before it starts.')).toBeOnTheScreen();
+});
+
+test('shows the length of the selected dates', async () => {
+    const phone = await openStoredTrip();
+    await pickValue(phone, /^End date/, '2027-07-24');
+    expect(screen.getByText('7 nights')).toBeOnTheScreen();
 });
 
 test('names the last allowed day of a trip that is too long', async () => {
@@ -83,6 +106,7 @@ test('a default title follows a change of park', async () => {
     const phone = await renderTripList({ records: { trips } });
     await pressButton('Yosemite');
     await pressButton('Edit trip');
+    await pressButton(/^Change park/);
     await selectPark('Zion');
     await pressButton('Save trip');
     expect((await phone.readRecords()).trips).toMatchObject([{ parkId: 'zion', title: 'Zion' }]);
@@ -99,6 +123,7 @@ test('keeps the input when the write fails', async () => {
 
 test('asks before discarding a change of park', async () => {
     await openStoredTrip();
+    await pressButton(/^Change park/);
     await selectPark('Zion');
     await pressButton('Close');
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();

@@ -7,7 +7,7 @@ export const useStyles = createStyleHook((theme) => ({
     shrink: { flexShrink: 1 },
     emptyPark: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },
     parkCard: { ...getCardSurface(theme), overflow: 'hidden' },
-    parkPicture: { height: 116 },
+    parkPicture: { width: '100%', aspectRatio: 3.1 },
     parkRow: {
         flexDirection: 'row',
         flexWrap: 'wrap',
@@ -24,7 +24,13 @@ export const useStyles = createStyleHook((theme) => ({
         backgroundColor: theme.colors.positiveSurface,
     },
     dates: { gap: 8 },
-    dateRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 16 },
+    dateRow: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'flex-end',
+        columnGap: 8,
+        rowGap: 16,
+    },
     dateField: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
     contentRow: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 13 },
 }));

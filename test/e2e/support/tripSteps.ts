@@ -13,7 +13,6 @@ interface TripInput {
 export async function createTrip(page: Page, t: TFunction, trip: TripInput) {
     await openTab(page, t('tabs.trips'));
     await getButton(page, t('trips.newTrip')).click();
-    await getButton(page, t('parkPicker.title')).click();
     await selectPark(page, trip.parkName);
     await pickValue(page, t('tripEditor.startDate'), trip.startDate);
     await saveTrip(page, t, trip.endDate);
