@@ -1,4 +1,4 @@
-import { findDropIndex, getRowOffset } from './dragGeometry';
+import { clampDragOffset, findDropIndex, getRowOffset } from './dragGeometry';
 
 const ROW_HEIGHTS = [100, 60, 80, 40];
 
@@ -12,6 +12,14 @@ test('moving a row down shifts the rows that it passes up', () => {
 
 test('moving a row up shifts the rows that it passes down', () => {
     expect(listOffsets(3, 1)).toEqual([0, 40, 40, -140]);
+});
+
+test.each([
+    [-500, -100],
+    [30, 30],
+    [500, 120],
+])('dragging the second row by %i moves it by %i', (dragOffset, expectedOffset) => {
+    expect(clampDragOffset(ROW_HEIGHTS, 1, dragOffset)).toBe(expectedOffset);
 });
 
 test.each([

@@ -25,6 +25,19 @@ export function getRowOffset(rowHeights: number[], index: number, move: RowMove)
     return direction * (rangeHeight - movedHeight);
 }
 
+/** Limits `dragOffset` so that the row at `fromIndex` stays inside the list. */
+export function clampDragOffset(
+    rowHeights: number[],
+    fromIndex: number,
+    dragOffset: number,
+): number {
+    'worklet';
+    const lastIndex = rowHeights.length - 1;
+    const minOffset = getRowOffset(rowHeights, fromIndex, { fromIndex, toIndex: 0 });
+    const maxOffset = getRowOffset(rowHeights, fromIndex, { fromIndex, toIndex: lastIndex });
+    return Math.min(Math.max(dragOffset, minOffset), maxOffset);
+}
+
 /** Returns the index nearest to the row at `fromIndex` after a drag by `dragOffset`. */
 export function findDropIndex(rowHeights: number[], fromIndex: number, dragOffset: number): number {
     'worklet';

@@ -9,7 +9,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useServices } from '../../providers/ServicesProvider';
-import { findDropIndex, getRowOffset, type RowMove } from './dragGeometry';
+import { clampDragOffset, findDropIndex, getRowOffset, type RowMove } from './dragGeometry';
 
 /** Less than the distance at which an enclosing scroll view starts to scroll. */
 const ACTIVATION_DISTANCE = 3;
@@ -44,7 +44,7 @@ export function useRowDrag({ index, rowHeights, activeMove, onDrop }: RowDragOpt
                 return;
             }
             const toIndex = findDropIndex(rowHeights, index, translationY);
-            dragOffset.set(translationY);
+            dragOffset.set(clampDragOffset(rowHeights, index, translationY));
             if (toIndex !== move?.toIndex) {
                 activeMove.set({ fromIndex: index, toIndex });
                 scheduleOnRN(playHaptic);
