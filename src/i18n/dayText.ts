@@ -1,4 +1,4 @@
-import { addDays, type LocalDate } from '../domain/dates';
+import { addDays, type LocalDate, type LocalTime } from '../domain/dates';
 import type { DayEntry } from '../domain/dayEntries';
 import type { Daylight } from '../domain/daylight';
 import { estimateHikeDurationMin, MAX_DAY_HIKE_DURATION_MIN } from '../domain/hikeDuration';
@@ -9,6 +9,9 @@ import { createZonedTime } from '../domain/zonedTime';
 import { capitalizeFirstLetter } from './capitalization';
 import type { Formatter } from './formatter';
 
+/** Captures the word that contains a colon. `\d` would not match Arabic-Indic digits. */
+const CLOCK_DIGITS_PATTERN = /\s*(\S+:\S+)\s*/;
+
 /** "Sunday, July 18". */
 export function formatDayTitle(date: LocalDate, { formatDate }: Formatter): string {
     return capitalizeFirstLetter(formatDate(date, 'weekdayDayMonthLong'));
@@ -18,6 +21,11 @@ export function formatDayTitle(date: LocalDate, { formatDate }: Formatter): stri
 export function formatParkTimeZone({ date, timeZone }: Daylight, { t }: Formatter): string {
     const zone = getZoneAbbreviation(createZonedTime(date, '12:00', timeZone));
     return t('days.parkTime', { zone });
+}
+
+/** Separates the digits from the day period: ["6:30", "AM"], ["오전", "6:30"] or ["06:30"]. */
+export function formatTimeLines(time: LocalTime, { formatTime }: Formatter): string[] {
+    return formatTime(time).split(CLOCK_DIGITS_PATTERN).filter(Boolean);
 }
 
 /** "14 h 27 min", "2 h" or "45 min". */

@@ -21,15 +21,6 @@ defineScreenshots('days: plan', { scenario: 'sample' }, async (page, capture) =>
     await scrollContent(page, END_DISTANCE);
     await capture('days-plan-end');
 
-    const handle = getButton(page, t('reorder.handle', { name: 'Mist Trail to Nevada Fall' }));
-    await handle.hover();
-    const { x, y } = (await handle.boundingBox())!;
-    await page.mouse.down();
-    await page.mouse.move(x + 24, y + 100, { steps: 8 });
-    await capture('days-drag');
-    await page.mouse.up();
-    await capture('days-drop');
-
     await getButton(page, t('days.addOuting')).click();
     await capture('days-picker-hikes');
     await page.getByRole('radio', { name: t('parkDetail.tabs.drives') }).click();
@@ -48,6 +39,34 @@ defineScreenshots('days: plan', { scenario: 'sample' }, async (page, capture) =>
     await pickValue(page, t('planEditor.startTime'), '12:30');
     await getButton(page, t('planEditor.save')).click();
     await capture('days-editor-note-error');
+});
+
+defineScreenshots('days: full day', { now: '2027-03-12T18:00Z' }, async (page, capture) => {
+    const trip = buildTrip();
+    const planItems = [
+        { name: 'Sunrise at Tunnel View', startTime: '05:45' },
+        { kind: 'hike', catalogId: 'yose-mirror-lake', name: 'Mirror Lake' } as const,
+        { name: 'Rent bikes', startTime: '10:00' },
+        { name: 'Picnic', startTime: '12:30' },
+        { kind: 'drive', catalogId: 'yose-wawona-road', name: 'Wawona Road' } as const,
+        { kind: 'hike', catalogId: 'yose-taft-point', name: 'Taft Point' } as const,
+        { name: 'Dinner', startTime: '19:00' },
+        { name: 'Stargazing', startTime: '22:00' },
+    ].map((fields, sortIndex) => buildPlanItem(trip, { ...fields, sortIndex }));
+    await importRecords(page, { trips: [trip], planItems });
+    await openTripTab(page, trip.title, 'days');
+    await getButton(page, /Stargazing/).evaluate((row) => row.scrollIntoView({ block: 'end' }));
+    await scrollContent(page, 40);
+    await capture('days-full');
+
+    const handle = getButton(page, t('reorder.handle', { name: 'Wawona Road' }));
+    await handle.hover();
+    const { x, y } = (await handle.boundingBox())!;
+    await page.mouse.down();
+    await page.mouse.move(x + 24, y + 100, { steps: 8 });
+    await capture('days-drag');
+    await page.mouse.up();
+    await capture('days-drop');
 });
 
 defineScreenshots('days: daylight', { now: '2027-06-20T23:00:00Z' }, async (page, capture) => {

@@ -1,27 +1,23 @@
 import { memo, type ReactNode } from 'react';
 import type { Daylight } from '../../domain/daylight';
-import type { Park } from '../../domain/park';
 import { Card } from '../Card/Card';
-import { DayConditions } from './DayConditions';
 import { SkyPicture } from './SkyPicture';
-import { useStyles } from './style';
+import { styles } from './style';
 import { SunTimes } from './SunTimes';
 
 interface DaylightCardProps {
-    park: Park;
+    parkId: string;
     daylight: Daylight;
 }
 
 export const DaylightCard = memo(function DaylightCard({
-    park,
+    parkId,
     daylight,
 }: DaylightCardProps): ReactNode {
-    const styles = useStyles();
     return (
         <Card style={styles.card}>
-            <SkyPicture parkId={park.id} daylight={daylight} />
+            <SkyPicture parkId={parkId} daylight={daylight} />
             <SunTimes daylight={daylight} />
-            <DayConditions park={park} date={daylight.date} />
         </Card>
     );
 });

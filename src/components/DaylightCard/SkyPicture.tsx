@@ -5,7 +5,7 @@ import type { Daylight } from '../../domain/daylight';
 import { POLAR_NIGHT_PALETTE, SKY_PALETTES } from '../../theme/daylightColors';
 import { useAppTheme } from '../../theme/theme';
 import { getLandscape, SCENE_HEIGHT, SCENE_WIDTH } from './landscapes';
-import { useStyles } from './style';
+import { styles } from './style';
 import { SunPath } from './SunPath';
 
 const LAND_LAYERS = ['ridge', 'ridgeShade', 'ground', 'foreground'] as const;
@@ -23,7 +23,6 @@ interface SkyPictureProps {
 
 export function SkyPicture({ parkId, daylight }: SkyPictureProps): ReactNode {
     const { dark } = useAppTheme();
-    const styles = useStyles();
     const gradientId = useId();
     const landscape = getLandscape(parkId);
     const isPolarNight = daylight.kind === 'polar_night';

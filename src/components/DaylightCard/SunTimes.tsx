@@ -6,12 +6,11 @@ import { formatDuration } from '../../i18n/dayText';
 import { useFormatter } from '../../store/hooks';
 import { useIsStackedLayout } from '../Screen/useIsStackedLayout';
 import { Text, type TextProps } from '../Text/Text';
-import { useStyles } from './style';
+import { styles } from './style';
 
 export function SunTimes({ daylight }: { daylight: Daylight }): ReactNode {
     const formatter = useFormatter();
     const { t, formatTime } = formatter;
-    const styles = useStyles();
     const isStacked = useIsStackedLayout();
     const { kind, date, timeZone, sunriseMs, sunsetMs, durationMin } = daylight;
 
@@ -60,7 +59,6 @@ interface FigureProps extends Pick<TextProps, 'preset' | 'align'> {
 }
 
 function Figure({ label, value, note, preset, align }: FigureProps): ReactNode {
-    const styles = useStyles();
     const isStacked = useIsStackedLayout();
     const textAlign = isStacked ? undefined : align;
     return (

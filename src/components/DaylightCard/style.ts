@@ -1,8 +1,8 @@
-import { createStyleHook } from '../../theme/createStyleHook';
+import { StyleSheet } from 'react-native';
 import { RADII } from '../../theme/layout';
 import { SCENE_HEIGHT, SCENE_WIDTH } from './landscapes';
 
-export const useStyles = createStyleHook(({ colors }) => ({
+export const styles = StyleSheet.create({
     card: { padding: 0 },
     picture: {
         overflow: 'hidden',
@@ -24,13 +24,4 @@ export const useStyles = createStyleHook(({ colors }) => ({
     },
     figureRowNote: { width: '100%' },
     figureValue: { justifyContent: 'center', minHeight: 26 },
-    conditions: {
-        gap: 8,
-        marginHorizontal: 16,
-        paddingVertical: 12,
-        borderTopWidth: 1,
-        borderColor: colors.divider,
-    },
-    conditionRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-    conditionText: { flex: 1 },
-}));
+});

@@ -11,14 +11,15 @@ import { useSave } from '../../providers/useSave';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectDayEntries } from '../../store/planItems.selectors';
 import { savePlanItem } from '../../store/planItems.thunks';
+import { DayConditions } from '../DayConditions/DayConditions';
 import { DaylightCard } from '../DaylightCard/DaylightCard';
 import { useIsStackedLayout } from '../Screen/useIsStackedLayout';
 import { SectionHeader } from '../SectionHeader/SectionHeader';
 import { SortableList } from '../SortableList/SortableList';
+import { AddItemButtons } from './AddItemButtons';
 import { EmptyDay } from './EmptyDay';
 import { EntryRow } from './EntryRow';
 import { useStyles } from './style';
-import { useTimeColumnWidth } from './useTimeColumnWidth';
 
 interface DayPlanProps {
     trip: Trip;
@@ -30,7 +31,6 @@ export function DayPlan({ trip, dayIndex }: DayPlanProps): ReactNode {
     const styles = useStyles();
     const save = useSave();
     const isStacked = useIsStackedLayout();
-    const timeColumnWidth = useTimeColumnWidth();
     const entries = useAppSelector((state) => selectDayEntries(state, trip, dayIndex));
     const park = getPark(trip.parkId);
     const daylight = useMemo(
@@ -52,7 +52,7 @@ export function DayPlan({ trip, dayIndex }: DayPlanProps): ReactNode {
                 title={formatDayTitle(daylight.date, formatter)}
                 caption={formatParkTimeZone(daylight, formatter)}
             />
-            <DaylightCard park={park} daylight={daylight} />
+            <DaylightCard parkId={park.id} daylight={daylight} />
             <View style={styles.entries}>
                 {entries.length === 0 && <EmptyDay />}
                 <SortableList
@@ -64,12 +64,13 @@ export function DayPlan({ trip, dayIndex }: DayPlanProps): ReactNode {
                             entry={entry}
                             warning={warnings.get(entry.id)}
                             hasTimeColumn={hasTimeColumn}
-                            timeColumnWidth={timeColumnWidth}
                         />
                     )}
                     onMove={moveEntry}
                 />
             </View>
+            <AddItemButtons trip={trip} dayIndex={dayIndex} />
+            <DayConditions park={park} date={daylight.date} />
         </>
     );
 }

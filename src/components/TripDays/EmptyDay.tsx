@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard } from '../Card/ListCard';
+import { View } from 'react-native';
 import { ListRow } from '../ListRow/ListRow';
 import { useStyles } from './style';
 
@@ -8,12 +8,13 @@ export function EmptyDay(): ReactNode {
     const { t } = useTranslation();
     const styles = useStyles();
     return (
-        <ListCard style={styles.emptyDay}>
+        <View style={styles.emptyDay}>
             <ListRow
                 icon="sign-direction"
+                iconTone="surface"
                 title={t('days.emptyTitle')}
                 subtitle={t('days.emptyMessage')}
             />
-        </ListCard>
+        </View>
     );
 }

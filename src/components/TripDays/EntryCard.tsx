@@ -50,7 +50,7 @@ export function EntryCard({
                         {children}
                     </View>
                 </Touchable>
-                {trailing}
+                <View style={styles.cardTrailing}>{trailing}</View>
             </View>
             {footer}
         </View>

@@ -10,6 +10,7 @@ import { Text } from '../Text/Text';
 import { PlanItemCard } from './PlanItemCard';
 import { ReservationCard } from './ReservationCard';
 import { useStyles } from './style';
+import { TimeColumn } from './TimeColumn';
 
 interface EntryRowProps {
     parkId: string;
@@ -17,7 +18,6 @@ interface EntryRowProps {
     warning: DaylightWarning | undefined;
     /** Without the column, the time is inside the card. */
     hasTimeColumn: boolean;
-    timeColumnWidth: number;
 }
 
 export const EntryRow = memo(function EntryRow({
@@ -25,22 +25,13 @@ export const EntryRow = memo(function EntryRow({
     entry,
     warning,
     hasTimeColumn,
-    timeColumnWidth,
 }: EntryRowProps): ReactNode {
     const formatter = useFormatter();
     const styles = useStyles();
     const cardTime = hasTimeColumn ? null : entry.time;
     return (
         <View style={styles.entryRow}>
-            {hasTimeColumn && (
-                <View style={[styles.timeColumn, { width: timeColumnWidth }]}>
-                    {entry.time && (
-                        <Text preset="label" color="textSecondary" align="end">
-                            {formatter.formatTime(entry.time)}
-                        </Text>
-                    )}
-                </View>
-            )}
+            {hasTimeColumn && <TimeColumn time={entry.time} />}
             {entry.kind === 'reservation' ? (
                 <ReservationCard reservation={entry.record} time={cardTime} />
             ) : (

@@ -27,7 +27,7 @@ export function ReservationCard({ reservation, time }: ReservationCardProps): Re
     return (
         <EntryCard
             icon={RESERVATION_TYPE_ICONS[type]}
-            tone="brand"
+            tone="brandAccent"
             time={time}
             accessibilityHint={t('reservationTicket.editHint')}
             onPress={() => navigation.navigate('ReservationEditor', { tripId, reservationId })}
@@ -38,8 +38,10 @@ export function ReservationCard({ reservation, time }: ReservationCardProps): Re
                     {code ? t('days.booked') : t(`reservationTypes.${type}`)}
                 </Text>
                 {code !== '' && (
-                    <DirectionView direction="ltr" style={styles.code}>
-                        <Text preset="code">{code}</Text>
+                    <DirectionView direction="ltr" style={styles.shrink}>
+                        <Text preset="label" style={styles.code}>
+                            {code}
+                        </Text>
                     </DirectionView>
                 )}
                 {isPendingBooking(reservation) && (

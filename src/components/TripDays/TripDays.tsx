@@ -5,7 +5,6 @@ import { countTripDays, type Trip } from '../../domain/trip';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/locale.selectors';
 import { DayPicker } from '../DayPicker/DayPicker';
-import { AddItemButtons } from './AddItemButtons';
 import { DayPlan } from './DayPlan';
 import { useStyles } from './style';
 import { UnscheduledItems } from './UnscheduledItems';
@@ -27,7 +26,6 @@ export const TripDays = memo(function TripDays({ trip }: { trip: Trip }): ReactN
                 </View>
             )}
             <DayPlan trip={trip} dayIndex={dayIndex} />
-            <AddItemButtons trip={trip} dayIndex={dayIndex} />
             <UnscheduledItems trip={trip} selectedDayIndex={dayIndex} />
         </>
     );

@@ -1,15 +1,16 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { getMonth, type LocalDate } from '../../domain/dates';
 import { getMonthProfile } from '../../domain/monthProfile';
 import { getMoon } from '../../domain/moon';
 import type { Park } from '../../domain/park';
 import { useFormatter, useIsLargeText } from '../../store/hooks';
+import { ListCard } from '../Card/ListCard';
 import { IconTile } from '../Icon/IconTile';
 import { useIsStackedLayout } from '../Screen/useIsStackedLayout';
 import { Text } from '../Text/Text';
 import { MoonTile } from './MoonTile';
-import { useStyles } from './style';
+import { styles } from './style';
 
 interface DayConditionsProps {
     park: Park;
@@ -17,15 +18,17 @@ interface DayConditionsProps {
 }
 
 /** The moon and the typical temperatures. */
-export function DayConditions({ park, date }: DayConditionsProps): ReactNode {
+export const DayConditions = memo(function DayConditions({
+    park,
+    date,
+}: DayConditionsProps): ReactNode {
     const { t, formatElevation, formatPercent, formatTemperature, formatTime } = useFormatter();
-    const styles = useStyles();
     const { phase, illuminatedFraction, isWaxing, events } = getMoon(park, date);
     const { highF, lowF } = getMonthProfile(park, getMonth(date));
     const isNorthernHemisphere = park.lat > 0;
 
     return (
-        <View style={styles.conditions}>
+        <ListCard style={styles.card}>
             <ConditionRow
                 tile={
                     <MoonTile
@@ -54,9 +57,9 @@ export function DayConditions({ park, date }: DayConditionsProps): ReactNode {
                     }),
                 ]}
             />
-        </View>
+        </ListCard>
     );
-}
+});
 
 interface ConditionRowProps {
     tile: ReactNode;
@@ -66,7 +69,6 @@ interface ConditionRowProps {
 
 function ConditionRow({ tile, titleFacts, captionFacts }: ConditionRowProps): ReactNode {
     const { joinFacts } = useFormatter();
-    const styles = useStyles();
     const isLargeText = useIsLargeText();
     const isStacked = useIsStackedLayout();
     const title = isLargeText ? titleFacts.join('\n') : joinFacts(...titleFacts);
