@@ -5,8 +5,8 @@ import { useAppNavigation } from '../../navigation/routes';
 import { Button } from '../Button/Button';
 import { ListCard } from '../Card/ListCard';
 import { ListRow } from '../ListRow/ListRow';
+import { OutingHeader } from '../PlanItemSummary/OutingHeader';
 import { Sheet } from '../Sheet/Sheet';
-import { OutingHeader } from './OutingHeader';
 
 interface NoTripSheetProps {
     parkId: string;

@@ -17,9 +17,9 @@ import { Button } from '../Button/Button';
 import { ListCard } from '../Card/ListCard';
 import { DayPicker } from '../DayPicker/DayPicker';
 import { FormField } from '../Form/FormField';
+import { OutingHeader } from '../PlanItemSummary/OutingHeader';
 import { RadioRow } from '../RadioRow/RadioRow';
 import { Sheet } from '../Sheet/Sheet';
-import { OutingHeader } from './OutingHeader';
 
 interface TripDaySheetProps {
     outing: OutingReference & { catalogId: string };

@@ -1,28 +1,25 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import type { DayEntry } from '../../domain/dayEntries';
-import type { PlanItem } from '../../domain/planItem';
-import { formatItemName } from '../../i18n/dayText';
-import { useFormatter } from '../../store/hooks';
 import { Button } from '../Button/Button';
 import { ButtonRow } from '../Button/ButtonRow';
 import { Card } from '../Card/Card';
 import { FormField } from '../Form/FormField';
-import { Text } from '../Text/Text';
+import { OrderRow } from './OrderRow';
 import { useStyles } from './style';
 
 interface OrderFieldProps {
-    /** The entries of the day, including that of `item`. */
+    /** The entries of the day, including that of `itemId`. */
     entries: DayEntry[];
-    item: PlanItem;
+    itemId: string;
     onChange(entryIndex: number): void;
 }
 
-export function OrderField({ entries, item, onChange }: OrderFieldProps): ReactNode {
-    const formatter = useFormatter();
-    const { t, formatTime, joinFacts } = formatter;
+export function OrderField({ entries, itemId, onChange }: OrderFieldProps): ReactNode {
+    const { t } = useTranslation();
     const styles = useStyles();
-    const itemIndex = entries.findIndex(({ id }) => id === item.id);
+    const itemIndex = entries.findIndex(({ id }) => id === itemId);
 
     function formatPosition(index: number): string {
         return t('reorder.position', { position: index + 1, total: entries.length });
@@ -37,24 +34,9 @@ export function OrderField({ entries, item, onChange }: OrderFieldProps): ReactN
         <FormField label={t('planEditor.order')} hint={formatPosition(itemIndex)}>
             <Card style={styles.orderCard}>
                 <View>
-                    {entries.map(({ id, time, record }) => {
-                        const isEdited = id === item.id;
-                        const name =
-                            isEdited && item.kind === 'note'
-                                ? t('planEditor.thisNote')
-                                : formatItemName(record, formatter);
-                        return (
-                            <View key={id} style={[styles.orderRow, isEdited && styles.editedRow]}>
-                                <Text
-                                    preset={isEdited ? 'label' : 'caption'}
-                                    color={isEdited ? 'positiveText' : 'textSecondary'}
-                                    numberOfLines={2}
-                                >
-                                    {joinFacts(time && formatTime(time), name)}
-                                </Text>
-                            </View>
-                        );
-                    })}
+                    {entries.map((entry) => (
+                        <OrderRow key={entry.id} entry={entry} isEdited={entry.id === itemId} />
+                    ))}
                 </View>
                 <ButtonRow>
                     <Button

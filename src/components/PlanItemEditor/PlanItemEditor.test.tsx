@@ -51,6 +51,26 @@ test('moves an item to another day', async () => {
     expect(screen.getByRole('button', { name: 'Sentinel Dome' })).toBeOnTheScreen();
 });
 
+test('a toast names the day that an item moved to', async () => {
+    await renderEditor('Sentinel Dome');
+    await pressControl('radio', 'Sunday, July 18');
+    await pressButton('Save');
+    expect(screen.getByText('Planned: Sun, Jul 18')).toBeOnTheScreen();
+});
+
+test('saving an item on the same day shows no toast', async () => {
+    await renderEditor('Sentinel Dome');
+    await pressButton('Save');
+    expect(screen.queryByText(/^Planned: /)).toBeNull();
+});
+
+test('Clear time removes the start time', async () => {
+    const phone = await renderEditor('Picnic');
+    await pickValue(phone, /^Start time/, '12:30');
+    await pressButton('Clear time');
+    expect(screen.getByRole('button', { name: 'Start time, Any time' })).toBeOnTheScreen();
+});
+
 test('moves an item down', async () => {
     await renderEditor('Sentinel Dome');
     await pressButton('Move down');

@@ -1,9 +1,8 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { toInstant } from '../../domain/dates';
+import { addDays, toInstant } from '../../domain/dates';
 import type { PlanItem } from '../../domain/planItem';
 import {
     createPlanItem,
@@ -12,9 +11,10 @@ import {
     type PlanItemForm,
 } from '../../domain/planItemDraft';
 import { MAX_NOTES_LENGTH, type Trip } from '../../domain/trip';
-import type { ScreenProps, StackRoutes } from '../../navigation/routes';
+import { useAppNavigation, type ScreenProps, type StackRoutes } from '../../navigation/routes';
 import { useServices } from '../../providers/ServicesProvider';
-import { useAppSelector } from '../../store/hooks';
+import { useShowToast } from '../../providers/ToastProvider';
+import { useAppSelector, useFormatter } from '../../store/hooks';
 import { savePlanItem } from '../../store/planItems.thunks';
 import { Card } from '../Card/Card';
 import { DeletedTripScreen } from '../DeletedTripScreen/DeletedTripScreen';
@@ -22,9 +22,11 @@ import { EditorScreen } from '../EditorScreen/EditorScreen';
 import { useEditor } from '../EditorScreen/useEditor';
 import { useErrorScroll } from '../EditorScreen/useErrorScroll';
 import { ControlledTextField } from '../Form/ControlledTextField';
-import { PlanItemSummary } from '../PlanItemSummary/PlanItemSummary';
+import { OutingDescription } from '../PlanItemSummary/OutingDescription';
+import { OutingHeader } from '../PlanItemSummary/OutingHeader';
 import { RemoveItemButton } from './RemoveItemButton';
 import { ScheduleFields } from './ScheduleFields';
+import { useStyles } from './style';
 
 type EditorParams = StackRoutes['PlanItemEditor'];
 
@@ -36,7 +38,10 @@ export function PlanItemEditor({ route: { params } }: ScreenProps<'PlanItemEdito
 }
 
 function ItemForm({ trip, params }: { trip: Trip; params: EditorParams }): ReactNode {
-    const { t } = useTranslation();
+    const { t, formatDate } = useFormatter();
+    const styles = useStyles();
+    const navigation = useAppNavigation();
+    const showToast = useShowToast();
     const item = useInitialItem(params);
     const { kind, name, dayIndex, startTime } = item;
     const isNew = item.id !== params.itemId;
@@ -48,7 +53,21 @@ function ItemForm({ trip, params }: { trip: Trip; params: EditorParams }): React
     const { scrollRef, trackField, scrollToFirstError } = useErrorScroll<keyof PlanItemForm>();
 
     function saveItem({ entryIndex, ...fields }: PlanItemForm): Promise<void> {
-        return editor.saveAndExit(savePlanItem({ ...item, ...fields }, entryIndex));
+        const write = savePlanItem({ ...item, ...fields }, entryIndex);
+        return editor.saveAndExit(write, () => closeEditor(fields.dayIndex));
+    }
+
+    // The Days tab keeps its selected day, so it does not show an item that is saved to another.
+    function closeEditor(savedDayIndex: number): void {
+        navigation.goBack();
+        if (savedDayIndex !== dayIndex) {
+            const date = formatDate(addDays(trip.startDate, savedDayIndex), 'weekdayDayMonth');
+            showToast({
+                kind: 'success',
+                title: t('planPicker.planned', { dates: date }),
+                detail: kind === 'note' ? undefined : name,
+            });
+        }
     }
 
     return (
@@ -73,8 +92,9 @@ function ItemForm({ trip, params }: { trip: Trip; params: EditorParams }): React
                         />
                     </View>
                 ) : (
-                    <Card>
-                        <PlanItemSummary parkId={trip.parkId} item={item} isDescriptionVisible />
+                    <Card style={styles.outingCard}>
+                        <OutingHeader parkId={trip.parkId} outing={item} />
+                        <OutingDescription parkId={trip.parkId} outing={item} />
                     </Card>
                 )}
                 <ScheduleFields trip={trip} item={item} />

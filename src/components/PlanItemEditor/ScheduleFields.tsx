@@ -78,7 +78,7 @@ export function ScheduleFields({ trip, item }: ScheduleFieldsProps): ReactNode {
             {entries.length > 1 && (
                 <OrderField
                     entries={entries}
-                    item={item}
+                    itemId={item.id}
                     onChange={(index) => setValue('entryIndex', index, AS_USER_EDIT)}
                 />
             )}

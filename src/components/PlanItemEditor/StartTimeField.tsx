@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { LocalTime } from '../../domain/dates';
-import { IconButton } from '../Button/IconButton';
 import { PickerField } from '../Form/PickerField';
+import { Icon } from '../Icon/Icon';
+import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './style';
 
 const DEFAULT_START_TIME = '09:00';
@@ -17,23 +18,23 @@ export function StartTimeField({ value, onChange }: StartTimeFieldProps): ReactN
     const { t } = useTranslation();
     const styles = useStyles();
     return (
-        <View style={styles.timeRow}>
-            <View style={styles.fill}>
-                <PickerField
-                    mode="time"
-                    label={t('planEditor.startTime')}
-                    placeholder={t('planEditor.anyTime')}
-                    value={value}
-                    defaultValue={DEFAULT_START_TIME}
-                    onChange={onChange}
-                />
-            </View>
+        <View>
+            <PickerField
+                mode="time"
+                label={t('planEditor.startTime')}
+                placeholder={t('planEditor.anyTime')}
+                value={value}
+                defaultValue={DEFAULT_START_TIME}
+                onChange={onChange}
+            />
             {value && (
-                <IconButton
-                    icon="close"
-                    label={t('planEditor.clearTime')}
+                <Touchable
+                    aria-label={t('planEditor.clearTime')}
                     onPress={() => onChange(null)}
-                />
+                    style={styles.clearButton}
+                >
+                    <Icon name="close-circle" color="textSecondary" />
+                </Touchable>
             )}
         </View>
     );

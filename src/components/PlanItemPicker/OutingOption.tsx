@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import type { OutingReference } from '../../domain/outings';
 import { Icon } from '../Icon/Icon';
 import { Pill } from '../Pill/Pill';
-import { PlanItemSummary } from '../PlanItemSummary/PlanItemSummary';
+import { OutingDescription } from '../PlanItemSummary/OutingDescription';
+import { OutingHeader } from '../PlanItemSummary/OutingHeader';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './style';
 
@@ -23,19 +24,22 @@ export function OutingOption({
     const styles = useStyles();
     return (
         <Touchable onPress={() => onSelect(outing)} style={styles.option}>
-            <View style={styles.optionText}>
-                <PlanItemSummary parkId={parkId} item={outing} isDescriptionVisible />
-                {plannedDatesText && (
-                    <Pill
-                        tone="positive"
-                        icon="check"
-                        label={plannedDatesText}
-                        style={styles.pill}
-                    />
-                )}
-            </View>
-            <View style={styles.addIcon}>
-                <Icon name="plus" color="positiveText" />
+            <OutingHeader parkId={parkId} outing={outing} />
+            <View style={styles.optionBody}>
+                <View style={styles.optionText}>
+                    <OutingDescription parkId={parkId} outing={outing} />
+                    {plannedDatesText && (
+                        <Pill
+                            tone="positive"
+                            icon="check"
+                            label={plannedDatesText}
+                            style={styles.pill}
+                        />
+                    )}
+                </View>
+                <View style={styles.addIcon}>
+                    <Icon name="plus" color="onAction" />
+                </View>
             </View>
         </Touchable>
     );

@@ -10,7 +10,6 @@ import { useServices } from '../../providers/ServicesProvider';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectEntriesByDay } from '../../store/planItems.selectors';
 import { savePlanItem } from '../../store/planItems.thunks';
-import { ListCard } from '../Card/ListCard';
 import { DeletedTripScreen } from '../DeletedTripScreen/DeletedTripScreen';
 import { useEditor } from '../EditorScreen/useEditor';
 import { OptionToggle } from '../OptionToggle/OptionToggle';
@@ -62,7 +61,7 @@ function OutingList({ trip, dayIndex }: { trip: Trip; dayIndex: number }): React
                         onChange={setKind}
                     />
                 )}
-                <ListCard>
+                <View style={styles.options}>
                     {(kind === 'hike' ? hikes : drives).map(({ id, name }) => (
                         <OutingOption
                             key={id}
@@ -72,7 +71,7 @@ function OutingList({ trip, dayIndex }: { trip: Trip; dayIndex: number }): React
                             onSelect={addOuting}
                         />
                     ))}
-                </ListCard>
+                </View>
             </View>
         </StackScreen>
     );

@@ -1,10 +1,13 @@
 import { createStyleHook } from '../../theme/createStyleHook';
 import { CARD_GAP, RADII } from '../../theme/layout';
+import { getCardSurface } from '../Card/style';
 
-export const useStyles = createStyleHook(({ colors }) => ({
+export const useStyles = createStyleHook((theme) => ({
     content: { gap: CARD_GAP },
-    option: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },
-    optionText: { flex: 1, gap: 6 },
+    options: { gap: 8 },
+    option: { ...getCardSurface(theme), gap: 8, padding: 14 },
+    optionBody: { flexDirection: 'row', alignItems: 'flex-end', gap: 12 },
+    optionText: { flex: 1, gap: 8 },
     pill: { alignSelf: 'flex-start' },
-    addIcon: { padding: 6, borderRadius: RADII.full, backgroundColor: colors.positiveSurface },
+    addIcon: { padding: 6, borderRadius: RADII.full, backgroundColor: theme.colors.actionFill },
 }));

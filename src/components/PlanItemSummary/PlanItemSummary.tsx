@@ -16,16 +16,10 @@ const MAX_NOTE_LINE_COUNT = 6;
 interface PlanItemSummaryProps {
     parkId: string;
     item: OutingReference;
-    /** Adds the catalog's description of the hike or drive. */
-    isDescriptionVisible?: boolean;
 }
 
 /** The text of a note, or the name and facts of a hike or drive. */
-export function PlanItemSummary({
-    parkId,
-    item,
-    isDescriptionVisible,
-}: PlanItemSummaryProps): ReactNode {
+export function PlanItemSummary({ parkId, item }: PlanItemSummaryProps): ReactNode {
     const formatter = useFormatter();
     const park = useLocalizedPark(parkId);
     const name = formatItemName(item, formatter);
@@ -35,21 +29,15 @@ export function PlanItemSummary({
 
     const hike = findHike(park, item);
     const drive = findDrive(park, item);
-    const outing = hike ?? drive;
     return (
         <View style={styles.summary}>
             <Text preset="headline">{name}</Text>
             {hike && <HikeFacts hike={hike} />}
             {drive && <DriveFacts drive={drive} />}
-            {!outing && (
+            {!hike && !drive && (
                 <Text preset="caption" color="textSecondary">
                     {formatter.t('days.notInGuide')}
                 </Text>
-            )}
-            {outing && isDescriptionVisible && (
-                <Prose preset="caption" color="textSecondary" style={styles.description}>
-                    {outing.summary}
-                </Prose>
             )}
         </View>
     );

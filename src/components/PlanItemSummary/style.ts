@@ -10,5 +10,6 @@ export const styles = StyleSheet.create({
         rowGap: 2,
     },
     fact: { flexShrink: 1 },
-    description: { marginTop: 3 },
+    header: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
+    headerText: { flex: 1 },
 });
