@@ -4,7 +4,7 @@ import { defineScreenshots, t } from './capture';
 import { importRecords, openTripTab } from './tripImport';
 
 const NOW = { now: '2027-03-12T18:00:00Z' };
-const ESSENTIALS = { category: t('packing.categories.essentials') };
+const END_DISTANCE = 10_000;
 
 defineScreenshots('packing: list', { scenario: 'sample' }, async (page, capture) => {
     await openTripTab(page, 'Summer in Yosemite', 'packing');
@@ -14,7 +14,7 @@ defineScreenshots('packing: list', { scenario: 'sample' }, async (page, capture)
     await page.getByRole('checkbox', { checked: true }).nth(2).waitFor();
     await capture('packing-list');
 
-    await getButton(page, t('packing.addToCategory', ESSENTIALS)).click();
+    await getButton(page, t('packingEditor.newTitle')).click();
     await getButton(page, t('packingEditor.save')).click();
     await capture('packing-editor-error');
     await page.getByRole('textbox', { name: t('packingEditor.name') }).fill('Camera');
@@ -22,11 +22,11 @@ defineScreenshots('packing: list', { scenario: 'sample' }, async (page, capture)
     await capture('packing-editor-added');
     await getButton(page, t('common.close')).click();
 
-    await getButton(page, t('packing.editCategory', ESSENTIALS)).click();
+    await getButton(page, t('packing.editList')).click();
     await getButton(page, t('packing.removeItem', { name: t('packing.gear.sunscreen') })).click();
     await capture('packing-removed');
     await getButton(page, t('common.dismiss')).click();
-    await scrollContent(page, 10_000);
+    await scrollContent(page, END_DISTANCE);
     await capture('packing-list-end');
 });
 
@@ -46,7 +46,7 @@ defineScreenshots('packing: winter camping', NOW, async (page, capture) => {
     });
     await openTripTab(page, trip.title, 'packing');
     await capture('packing-winter');
-    await scrollContent(page, 10_000);
+    await scrollContent(page, END_DISTANCE);
     await capture('packing-winter-end');
 });
 
@@ -61,9 +61,7 @@ defineScreenshots('packing: complete and empty', NOW, async (page, capture) => {
     await page.getByText(t('packing.complete')).waitFor();
     await capture('packing-complete');
 
-    for (const category of [ESSENTIALS.category, t('packing.categories.clothing')]) {
-        await getButton(page, t('packing.editCategory', { category })).dispatchEvent('click');
-    }
+    await getButton(page, t('packing.editList')).dispatchEvent('click');
     for (const checkbox of checkboxes.reverse()) {
         await checkbox.locator('..').getByRole('button').dispatchEvent('click');
     }

@@ -39,6 +39,7 @@ export const ChecklistRow = memo(function ChecklistRow({
     }
 
     const { isPacked, reason } = entry;
+    const reasonText = reason && !isPacked && !isEditing ? formatReason(reason, formatter) : null;
     return (
         <View style={styles.row}>
             <Touchable
@@ -55,11 +56,11 @@ export const ChecklistRow = memo(function ChecklistRow({
                     <Text
                         preset="input"
                         color={isPacked ? 'textSecondary' : 'textPrimary'}
-                        style={styles.name}
+                        style={[styles.name, !isPacked && styles.unpackedName]}
                     >
                         {formatEntryName(entry, formatter)}
                     </Text>
-                    {reason && !isEditing && <Pill label={formatReason(reason, formatter)} />}
+                    {reasonText ? <Pill label={reasonText} /> : null}
                 </View>
             </Touchable>
             {isEditing && <EntryActions trip={trip} entry={entry} />}

@@ -22,6 +22,7 @@ export function EmptyPackingList({ tripId }: { tripId: string }): ReactNode {
                 onPress={() =>
                     navigation.navigate('PackingItemEditor', { tripId, category: 'essentials' })
                 }
+                style={styles.emptyStateButton}
             />
         </EmptyState>
     );

@@ -1,14 +1,13 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getPark } from '../../catalog/parks';
 import type { Trip } from '../../domain/trip';
-import { getTripClimate } from '../../domain/tripClimate';
-import { useAppSelector, useFormatter } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { selectPackingEntries } from '../../store/packing.selectors';
 import { Card } from '../Card/Card';
-import { Pill } from '../Pill/Pill';
+import { Icon } from '../Icon/Icon';
 import { Text } from '../Text/Text';
+import { ClimatePill } from './ClimatePill';
 import { useStyles } from './style';
 
 /** With more entries than this, the segments join into one bar. */
@@ -25,16 +24,19 @@ export function PackingProgress({ trip }: { trip: Trip }): ReactNode {
     return (
         <Card style={styles.progressCard}>
             <View style={styles.wrappingRow}>
-                <Text
-                    role="heading"
-                    preset="heading"
-                    color={isComplete ? 'positiveText' : 'textPrimary'}
-                    style={styles.shrink}
-                >
-                    {isComplete
-                        ? t('packing.complete')
-                        : t('packing.progress', { packed: packedCount, total: entries.length })}
-                </Text>
+                <View style={styles.progressTitle}>
+                    {isComplete && <Icon name="check-decagram" size={24} color="positiveText" />}
+                    <Text
+                        role="heading"
+                        preset="heading"
+                        color={isComplete ? 'positiveText' : 'textPrimary'}
+                        style={styles.shrink}
+                    >
+                        {isComplete
+                            ? t('packing.complete')
+                            : t('packing.progress', { packed: packedCount, total: entries.length })}
+                    </Text>
+                </View>
                 <ClimatePill trip={trip} />
             </View>
             <View aria-hidden style={[styles.bar, isSegmented && styles.segmentedBar]}>
@@ -52,19 +54,3 @@ export function PackingProgress({ trip }: { trip: Trip }): ReactNode {
         </Card>
     );
 }
-
-const ClimatePill = memo(function ClimatePill({ trip }: { trip: Trip }): ReactNode {
-    const { t, directionMark, formatMonthRanges, formatTemperature, joinFacts } = useFormatter();
-    const { months, highF, lowF } = getTripClimate(getPark(trip.parkId), trip);
-    const temperatures = t('packing.temperatures', {
-        high: formatTemperature(highF),
-        low: `${directionMark}${formatTemperature(lowF)}`,
-    });
-    return (
-        <Pill
-            tone="warning"
-            icon="thermometer"
-            label={joinFacts(formatMonthRanges(months), temperatures)}
-        />
-    );
-});

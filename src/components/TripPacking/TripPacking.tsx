@@ -3,10 +3,9 @@ import { shallowEqual } from 'react-redux';
 import type { Trip } from '../../domain/trip';
 import { useAppSelector } from '../../store/hooks';
 import { selectPackingCategories } from '../../store/packing.selectors';
+import { Checklist } from './Checklist';
 import { EmptyPackingList } from './EmptyPackingList';
-import { PackingFooter } from './PackingFooter';
-import { PackingProgress } from './PackingProgress';
-import { PackingSection } from './PackingSection';
+import { RestoreSuggestionsButton } from './RestoreSuggestionsButton';
 
 /** Each part selects its own data, so a toggle renders only its row and the progress. */
 export const TripPacking = memo(function TripPacking({ trip }: { trip: Trip }): ReactNode {
@@ -17,14 +16,11 @@ export const TripPacking = memo(function TripPacking({ trip }: { trip: Trip }): 
     return (
         <>
             {categories.length > 0 ? (
-                <PackingProgress trip={trip} />
+                <Checklist trip={trip} categories={categories} />
             ) : (
                 <EmptyPackingList tripId={trip.id} />
             )}
-            {categories.map((category) => (
-                <PackingSection key={category} trip={trip} category={category} />
-            ))}
-            <PackingFooter trip={trip} />
+            <RestoreSuggestionsButton trip={trip} />
         </>
     );
 });

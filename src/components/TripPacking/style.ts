@@ -19,16 +19,20 @@ export const useStyles = createStyleHook(({ colors }) => ({
         minHeight: MIN_TOUCH_SIZE,
     },
     emptyState: { paddingTop: 32 },
-    footer: { gap: 10, paddingHorizontal: 8, paddingTop: 20 },
+    emptyStateButton: { minWidth: 176, maxWidth: '100%' },
+    footnote: { paddingHorizontal: 32, paddingTop: 20 },
+    restoreButton: { marginTop: 12 },
 
     progressCard: { gap: 12, marginTop: 14 },
+    progressTitle: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 8 },
     bar: { overflow: 'hidden', flexDirection: 'row', height: 8, borderRadius: RADII.full },
     segmentedBar: { gap: 3 },
     segment: { flex: 1, backgroundColor: colors.divider },
     roundedSegment: { borderRadius: RADII.full },
     filledSegment: { backgroundColor: colors.progressFill },
 
-    sectionActions: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    checklistActions: { flexDirection: 'row', alignItems: 'center', gap: 4, marginStart: 'auto' },
+    editCircle: { padding: 6, borderRadius: RADII.full, backgroundColor: colors.surface },
     row: { flexDirection: 'row', alignItems: 'center' },
     toggle: {
         flex: 1,
@@ -39,6 +43,7 @@ export const useStyles = createStyleHook(({ colors }) => ({
         paddingVertical: 8,
     },
     stackedLabels: { alignItems: 'flex-start', gap: 4 },
-    name: { flexShrink: 1, fontWeight: '500' },
+    name: { maxWidth: '100%' },
+    unpackedName: { fontWeight: '500' },
     entryActions: { flexDirection: 'row', marginEnd: -12 },
 }));
