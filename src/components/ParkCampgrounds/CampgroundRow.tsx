@@ -1,4 +1,5 @@
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Campground } from '../../domain/park';
 import { useFormatter, useIsLargeText } from '../../store/hooks';
@@ -11,6 +12,7 @@ import { Prose } from '../Prose/Prose';
 import { useIsStackedLayout } from '../Screen/useIsStackedLayout';
 import { Text } from '../Text/Text';
 import { styles } from './style';
+import { useFormatSeason } from './useFormatSeason';
 
 const KIND_ICONS: Record<Campground['kind'], IconName> = {
     developed: 'tent',
@@ -19,47 +21,50 @@ const KIND_ICONS: Record<Campground['kind'], IconName> = {
     group: 'account-group-outline',
 };
 
-export const CampgroundRow = memo(function CampgroundRow({
-    campground,
-}: {
+interface CampgroundRowProps {
+    parkId: string;
     campground: Campground;
-}): ReactNode {
+}
+
+export const CampgroundRow = memo(function CampgroundRow({
+    parkId,
+    campground,
+}: CampgroundRowProps): ReactNode {
     const { t, joinFacts } = useFormatter();
+    const formatSeason = useFormatSeason(parkId);
     const isLargeText = useIsLargeText();
     const hasIcon = !useIsStackedLayout();
-    const { name, kind, sites, season, note, isClosed, bookingRuleId } = campground;
+    const { name, kind, sites, note, isClosed, bookingRuleId } = campground;
     return (
         <View style={styles.row}>
-            {hasIcon && (
-                <IconTile icon={KIND_ICONS[kind]} tone={isClosed ? 'neutral' : 'positive'} />
-            )}
-            <View style={styles.body}>
-                <View style={isLargeText ? styles.stackedHeader : styles.header}>
-                    <Text preset="headline" style={!isLargeText && styles.name}>
-                        {name}
-                    </Text>
-                    <BookingStatus campground={campground} />
-                </View>
-                <Text preset="caption">
-                    {joinFacts(
-                        kind !== 'developed' && t(`parkCamping.kinds.${kind}`),
-                        sites !== null && t('parkCamping.sites', { count: sites }),
-                        season,
-                    )}
-                </Text>
-                {note && (
-                    <Prose preset="caption" color="textSecondary">
-                        {note}
-                    </Prose>
+            <View style={isLargeText ? styles.stackedHeader : styles.header}>
+                {hasIcon && (
+                    <IconTile icon={KIND_ICONS[kind]} tone={isClosed ? 'neutral' : 'positive'} />
                 )}
-                {bookingRuleId && !isClosed && <BookingRuleSummary bookingRuleId={bookingRuleId} />}
+                <View accessible style={!isLargeText && styles.title}>
+                    <Text preset="headline">{name}</Text>
+                    <Text preset="caption" color="textSecondary">
+                        {joinFacts(
+                            kind !== 'developed' && t(`parkCamping.kinds.${kind}`),
+                            sites !== null && t('parkCamping.sites', { count: sites }),
+                            formatSeason(campground),
+                        )}
+                    </Text>
+                </View>
+                <BookingStatus campground={campground} />
             </View>
+            {note && (
+                <Prose preset="caption" color="textSecondary">
+                    {note}
+                </Prose>
+            )}
+            {bookingRuleId && !isClosed && <BookingRuleSummary bookingRuleId={bookingRuleId} />}
         </View>
     );
 });
 
 function BookingStatus({ campground }: { campground: Campground }): ReactNode {
-    const { t } = useFormatter();
+    const { t } = useTranslation();
     const { name, isClosed, reservable, reserveUrl } = campground;
     if (isClosed) {
         return <Pill tone="attention" icon="cancel" label={t('parkCamping.closed')} />;

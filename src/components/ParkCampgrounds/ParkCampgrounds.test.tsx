@@ -45,3 +45,25 @@ test('a closed campground shows Closed instead of Reserve', async () => {
     expect(screen.getAllByText('Closed')).not.toHaveLength(0);
     expect(screen.queryByRole('button', { name: `Reserve: ${name}` })).toBeNull();
 });
+
+describe('season', () => {
+    test.each([
+        ['a range', 'Isle Royale', /· avr\.–oct\.$/],
+        ['a range that includes the new year', 'Everglades', /· nov\.–avr\.$/],
+        ['"All year"', 'Arches', /· Toute l’année$/],
+        ['"Season varies"', 'Bryce Canyon', /· Saison variable$/],
+    ])(
+        'without a translation in the catalog, translates %s',
+        async (_season, parkName, expectedText) => {
+            await renderParkGuide(parkName, { device: { languageTags: ['fr-FR'] } });
+
+            expect(screen.queryAllByText(expectedText)).not.toHaveLength(0);
+        },
+    );
+
+    test('prefers the translation of the catalog to whole months', async () => {
+        await renderParkGuide('Isle Royale', { device: { languageTags: ['de-DE'] } });
+
+        expect(screen.queryAllByText(/· Mitte April bis Oktober$/)).not.toHaveLength(0);
+    });
+});

@@ -43,7 +43,11 @@ export function ParkCampgrounds({ park }: { park: Park }): ReactNode {
             ) : (
                 <ListCard>
                     {visibleCampgrounds.map((campground) => (
-                        <CampgroundRow key={campground.id} campground={campground} />
+                        <CampgroundRow
+                            key={campground.id}
+                            parkId={park.id}
+                            campground={campground}
+                        />
                     ))}
                 </ListCard>
             )}

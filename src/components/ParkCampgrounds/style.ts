@@ -1,11 +1,17 @@
 import { StyleSheet } from 'react-native';
-import { SMALL_BUTTON_HEIGHT } from '../Button/style';
 
 export const styles = StyleSheet.create({
     toggle: { paddingHorizontal: 0 },
-    row: { flexDirection: 'row', gap: 12, paddingVertical: 12 },
-    body: { flex: 1, gap: 2 },
-    header: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: SMALL_BUTTON_HEIGHT },
-    stackedHeader: { alignItems: 'flex-start', gap: 6, marginBottom: 4 },
-    name: { flex: 1 },
+    row: { gap: 2, paddingVertical: 10 },
+    header: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: 12,
+        rowGap: 8,
+        paddingVertical: 4,
+    },
+    stackedHeader: { alignItems: 'flex-start', gap: 6, paddingVertical: 4 },
+    // A booking status that would leave less width than this basis wraps below the title.
+    title: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });
