@@ -101,6 +101,15 @@ defineScreenshots('park states', { scenario: 'sample', ad: 'sample' }, async (pa
     await capture('park-state-ad');
 });
 
+defineScreenshots('park permit hike', { scenario: 'sample' }, async (page, capture) => {
+    await openPark(page, 'Yosemite');
+    const hikeRow = getButton(page, t('parkOutings.permitRequired'));
+    await hikeRow.scrollIntoViewIfNeeded();
+    await capture('park-state-permit-row');
+    await hikeRow.click();
+    await capture('park-state-permit-hike');
+});
+
 defineScreenshots('park offline', { network: 'offline' }, async (page, capture) => {
     await openPark(page, 'Yosemite');
     await capture('park-state-offline');

@@ -12,7 +12,12 @@ const COLORS = {
     strenuous: 'attentionText',
 } as const;
 
-export function DifficultyMeter({ difficulty }: { difficulty: Difficulty }): ReactNode {
+interface DifficultyMeterProps {
+    difficulty: Difficulty;
+    preset?: 'micro' | 'headline';
+}
+
+export function DifficultyMeter({ difficulty, preset = 'micro' }: DifficultyMeterProps): ReactNode {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const color = COLORS[difficulty];
@@ -28,7 +33,7 @@ export function DifficultyMeter({ difficulty }: { difficulty: Difficulty }): Rea
                     ]}
                 />
             ))}
-            <Text preset="micro" color={color} style={styles.label}>
+            <Text preset={preset} color={color} style={styles.label}>
                 {t(`difficulty.${difficulty}`)}
             </Text>
         </View>

@@ -4,5 +4,5 @@ import { RADII } from '../../theme/layout';
 export const styles = StyleSheet.create({
     meter: { flexDirection: 'row', alignItems: 'center', gap: 3 },
     dot: { width: 7, height: 7, borderRadius: RADII.full },
-    label: { marginStart: 3 },
+    label: { flexShrink: 1, marginStart: 3 },
 });

@@ -2,12 +2,13 @@ import { memo, type ReactNode } from 'react';
 import { View, type ImageStyle } from 'react-native';
 import type { Drive } from '../../domain/park';
 import { useFormatter } from '../../store/hooks';
+import { Icon } from '../Icon/Icon';
 import { ParkImage } from '../ParkImage/ParkImage';
 import { Prose } from '../Prose/Prose';
 import { useIsStackedLayout } from '../Screen/useIsStackedLayout';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
-import { useStyles } from './style';
+import { SUMMARY_LINE_COUNT, useStyles } from './style';
 
 /** Each offset moves a different part of the enlarged poster into the picture's frame. */
 const CROP_OFFSETS = [
@@ -55,10 +56,19 @@ export const DriveCard = memo(function DriveCard({
                         {formatDistance(drive.lengthMi)}
                     </Text>
                 </View>
-                <Prose preset="caption" color="textSecondary">
+                <Prose
+                    preset="caption"
+                    color="textSecondary"
+                    numberOfLines={isStacked ? undefined : SUMMARY_LINE_COUNT}
+                >
                     {drive.summary}
                 </Prose>
-                <Prose preset="micro">{drive.season}</Prose>
+                <View style={styles.iconRow}>
+                    <Icon name="calendar-blank-outline" size={14} color="textSecondary" />
+                    <Prose preset="micro" color="textSecondary" style={styles.shrink}>
+                        {drive.season}
+                    </Prose>
+                </View>
             </View>
         </Touchable>
     );

@@ -1,17 +1,16 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Drive, Park } from '../../domain/park';
-import { useFormatter } from '../../store/hooks';
-import { ListCard } from '../Card/ListCard';
 import { EmptySection } from '../EmptySection/EmptySection';
 import { SectionHeader } from '../SectionHeader/SectionHeader';
 import { DriveCard } from './DriveCard';
-import { FactRow } from './FactRow';
+import { DriveFacts } from './DriveFacts';
 import { OutingSheet } from './OutingSheet';
 import { useStyles } from './style';
 
 export function ParkDrives({ park }: { park: Park }): ReactNode {
-    const { t } = useFormatter();
+    const { t } = useTranslation();
     const styles = useStyles();
     const [selectedDrive, setSelectedDrive] = useState<Drive | null>(null);
     const explanation = park.emptySections.drives;
@@ -48,18 +47,5 @@ export function ParkDrives({ park }: { park: Park }): ReactNode {
                 </OutingSheet>
             )}
         </>
-    );
-}
-
-function DriveFacts({ drive }: { drive: Drive }): ReactNode {
-    const { t, formatDistance } = useFormatter();
-    return (
-        <ListCard isMuted>
-            <FactRow label={t('parkOutings.length')} value={formatDistance(drive.lengthMi)} />
-            <FactRow label={t('parkOutings.season')} value={drive.season} />
-            {drive.vehicleLimits && (
-                <FactRow label={t('parkOutings.vehicleLimits')} value={drive.vehicleLimits} />
-            )}
-        </ListCard>
     );
 }

@@ -1,16 +1,15 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Hike, Park } from '../../domain/park';
-import { useFormatter } from '../../store/hooks';
 import { ListCard } from '../Card/ListCard';
 import { EmptySection } from '../EmptySection/EmptySection';
 import { SectionHeader } from '../SectionHeader/SectionHeader';
-import { StatusBanner } from '../StatusBanner/StatusBanner';
-import { FactRow } from './FactRow';
+import { HikeFacts } from './HikeFacts';
 import { HikeRow } from './HikeRow';
 import { OutingSheet } from './OutingSheet';
 
 export function ParkHikes({ park }: { park: Park }): ReactNode {
-    const { t } = useFormatter();
+    const { t } = useTranslation();
     const [selectedHike, setSelectedHike] = useState<Hike | null>(null);
     const explanation = park.emptySections.hikes;
     return (
@@ -42,41 +41,6 @@ export function ParkHikes({ park }: { park: Park }): ReactNode {
                     <HikeFacts hike={selectedHike} />
                 </OutingSheet>
             )}
-        </>
-    );
-}
-
-function HikeFacts({ hike }: { hike: Hike }): ReactNode {
-    const { t, formatDistance, formatElevation } = useFormatter();
-    return (
-        <>
-            {hike.isPermitRequired && (
-                <StatusBanner
-                    tone="attention"
-                    icon="ticket-confirmation"
-                    message={t('parkOutings.permitRequired')}
-                />
-            )}
-            <ListCard isMuted>
-                <FactRow
-                    label={t('parkOutings.totalDistance')}
-                    value={formatDistance(hike.distanceMi)}
-                />
-                <FactRow
-                    label={t('parkOutings.route')}
-                    value={t(`parkOutings.routeKinds.${hike.route}`)}
-                />
-                {hike.elevationGainFt !== undefined && (
-                    <FactRow
-                        label={t('parkOutings.elevationGain')}
-                        value={formatElevation(hike.elevationGainFt)}
-                    />
-                )}
-                <FactRow
-                    label={t('parkOutings.difficulty')}
-                    value={t(`difficulty.${hike.difficulty}`)}
-                />
-            </ListCard>
         </>
     );
 }

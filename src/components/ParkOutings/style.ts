@@ -2,19 +2,22 @@ import { createStyleHook } from '../../theme/createStyleHook';
 import { CARD_GAP, RADII } from '../../theme/layout';
 import { getCardSurface } from '../Card/style';
 
+/** A row or card shows this much of a summary. Its sheet shows all of it. */
+export const SUMMARY_LINE_COUNT = 2;
+
 const DRIVE_PICTURE_SIZE = 112;
-const WRAPPING_ROW = {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: 8,
-} as const;
 
 export const useStyles = createStyleHook((theme) => ({
     shrink: { flexShrink: 1 },
     fill: { flex: 1 },
-    wrappingRow: WRAPPING_ROW,
+    wrappingRow: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        columnGap: 8,
+    },
+    iconRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
     titleRow: {
         flexDirection: 'row',
         alignItems: 'flex-start',
@@ -51,7 +54,16 @@ export const useStyles = createStyleHook((theme) => ({
         minHeight: DRIVE_PICTURE_SIZE,
     },
     poster: { position: 'absolute', width: '260%', height: '170%' },
-    driveText: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', gap: 4, padding: 14 },
+    driveText: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', gap: 4, padding: 12 },
 
-    factRow: { ...WRAPPING_ROW, paddingVertical: 12 },
+    factGrid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+    factTile: {
+        flexGrow: 1,
+        flexBasis: '40%',
+        gap: 4,
+        padding: 12,
+        borderRadius: RADII.card,
+        backgroundColor: theme.colors.surfaceMuted,
+    },
+    wideFactTile: { flexBasis: '100%' },
 }));
