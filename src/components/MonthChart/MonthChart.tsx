@@ -30,7 +30,6 @@ export function MonthChart({ park }: { park: Park }): ReactNode {
 
     return (
         <Card style={styles.card}>
-            <Prose style={styles.paragraph}>{park.bestMonthsReason}</Prose>
             {isStacked ? (
                 <MonthRows {...listProps} />
             ) : (
@@ -43,6 +42,7 @@ export function MonthChart({ park }: { park: Park }): ReactNode {
                     <ChartLegend />
                 </>
             )}
+            <Prose style={styles.paragraph}>{park.bestMonthsReason}</Prose>
             <Text preset="caption" color="textSecondary" style={styles.paragraph}>
                 {formatClimateSource(park.climate, formatter)}
             </Text>

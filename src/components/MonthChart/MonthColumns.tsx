@@ -30,6 +30,7 @@ export function MonthColumns({ profiles, selectedMonth, onSelect }: MonthListPro
             <ChartAxis />
             {profiles.map((profile, index) => {
                 const { month, isBest, crowdLevel, highF, lowF } = profile;
+                const isSelected = month === selectedMonth;
                 // Adjacent best months share one pill.
                 const corners = [
                     !profiles[index - 1]?.isBest && styles.rangeStart,
@@ -43,10 +44,14 @@ export function MonthColumns({ profiles, selectedMonth, onSelect }: MonthListPro
                     <Touchable
                         key={month}
                         aria-label={formatMonthLabel(profile, formatter)}
-                        aria-selected={month === selectedMonth}
+                        aria-selected={isSelected}
                         haptic="selection"
                         onPress={() => onSelect(month)}
-                        style={[styles.column, isBest && [styles.bestColumn, corners]]}
+                        style={[
+                            styles.column,
+                            isSelected && !isBest && styles.selectedColumn,
+                            isBest && [styles.bestColumn, corners],
+                        ]}
                     >
                         <View style={[styles.nameCell, isBest && [styles.bestNameCell, corners]]}>
                             <Text
@@ -70,7 +75,7 @@ export function MonthColumns({ profiles, selectedMonth, onSelect }: MonthListPro
                                 {formatter.formatTemperatureValue(lowF)}
                             </Text>
                         </View>
-                        {month === selectedMonth && <View style={styles.pointer} />}
+                        {isSelected && <View style={styles.pointer} />}
                     </Touchable>
                 );
             })}

@@ -14,6 +14,7 @@ export const useStyles = createStyleHook(({ colors }) => ({
 
     columns: { flexDirection: 'row' },
     column: { flex: 1 },
+    selectedColumn: { borderRadius: RADII.card, backgroundColor: colors.surfaceMuted },
     bestColumn: { backgroundColor: colors.positiveSurface },
     rangeStart: { borderTopStartRadius: RADII.card, borderBottomStartRadius: RADII.card },
     rangeEnd: { borderTopEndRadius: RADII.card, borderBottomEndRadius: RADII.card },

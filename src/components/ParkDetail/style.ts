@@ -30,11 +30,29 @@ export const useStyles = createStyleHook(({ colors }) => ({
     summary: { paddingHorizontal: 4, paddingVertical: 2 },
 
     familyGrid: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
-    familyTile: { flexGrow: 1, flexBasis: '40%', gap: 10, padding: 14 },
-    wideFamilyTile: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center', gap: 12 },
-    familyLabel: { flexShrink: 1 },
+    familyTile: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        flexGrow: 1,
+        flexBasis: '40%',
+        alignItems: 'center',
+        alignContent: 'flex-start',
+        columnGap: 12,
+        rowGap: 8,
+        padding: 12,
+    },
+    wideFamilyTile: { flexBasis: '100%' },
+    // In a tile that is too narrow for the icon plus this basis, the label wraps below the icon.
+    familyLabel: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
     nearbyList: { gap: 8 },
 
-    footer: { alignItems: 'center', gap: 8, paddingHorizontal: 16, paddingTop: 28 },
+    footer: {
+        alignSelf: 'center',
+        maxWidth: 420,
+        alignItems: 'center',
+        gap: 8,
+        paddingHorizontal: 16,
+        paddingTop: 28,
+    },
     offlineNote: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 }));

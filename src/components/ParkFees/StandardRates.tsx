@@ -20,7 +20,7 @@ export function StandardRates({ rates }: { rates: EntryRate[] }): ReactNode {
 
     if (!firstRate) {
         return (
-            <Headline
+            <PriceSummary
                 icon="currency-usd-off"
                 title={t('parkFees.freeTitle')}
                 detail={t('parkFees.freeDetail')}
@@ -29,7 +29,7 @@ export function StandardRates({ rates }: { rates: EntryRate[] }): ReactNode {
     }
     if (rates.every(({ kind }) => kind === 'person')) {
         return (
-            <Headline
+            <PriceSummary
                 icon={ENTRY_MODE_ICONS.person}
                 title={t('parkEntry.pricePer.person', { price: formatUsd(firstRate.usd) })}
                 detail={t('parkFees.perPersonDetail', { age })}
@@ -57,19 +57,18 @@ export function StandardRates({ rates }: { rates: EntryRate[] }): ReactNode {
     );
 }
 
-function Headline({
-    icon,
-    title,
-    detail,
-}: {
+interface PriceSummaryProps {
     icon: IconName;
     title: string;
     detail: string;
-}): ReactNode {
+}
+
+/** Replaces the price columns for a park with one price or none. */
+function PriceSummary({ icon, title, detail }: PriceSummaryProps): ReactNode {
     const styles = useStyles();
     const isLargeText = useIsLargeText();
     return (
-        <View accessible style={styles.headline}>
+        <View accessible style={styles.priceSummary}>
             {!isLargeText && <IconTile icon={icon} size={48} />}
             <View style={styles.fill}>
                 <Text preset="heading">{title}</Text>

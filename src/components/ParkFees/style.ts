@@ -4,7 +4,7 @@ import { RADII } from '../../theme/layout';
 export const useStyles = createStyleHook(({ colors }) => ({
     card: { gap: 8, padding: 8 },
     fill: { flex: 1 },
-    headline: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: 8 },
+    priceSummary: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: 8 },
     note: { paddingHorizontal: 8, paddingVertical: 4 },
     ratesNote: { marginTop: -6, paddingHorizontal: 8, paddingBottom: 4 },
     parkingTag: { gap: 8, paddingTop: 8, borderTopWidth: 1, borderColor: colors.divider },

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { getDisplayHost } from '../../domain/links';
 import type { Park } from '../../domain/park';
 import { isolateLeftToRight } from '../../i18n/bidi';
 import { useOpenBrowser } from '../../providers/BrowserProvider';
 import { useSystemActions } from '../../providers/useSystemActions';
-import { useFormatter } from '../../store/hooks';
 import { ListCard } from '../Card/ListCard';
 import { ListRow } from '../ListRow/ListRow';
 
 export function ParkContacts({ park }: { park: Park }): ReactNode {
-    const { t, formatList } = useFormatter();
+    const { t } = useTranslation();
     const { openUrl } = useSystemActions();
     const openBrowser = useOpenBrowser();
     const { name, visitorCenter, stampLocations, phone, officialUrl } = park;
@@ -24,7 +24,7 @@ export function ParkContacts({ park }: { park: Park }): ReactNode {
                 <ListRow
                     icon="stamper"
                     title={t('parkTips.stamps')}
-                    subtitle={formatList(stampLocations)}
+                    subtitle={stampLocations.join('\n')}
                 />
             )}
             {phone && (

@@ -8,7 +8,7 @@ export const styles = StyleSheet.create({
         alignContent: 'center',
         justifyContent: 'space-between',
         columnGap: 12,
-        minHeight: 60,
+        minHeight: 56,
         paddingTop: 10,
         paddingBottom: 2,
     },
