@@ -7,23 +7,21 @@ import {
     type PropsWithChildren,
     type ReactNode,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NeedsConnectionSheet } from '../components/NeedsConnection/NeedsConnectionSheet';
 import { isHttpsUrl } from '../domain/links';
 import type { BrowserPage } from '../navigation/parkRoutes';
 import { useAppNavigation } from '../navigation/routes';
 import { useAppSelector } from '../store/hooks';
-import { useShowToast } from './ToastProvider';
+import { useBlockedLinkToast } from './useBlockedLinkToast';
 
 type OpenBrowser = (page: BrowserPage) => void;
 
 const BrowserContext = createContext<OpenBrowser | null>(null);
 
 export function BrowserProvider({ children }: PropsWithChildren): ReactNode {
-    const { t } = useTranslation();
     const { dismissAll: dismissAllSheets } = useBottomSheetModal();
     const navigation = useAppNavigation();
-    const showToast = useShowToast();
+    const showBlockedLinkToast = useBlockedLinkToast();
     const isOnline = useAppSelector((state) => state.environment.isOnline);
     const [offlinePage, setOfflinePage] = useState<BrowserPage | null>(null);
 
@@ -40,18 +38,14 @@ export function BrowserProvider({ children }: PropsWithChildren): ReactNode {
     const openBrowser = useCallback<OpenBrowser>(
         (page) => {
             if (!isHttpsUrl(page.url)) {
-                showToast({
-                    kind: 'error',
-                    title: t('browser.blockedTitle'),
-                    detail: t('browser.blockedDetail'),
-                });
+                showBlockedLinkToast();
             } else if (isOnline) {
                 navigateToPage(page);
             } else {
                 setOfflinePage(page);
             }
         },
-        [isOnline, navigateToPage, showToast, t],
+        [isOnline, navigateToPage, showBlockedLinkToast],
     );
 
     return (

@@ -6,7 +6,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../providers/ServicesProvider';
-import { useShowToast } from '../../providers/ToastProvider';
+import { useBlockedLinkToast } from '../../providers/useBlockedLinkToast';
 import type { WebViewHandle } from '../../services/webView.service';
 import { useAppSelector } from '../../store/hooks';
 import { NeedsConnection } from '../NeedsConnection/NeedsConnection';
@@ -22,7 +22,7 @@ export function Browser({ route: { params: page } }: ScreenProps<'Browser'>): Re
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const isFocused = useIsFocused();
-    const showToast = useShowToast();
+    const showBlockedLinkToast = useBlockedLinkToast();
     const trip = useAppSelector((state) => (page.tripId ? state.trips[page.tripId] : undefined));
     const webViewRef = useRef<WebViewHandle>(null);
     const load = usePageLoad(page.url);
@@ -43,11 +43,7 @@ export function Browser({ route: { params: page } }: ScreenProps<'Browser'>): Re
         if (load.status === 'loading') {
             load.markFailed();
         } else {
-            showToast({
-                kind: 'error',
-                title: t('browser.blockedTitle'),
-                detail: t('browser.blockedDetail'),
-            });
+            showBlockedLinkToast();
         }
     }
 

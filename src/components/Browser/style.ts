@@ -8,7 +8,7 @@ const ROW = { flexDirection: 'row', alignItems: 'center' } as const;
 export const useStyles = createStyleHook(({ colors }) => ({
     screen: { flex: 1, backgroundColor: colors.surface },
     fill: { flex: 1 },
-    header: { backgroundColor: colors.canvas },
+    header: { paddingBottom: 6, backgroundColor: colors.canvas },
     headerRow: {
         ...CENTERED_COLUMN,
         ...ROW,
@@ -22,7 +22,7 @@ export const useStyles = createStyleHook(({ colors }) => ({
     skeleton: { ...StyleSheet.absoluteFill, overflow: 'hidden', backgroundColor: colors.surface },
     skeletonColumn: { ...CENTERED_COLUMN, gap: 24, padding: SCREEN_MARGIN },
     skeletonGroup: { gap: 10 },
-    skeletonBlock: { borderRadius: RADII.panel, backgroundColor: colors.divider },
+    skeletonBlock: { borderRadius: RADII.card, backgroundColor: colors.divider },
     skeletonPulse: { backgroundColor: colors.surfaceMuted },
     failure: { ...CENTERED_COLUMN, flexGrow: 1, justifyContent: 'center', padding: 20 },
     tripBar: { borderTopWidth: 1, borderColor: colors.divider },
