@@ -38,7 +38,10 @@ export function ParkCarousel({
     const direction = useAppSelector(selectDirection);
     const isLargeText = useIsLargeText();
     const { width } = useWindowDimensions();
-    const cardWidth = Math.min(width, MAX_CONTENT_WIDTH) - SCREEN_MARGIN - TRAILING_MARGIN;
+    const sideMargin = Math.max(0, (width - MAX_CONTENT_WIDTH) / 2);
+    const leadingMargin = sideMargin + SCREEN_MARGIN;
+    const trailingMargin = sideMargin + TRAILING_MARGIN;
+    const cardWidth = width - leadingMargin - trailingMargin;
     const pageWidth = cardWidth + CAROUSEL_GAP;
 
     /** Converts a result index to a page index, which counts from the left edge, and back. */
@@ -81,7 +84,15 @@ export function ParkCarousel({
                 scrollEventThrottle={16}
                 onScroll={selectNearestCard}
                 onContentSizeChange={() => setIsMeasured(true)}
-                contentContainerStyle={[styles.content, styles[direction]]}
+                contentContainerStyle={[
+                    styles.content,
+                    direction === 'rtl'
+                        ? [
+                              styles.reversed,
+                              { paddingStart: trailingMargin, paddingEnd: leadingMargin },
+                          ]
+                        : { paddingStart: leadingMargin, paddingEnd: trailingMargin },
+                ]}
             >
                 {results.map(({ park, match }, index) => (
                     <DirectionView key={park.id} direction={direction} style={{ width: cardWidth }}>

@@ -25,6 +25,7 @@ export function ResultMap({
     useScrollToTop(scrollRef);
 
     const [chosenParkId, setChosenParkId] = useState<string>();
+    const hasResults = results.length > 0;
     const parkIds = results.map(({ park }) => park.id);
     // The first result is selected while the chosen park is not among the results.
     const selectedIndex = Math.max(
@@ -35,12 +36,10 @@ export function ResultMap({
     return (
         <>
             <TabHeader title={t('tabs.parks')} action={headerAction} isCollapsed={isCollapsed} />
-            <ScrollView ref={scrollRef} {...scrollProps} contentContainerStyle={styles.mapContent}>
-                {controls}
-                {results.length === 0 ? (
-                    emptyState
-                ) : (
-                    <>
+            <ScrollView ref={scrollRef} {...scrollProps}>
+                <View style={styles.mapColumn}>
+                    {controls}
+                    {hasResults ? (
                         <Card style={styles.mapCard}>
                             <ResultRow count={results.length}>
                                 <MapLegend />
@@ -53,13 +52,17 @@ export function ResultMap({
                                 />
                             </View>
                         </Card>
-                        <ParkCarousel
-                            key={parkIds.join()}
-                            results={results}
-                            selectedIndex={selectedIndex}
-                            onSelectPark={setChosenParkId}
-                        />
-                    </>
+                    ) : (
+                        emptyState
+                    )}
+                </View>
+                {hasResults && (
+                    <ParkCarousel
+                        key={parkIds.join()}
+                        results={results}
+                        selectedIndex={selectedIndex}
+                        onSelectPark={setChosenParkId}
+                    />
                 )}
             </ScrollView>
         </>

@@ -36,7 +36,7 @@ export const useStyles = createStyleHook(({ colors }) => ({
         paddingBottom: TAB_CONTENT_BOTTOM_PADDING,
     },
     clearButton: { minWidth: 176 },
-    mapContent: CENTERED_COLUMN,
+    mapColumn: CENTERED_COLUMN,
     mapCard: { marginHorizontal: SCREEN_MARGIN, marginTop: 6, padding: 0 },
     map: { paddingHorizontal: 10, paddingBottom: 10 },
     legend: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: 12 },
