@@ -44,7 +44,11 @@ export function EmptyState({
                 <Text role="heading" preset="title" align="center">
                     {title}
                 </Text>
-                <Text color="textSecondary" align="center">
+                <Text
+                    color="textSecondary"
+                    align="center"
+                    style={!isCompact && styles.narrowMessage}
+                >
                     {message}
                 </Text>
             </View>

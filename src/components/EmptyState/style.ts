@@ -26,4 +26,5 @@ export const useStyles = createStyleHook(({ colors, shadows }) => ({
     },
     compactIconTile: { end: -16, bottom: -4, width: 44, height: 44, borderRadius: 14 },
     text: { width: '100%', maxWidth: 420, gap: 6 },
+    narrowMessage: { alignSelf: 'center', maxWidth: 310 },
 }));

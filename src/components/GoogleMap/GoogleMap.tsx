@@ -81,6 +81,7 @@ export function GoogleMap({ route }: ScreenProps<'GoogleMap'>): ReactNode {
                 </View>
             )}
             <BlurView intensity={100} tint={isDark ? 'dark' : 'light'}>
+                <View style={styles.headerTint} />
                 {header}
                 {status === 'loading' && <LoadingBar label={t('googleMap.loading')} />}
             </BlurView>

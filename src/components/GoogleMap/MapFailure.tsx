@@ -25,7 +25,12 @@ export function MapFailure({ onRetry }: { onRetry(): void }): ReactNode {
                 title={t('browser.needsConnection')}
                 message={t('googleMap.failedMessage')}
             >
-                <Button icon="refresh" label={t('common.tryAgain')} onPress={onRetry} />
+                <Button
+                    icon="refresh"
+                    label={t('common.tryAgain')}
+                    onPress={onRetry}
+                    style={styles.retryButton}
+                />
             </EmptyState>
         </ScrollView>
     );

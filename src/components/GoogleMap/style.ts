@@ -5,5 +5,7 @@ import { CENTERED_COLUMN } from '../../theme/layout';
 export const useStyles = createStyleHook(({ colors }) => ({
     screen: { flex: 1, backgroundColor: colors.canvas },
     placeholder: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
+    headerTint: { ...StyleSheet.absoluteFill, opacity: 0.7, backgroundColor: colors.canvas },
+    retryButton: { minWidth: 176 },
     failure: { ...CENTERED_COLUMN, flexGrow: 1, justifyContent: 'center', padding: 20 },
 }));
