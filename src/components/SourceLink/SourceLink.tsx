@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { getYear, type LocalDate } from '../../domain/dates';
+import type { LocalDate } from '../../domain/dates';
+import { formatSourceCheck } from '../../i18n/sourceText';
 import { useFormatter } from '../../store/hooks';
 import { getHitSlop } from '../../theme/layout';
 import { Icon } from '../Icon/Icon';
@@ -17,8 +18,8 @@ interface SourceLinkProps {
 
 /** States when a fact was checked, and links to its official page. */
 export function SourceLink({ checkedOn, sourceYear, onPress }: SourceLinkProps): ReactNode {
-    const { t, formatDate, joinFacts } = useFormatter();
-    const isSourceOlder = sourceYear !== undefined && sourceYear < getYear(checkedOn);
+    const formatter = useFormatter();
+    const { t } = formatter;
     return (
         <Touchable
             role="link"
@@ -27,10 +28,7 @@ export function SourceLink({ checkedOn, sourceYear, onPress }: SourceLinkProps):
             style={styles.row}
         >
             <Text preset="caption" color="textSecondary" style={styles.text}>
-                {joinFacts(
-                    t('booking.checkedOn', { date: formatDate(checkedOn) }),
-                    isSourceOlder && t('booking.sourceYear', { year: sourceYear }),
-                )}
+                {formatSourceCheck({ checkedOn, sourceYear }, formatter)}
             </Text>
             <View style={styles.link}>
                 <Text preset="micro" color="positiveText" style={styles.text}>
