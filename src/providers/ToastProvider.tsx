@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import {
     createContext,
     use,
@@ -12,14 +13,18 @@ import { Toast, type ToastMessage } from '../components/Toast/Toast';
 type ShowToast = (message: ToastMessage | null) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
+const FooterHeightContext = createContext<((footerHeight: number) => void) | null>(null);
 
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
     const [message, setMessage] = useState<ToastMessage | null>(null);
+    const [footerHeight, setFooterHeight] = useState(0);
     const dismissToast = useCallback(() => setMessage(null), []);
     return (
         <ToastContext value={setMessage}>
-            {children}
-            {message && <Toast message={message} onDismiss={dismissToast} />}
+            <FooterHeightContext value={setFooterHeight}>{children}</FooterHeightContext>
+            {message && (
+                <Toast message={message} footerHeight={footerHeight} onDismiss={dismissToast} />
+            )}
         </ToastContext>
     );
 }
@@ -30,4 +35,15 @@ export function useShowToast(): ShowToast {
         throw new Error('useShowToast was called outside ToastProvider');
     }
     return showToast;
+}
+
+/** Keeps toasts above the footer of the calling screen while that screen is focused. */
+export function useFooterRegistration(footerHeight: number): void {
+    const setFooterHeight = use(FooterHeightContext);
+    useFocusEffect(
+        useCallback(() => {
+            setFooterHeight?.(footerHeight);
+            return () => setFooterHeight?.(0);
+        }, [footerHeight, setFooterHeight]),
+    );
 }

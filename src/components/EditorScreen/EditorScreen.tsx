@@ -18,7 +18,7 @@ import { useStyles } from './style';
 import type { Editor } from './useEditor';
 
 /** Keeps a focused field's frame and error visible above the footer. */
-const FIELD_CLEARANCE = 48;
+const FIELD_BOTTOM_OFFSET = 48;
 /** At the large size, a title with more characters wraps and takes height from the form. */
 const MAX_LARGE_TITLE_LENGTH = 19;
 
@@ -44,6 +44,7 @@ export function EditorScreen({
     const insets = useSafeAreaInsets();
     const navigation = useAppNavigation();
     const [footerHeight, setFooterHeight] = useState(0);
+    const [isScrolled, setIsScrolled] = useState(false);
     const isStacked = useIsStackedLayout();
     const titlePreset = isStacked || title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'titleLarge';
 
@@ -55,15 +56,17 @@ export function EditorScreen({
                 </Text>
                 <IconButton icon="close" label={t('common.close')} onPress={navigation.goBack} />
             </View>
+            <View style={[styles.divider, !isScrolled && styles.hiddenDivider]} />
             <KeyboardAwareScrollView
                 ref={scrollRef}
-                bottomOffset={footerHeight + FIELD_CLEARANCE}
+                bottomOffset={footerHeight + FIELD_BOTTOM_OFFSET}
                 keyboardShouldPersistTaps="handled"
+                onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
                 contentContainerStyle={styles.content}
             >
                 {children}
             </KeyboardAwareScrollView>
-            <FormFooter onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+            <FormFooter onHeightChange={setFooterHeight}>
                 {editor.hasWriteFailed && <FieldError message={t('editor.notSaved')} />}
                 <Button label={saveLabel} onPress={onSave} />
             </FormFooter>

@@ -16,12 +16,16 @@ export const useStyles = createStyleHook(({ colors }) => ({
         minHeight: HEADER_HEIGHT,
     },
     title: { flex: 1 },
+    divider: { height: 1, backgroundColor: colors.canvasDivider },
+    hiddenDivider: { opacity: 0 },
     content: { ...COLUMN, gap: 16, paddingTop: 6, paddingBottom: 24 },
     footer: {
         paddingTop: FOOTER_PADDING,
         borderTopStartRadius: RADII.tabBar,
         borderTopEndRadius: RADII.tabBar,
         backgroundColor: colors.surface,
+        // Separates the footer from the cards and fields that scroll behind it.
+        boxShadow: `0px -1px 0px ${colors.divider}`,
     },
     footerContent: { ...COLUMN, gap: 8 },
 }));

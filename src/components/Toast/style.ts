@@ -1,21 +1,33 @@
 import { createStyleHook } from '../../theme/createStyleHook';
-import { CENTERED_COLUMN, MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '../../theme/layout';
+import {
+    CENTERED_COLUMN,
+    MAX_CONTENT_WIDTH,
+    MIN_TOUCH_SIZE,
+    RADII,
+    SCREEN_MARGIN,
+} from '../../theme/layout';
 
-/** Clears both the tab bar and an editor's Save button. */
-export const TOAST_BOTTOM_OFFSET = 84;
+export const ACTION_HEIGHT = 32;
+
+const BUTTON = {
+    minWidth: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+} as const;
 
 export const useStyles = createStyleHook(({ colors, shadows, dark }) => ({
     container: { position: 'absolute', start: SCREEN_MARGIN, end: SCREEN_MARGIN },
     toast: {
         ...CENTERED_COLUMN,
+        maxWidth: MAX_CONTENT_WIDTH - 2 * SCREEN_MARGIN,
         flexDirection: 'row',
         alignItems: 'center',
         paddingStart: 16,
-        paddingVertical: 4,
         borderWidth: 1,
-        borderColor: dark ? colors.divider : colors.toastSurface,
+        borderColor: dark ? colors.brandDivider : colors.toastSurface,
         borderRadius: RADII.card,
-        backgroundColor: colors.toastSurface,
+        // In the dark theme, `toastSurface` is indistinguishable from a card.
+        backgroundColor: dark ? colors.surfaceMuted : colors.toastSurface,
         boxShadow: shadows.toast,
     },
     body: {
@@ -25,14 +37,10 @@ export const useStyles = createStyleHook(({ colors, shadows, dark }) => ({
         alignItems: 'center',
         justifyContent: 'space-between',
         columnGap: 12,
-        paddingStart: 12,
+        paddingVertical: 13,
     },
-    text: { flexGrow: 0, marginVertical: 8 },
-    button: {
-        minWidth: MIN_TOUCH_SIZE,
-        maxWidth: '100%',
-        minHeight: MIN_TOUCH_SIZE,
-        alignItems: 'center',
-        justifyContent: 'center',
-    },
+    bodyBesideIcon: { paddingStart: 12 },
+    text: { flexGrow: 0 },
+    actionButton: { ...BUTTON, maxWidth: '100%', minHeight: ACTION_HEIGHT },
+    closeButton: { ...BUTTON, minHeight: MIN_TOUCH_SIZE },
 }));
