@@ -35,7 +35,7 @@ test('shows the date and the progress after a park is marked', async () => {
 
     await pressButton('Mark visited');
 
-    expect(screen.getByText('Mar 12, 2027')).toBeOnTheScreen();
+    expect(screen.getByText('Visited · Mar 12, 2027')).toBeOnTheScreen();
     expect(screen.getByText('1 of 63 · 2%')).toBeOnTheScreen();
 });
 
@@ -75,7 +75,7 @@ test('edits only the date that was just recorded', async () => {
     await pressControl('radio', 'Saturday, February 20');
     await pressButton('Save date');
 
-    expect(screen.getByText('Feb 20, 2027')).toBeOnTheScreen();
+    expect(screen.getByText('Visited · Feb 20, 2027')).toBeOnTheScreen();
     expect((await phone.readRecords()).visits).toMatchObject([
         { visitedOn: '1974', returnVisitDates: ['2027-02-20'] },
     ]);

@@ -1,27 +1,26 @@
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { getPark } from '../../catalog/parks';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector, useFormatter, useIsLargeText } from '../../store/hooks';
 import { Button } from '../Button/Button';
+import { ElevatedBadge } from '../ParkBadge/ElevatedBadge';
 import { ParkBadge } from '../ParkBadge/ParkBadge';
 import { Text } from '../Text/Text';
 import { EditVisitDateSheet } from '../VisitDateSheet/EditVisitDateSheet';
 import { BadgeReveal } from './BadgeReveal';
 import { EarnedLayout } from './EarnedLayout';
+import { useEarnedBadgeSize } from './useEarnedBadgeSize';
 
-const MAX_BADGE_SIZE = 248;
-const BADGE_HEIGHT_FRACTION = 0.3;
 const MAX_DISPLAY_NAME_LENGTH = 12;
 
 export function BadgeEarned({ navigation, route }: ScreenProps<'BadgeEarned'>): ReactNode {
     const { parkId, date, isReturnVisit } = route.params;
-    const { t, formatPartialDate } = useFormatter();
+    const { t, formatPartialDate, joinFacts } = useFormatter();
     const visit = useAppSelector((state) => state.visits[parkId]);
     const [isEditingDate, setIsEditingDate] = useState(false);
     const { name } = getPark(parkId);
     const isLongTitle = useIsLargeText() || name.length > MAX_DISPLAY_NAME_LENGTH;
-    const size = Math.min(MAX_BADGE_SIZE, useWindowDimensions().height * BADGE_HEIGHT_FRACTION);
+    const size = useEarnedBadgeSize();
 
     return (
         <>
@@ -39,7 +38,11 @@ export function BadgeEarned({ navigation, route }: ScreenProps<'BadgeEarned'>): 
                         {name}
                     </Text>
                 }
-                subtitle={date === null ? undefined : formatPartialDate(date)}
+                subtitle={
+                    date === null
+                        ? undefined
+                        : joinFacts(t('passport.visited'), formatPartialDate(date))
+                }
                 newBadgeCount={isReturnVisit ? 0 : 1}
                 secondaryAction={
                     <Button
@@ -52,7 +55,7 @@ export function BadgeEarned({ navigation, route }: ScreenProps<'BadgeEarned'>): 
                 <BadgeReveal
                     placeholder={<ParkBadge parkId={parkId} isEarned={isReturnVisit} size={size} />}
                 >
-                    <ParkBadge parkId={parkId} isEarned size={size} />
+                    <ElevatedBadge parkId={parkId} isEarned size={size} />
                 </BadgeReveal>
             </EarnedLayout>
             {isEditingDate && visit && (

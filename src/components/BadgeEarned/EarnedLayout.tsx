@@ -1,16 +1,16 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '../../navigation/routes';
-import { useShowToast } from '../../providers/ToastProvider';
 import { SCREEN_MARGIN } from '../../theme/layout';
 import { Button } from '../Button/Button';
-import { ContourLines } from '../ContourLines/ContourLines';
+import { BadgeContours } from '../ParkBadge/BadgeContours';
 import { Text } from '../Text/Text';
 import { ProgressTicks } from './ProgressTicks';
-import { useStyles } from './style';
+import { CONTENT_PADDING, useStyles } from './style';
+import { useEarnedBadgeSize } from './useEarnedBadgeSize';
 
 interface EarnedLayoutProps {
     overline: string;
@@ -33,17 +33,22 @@ export function EarnedLayout({
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const navigation = useAppNavigation();
-    const showToast = useShowToast();
-
-    // The toast of an earlier removal would cover the buttons.
-    useEffect(() => showToast(null), [showToast]);
+    const badgeSize = useEarnedBadgeSize();
 
     return (
-        <View style={[styles.screen, { paddingTop: insets.top }]}>
+        <View style={styles.screen}>
             <StatusBar style="light" />
-            <ContourLines />
-            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-                {children}
+            <ScrollView
+                alwaysBounceVertical={false}
+                contentContainerStyle={[
+                    styles.content,
+                    { paddingTop: insets.top + CONTENT_PADDING },
+                ]}
+            >
+                <View>
+                    <BadgeContours badgeSize={badgeSize} color="brandHighlight" />
+                    {children}
+                </View>
                 <View style={styles.text}>
                     <Text preset="overline" color="brandHighlight" align="center">
                         {overline}

@@ -1,7 +1,11 @@
+import { PARKS } from '../../catalog/parks';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { CENTERED_COLUMN, SCREEN_MARGIN } from '../../theme/layout';
 
-export const CONTENT_PADDING = 24;
+export const CONTENT_PADDING = 20;
+
+const TICK_WIDTH = 3;
+const TICK_GAP = 2;
 
 export const useStyles = createStyleHook(({ colors }) => ({
     screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.brandSurface },
@@ -14,7 +18,12 @@ export const useStyles = createStyleHook(({ colors }) => ({
         padding: CONTENT_PADDING,
     },
     text: { alignSelf: 'stretch', gap: 4 },
-    progress: { alignSelf: 'stretch', gap: 8, paddingHorizontal: 12 },
+    // Ticks of a fractional width would be rounded to uneven pixel widths.
+    progress: {
+        width: '100%',
+        maxWidth: PARKS.length * (TICK_WIDTH + TICK_GAP) - TICK_GAP,
+        gap: 8,
+    },
     progressCaptions: {
         flexDirection: 'row',
         flexWrap: 'wrap',
@@ -22,13 +31,8 @@ export const useStyles = createStyleHook(({ colors }) => ({
         justifyContent: 'space-between',
         columnGap: 12,
     },
-    ticks: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        justifyContent: 'space-between',
-        height: 24,
-    },
-    tick: { width: '1%', height: 14, borderRadius: 2, backgroundColor: colors.brandDivider },
+    ticks: { flexDirection: 'row', alignItems: 'center', gap: TICK_GAP, height: 24 },
+    tick: { flex: 1, height: 14, borderRadius: 2, backgroundColor: colors.brandDivider },
     filledTick: { backgroundColor: colors.brandHighlight },
     newTick: {
         position: 'absolute',

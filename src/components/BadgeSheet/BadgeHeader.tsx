@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { Park } from '../../domain/park';
 import type { Visit } from '../../domain/visit';
 import { useFormatter } from '../../store/hooks';
 import { IconButton } from '../Button/IconButton';
-import { ParkBadge } from '../ParkBadge/ParkBadge';
+import { ElevatedBadge } from '../ParkBadge/ElevatedBadge';
 import { Text } from '../Text/Text';
 import { useStyles } from './style';
-
-const MAX_BADGE_SIZE = 200;
-const BADGE_HEIGHT_FRACTION = 0.24;
+import { useBadgeSize } from './useBadgeSize';
 
 interface BadgeHeaderProps {
     park: Park;
@@ -22,11 +20,11 @@ interface BadgeHeaderProps {
 export function BadgeHeader({ park, visit, position, onClose }: BadgeHeaderProps): ReactNode {
     const { t, formatStates, joinFacts } = useFormatter();
     const styles = useStyles();
-    const size = Math.min(MAX_BADGE_SIZE, useWindowDimensions().height * BADGE_HEIGHT_FRACTION);
+    const size = useBadgeSize();
 
     return (
         <View style={styles.header}>
-            <ParkBadge parkId={park.id} isEarned={visit !== undefined} size={size} />
+            <ElevatedBadge parkId={park.id} isEarned={visit !== undefined} size={size} />
             <Text role="heading" preset="titleLarge" align="center" style={styles.name}>
                 {park.name}
             </Text>

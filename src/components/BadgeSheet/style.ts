@@ -1,9 +1,11 @@
 import { createStyleHook } from '../../theme/createStyleHook';
 
 const BACKDROP_HEIGHT = 300;
+/** The sheet's handle and content padding. */
+const BADGE_TOP_OFFSET = 30;
 
 export const useStyles = createStyleHook(() => ({
-    backdrop: { height: BACKDROP_HEIGHT, overflow: 'hidden' },
+    backdrop: { height: BACKDROP_HEIGHT, overflow: 'hidden', paddingTop: BADGE_TOP_OFFSET },
     header: { alignItems: 'center' },
     closeButton: { position: 'absolute', top: 0, end: 0 },
     name: { marginTop: 12 },

@@ -5,7 +5,7 @@ import { useAppTheme } from '../../theme/theme';
 
 const MAX_SMALL_BADGE_SIZE = 112;
 
-interface ParkBadgeProps {
+export interface ParkBadgeProps {
     parkId: string;
     isEarned: boolean;
     size: number;
