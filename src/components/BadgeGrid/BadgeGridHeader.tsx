@@ -20,16 +20,34 @@ export function BadgeGridHeader({ query, progress, onChange }: BadgeGridHeaderPr
     const { t } = useTranslation();
     const styles = useStyles();
     const regionName = query.region && t(`passport.regions.${query.region}`);
+    const isFiltered = query.region !== null || query.visitStatus !== 'all';
 
+    // Without visits there is nothing to filter or sort by.
+    if (progress.visitCount === 0 && !isFiltered) {
+        return <SectionHeader title={t('passport.allBadges')} />;
+    }
     return (
         <>
             <SectionHeader
                 title={t('passport.allBadges')}
                 action={
-                    <BadgeSortButton
-                        value={query.sortOrder}
-                        onChange={(sortOrder) => onChange({ sortOrder })}
-                    />
+                    <>
+                        {regionName !== null && (
+                            <Chip
+                                role="button"
+                                label={regionName}
+                                aria-label={t('passport.clearRegion', { region: regionName })}
+                                trailingIcon="close"
+                                isSelected
+                                onPress={() => onChange({ region: null })}
+                                style={styles.regionChip}
+                            />
+                        )}
+                        <BadgeSortButton
+                            value={query.sortOrder}
+                            onChange={(sortOrder) => onChange({ sortOrder })}
+                        />
+                    </>
                 }
             />
             <View style={styles.chips}>
@@ -42,16 +60,6 @@ export function BadgeGridHeader({ query, progress, onChange }: BadgeGridHeaderPr
                         onPress={() => onChange({ visitStatus })}
                     />
                 ))}
-                {regionName !== null && (
-                    <Chip
-                        role="button"
-                        label={regionName}
-                        aria-label={t('passport.clearRegion', { region: regionName })}
-                        trailingIcon="close"
-                        isSelected
-                        onPress={() => onChange({ region: null })}
-                    />
-                )}
             </View>
         </>
     );

@@ -6,7 +6,7 @@ import { MAX_FONT_SCALE } from '../../theme/typography';
 import { ROW_PADDING } from './style';
 
 const BADGE_SIZE = 96;
-const LARGE_TEXT_BADGE_SIZE = 112;
+const LARGE_BADGE_SIZE = 112;
 const MIN_BADGE_GAP = 8;
 /** Fits "Canyonlands", the widest word of any park name, at font scale 1. */
 const MIN_CELL_WIDTH = 82;
@@ -22,11 +22,12 @@ export function useBadgeColumns(): BadgeColumns {
     const isLargeText = useIsLargeText();
     const fontScale = Math.min(useTextEnvironment().fontScale, MAX_FONT_SCALE);
     const { width } = useWindowDimensions();
+    const isTablet = width >= MAX_CONTENT_WIDTH;
     const rowWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * (SCREEN_MARGIN + ROW_PADDING);
-    const preferredCount = (isLargeText ? 2 : 3) + (width >= MAX_CONTENT_WIDTH ? 1 : 0);
+    const preferredCount = (isLargeText ? 2 : 3) + (isTablet ? 1 : 0);
     const fittingCount = Math.max(1, Math.floor(rowWidth / (MIN_CELL_WIDTH * fontScale)));
     const columnCount = Math.min(preferredCount, fittingCount);
     const cellWidth = rowWidth / columnCount;
-    const maxBadgeSize = isLargeText ? LARGE_TEXT_BADGE_SIZE : BADGE_SIZE;
+    const maxBadgeSize = isLargeText || isTablet ? LARGE_BADGE_SIZE : BADGE_SIZE;
     return { columnCount, cellWidth, badgeSize: Math.min(maxBadgeSize, cellWidth - MIN_BADGE_GAP) };
 }
