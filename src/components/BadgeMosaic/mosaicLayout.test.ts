@@ -8,6 +8,10 @@ test('selects the column count that gives the largest cells', () => {
     expect(computeMosaicLayout(12, WIDTH, HEIGHT)).toEqual({ columnCount: 4, cellSize: 70 });
 });
 
+test('prefers fewer rows when the cell size is equal', () => {
+    expect(computeMosaicLayout(41, WIDTH, HEIGHT)).toEqual({ columnCount: 9, cellSize: 35 });
+});
+
 test('fits every possible badge count inside the bounds', () => {
     const overflowingCounts = PARKS.map((_, index) => index + 1).filter((cellCount) => {
         const { columnCount, cellSize } = computeMosaicLayout(cellCount, WIDTH, HEIGHT);

@@ -11,8 +11,8 @@ export function computeMosaicLayout(
     height: number,
 ): MosaicLayout {
     let bestLayout = { columnCount: 1, cellSize: 0 };
-    for (let columnCount = 1; columnCount <= cellCount; columnCount += 1) {
-        const rowCount = Math.ceil(cellCount / columnCount);
+    for (let rowCount = 1; rowCount <= cellCount; rowCount += 1) {
+        const columnCount = Math.ceil(cellCount / rowCount);
         const cellSize = Math.floor(Math.min(width / columnCount, height / rowCount));
         if (cellSize > bestLayout.cellSize) {
             bestLayout = { columnCount, cellSize };
