@@ -39,6 +39,26 @@ test('stores the parks of several searches, each with its optional date', async 
     ]);
 });
 
+test('selects a park when its date is saved', async () => {
+    await openAddVisits();
+
+    await pressButton('Add date · Zion');
+    await saveYear('2021');
+
+    expect(screen.getByRole('checkbox', { name: 'Zion · 2021' })).toBeChecked();
+});
+
+test('opens the date picker at the decade of the previous date', async () => {
+    await openAddVisits();
+    await pressButton('Add date · Arches');
+    await pressControl('radio', '1980s');
+    await saveYear('1987');
+
+    await pressButton('Add date · Zion');
+
+    expect(screen.getByRole('radio', { name: '1980s' })).toBeChecked();
+});
+
 test('shows one summary for several parks, then the passport', async () => {
     await openAddVisits();
     await togglePark('Acadia');

@@ -66,6 +66,7 @@ export function AddVisits({ navigation }: ScreenProps<'AddVisits'>): ReactNode {
                 <VisitDateSheet
                     parkId={editedParkId}
                     initialDate={selectedDates.get(editedParkId) ?? null}
+                    referenceDate={draft.lastEnteredDate}
                     isDateOptional={!(editedParkId in visits)}
                     onSave={(date) => draft.setParkDate(editedParkId, date)}
                     onClose={draft.closeDateSheet}

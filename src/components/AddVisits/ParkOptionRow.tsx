@@ -79,8 +79,12 @@ export const ParkOptionRow = memo(function ParkOptionRow({
                     style={styles.stackedDateButton}
                 />
             )}
-            {isSelected && !isLargeText && (
-                <IconButton {...dateButtonProps} tone="positive" style={styles.dateButton} />
+            {!isLargeText && (
+                <IconButton
+                    {...dateButtonProps}
+                    tone={isSelected ? 'positive' : 'neutral'}
+                    style={styles.dateButton}
+                />
             )}
         </View>
     );

@@ -12,7 +12,7 @@ export const useStyles = createStyleHook((theme) => ({
     hint: { paddingBottom: 10 },
     listContent: { paddingBottom: SCREEN_MARGIN },
     emptyState: { padding: 24 },
-    row: { ...getCardSurface(theme), justifyContent: 'center', marginBottom: 6 },
+    row: { ...getCardSurface(theme), justifyContent: 'center', marginBottom: 8 },
     checkbox: {
         flexDirection: 'row',
         alignItems: 'center',
@@ -20,7 +20,6 @@ export const useStyles = createStyleHook((theme) => ({
         minHeight: 60,
         paddingVertical: 6,
         paddingStart: 12,
-        // Reserves the space of the date button, so that selecting a row never changes its height.
         paddingEnd: ICON_BUTTON_SIZE + ROW_PADDING + 4,
     },
     stackedCheckbox: { paddingEnd: ROW_PADDING },

@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react';
+import type { PartialDate } from '../../domain/dates';
 import type { VisitsByParkId } from '../../domain/progress';
 import type { VisitDate } from '../../domain/visitDates';
 
@@ -9,6 +10,8 @@ interface VisitDraft {
     selectedDates: SelectedDates;
     /** The park whose date sheet is open. */
     editedParkId: string | null;
+    /** The date that was entered most recently. */
+    lastEnteredDate: PartialDate | undefined;
     setParkSelected(parkId: string, isSelected: boolean): void;
     openDateSheet(parkId: string): void;
     closeDateSheet(): void;
@@ -19,9 +22,11 @@ interface VisitDraft {
 export function useVisitDraft(visits: VisitsByParkId): VisitDraft {
     const [selectedDates, setSelectedDates] = useState<SelectedDates>(new Map());
     const [editedParkId, setEditedParkId] = useState<string | null>(null);
+    const [lastEnteredDate, setLastEnteredDate] = useState<PartialDate>();
 
     const setParkDate = useCallback((parkId: string, date: VisitDate) => {
         setSelectedDates((dates) => new Map(dates).set(parkId, date));
+        setLastEnteredDate((previousDate) => date ?? previousDate);
         setEditedParkId(null);
     }, []);
 
@@ -42,6 +47,7 @@ export function useVisitDraft(visits: VisitsByParkId): VisitDraft {
     return {
         selectedDates,
         editedParkId,
+        lastEnteredDate,
         setParkSelected,
         setParkDate,
         openDateSheet: setEditedParkId,

@@ -21,12 +21,19 @@ interface DateGridProps {
     onChange(value: PartialDate): void;
 }
 
+interface YearGridProps extends DateGridProps {
+    /** Selects the initial decade when `value` is `null`. The default is today. */
+    referenceDate?: PartialDate;
+}
+
 /** Any year takes two taps: its decade, then the year. */
-export function YearGrid({ value, onChange }: DateGridProps): ReactNode {
+export function YearGrid({ value, referenceDate, onChange }: YearGridProps): ReactNode {
     const { t, formatPartialDate } = useFormatter();
     const styles = useStyles();
     const today = useAppSelector(selectToday);
-    const [decade, setDecade] = useState(() => findNearestDecade(value ?? today, today));
+    const [decade, setDecade] = useState(() =>
+        findNearestDecade(value ?? referenceDate ?? today, today),
+    );
     const decadeOptions = listDecades(today).map((year) => ({
         value: String(year),
         label: t('visitDate.decade', { year }),
@@ -85,7 +92,6 @@ export function DayGrid({ month, ...props }: DateGridProps & { month: PartialDat
     const options = listMonthDays(month).map((date, index) => ({
         value: date,
         label: formatNumber(index + 1),
-        caption: formatDate(date, 'weekday'),
         accessibilityLabel: formatDate(date, 'weekdayDayMonthLong'),
         isDisabled: isFutureDate(date, today),
     }));

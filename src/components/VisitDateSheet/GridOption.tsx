@@ -12,8 +12,6 @@ const TEXT_COLORS = {
 export interface Option {
     value: string;
     label: string;
-    /** Shown above `label`. */
-    caption?: string;
     /** The default is `label`. */
     accessibilityLabel?: string;
     isDisabled?: boolean;
@@ -53,16 +51,6 @@ export function GridOption({
                     isSelected && (isPlain ? styles.selectedPlainOption : styles.selectedOption),
                 ]}
             >
-                {option.caption ? (
-                    <Text
-                        preset="fixedLabel"
-                        color={isSelected ? textColors.selected : 'textSecondary'}
-                        align="center"
-                        numberOfLines={1}
-                    >
-                        {option.caption}
-                    </Text>
-                ) : null}
                 <Text
                     preset={isPlain ? 'label' : 'headline'}
                     color={isSelected ? textColors.selected : textColors.unselected}

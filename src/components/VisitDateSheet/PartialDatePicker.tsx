@@ -8,11 +8,16 @@ import { useStyles } from './style';
 
 interface PartialDatePickerProps {
     value: PartialDate | null;
+    referenceDate?: PartialDate;
     onChange(value: PartialDate): void;
 }
 
 /** Selecting a year clears the month and the day, and selecting a month clears the day. */
-export function PartialDatePicker({ value, onChange }: PartialDatePickerProps): ReactNode {
+export function PartialDatePicker({
+    value,
+    referenceDate,
+    onChange,
+}: PartialDatePickerProps): ReactNode {
     const styles = useStyles();
     const [precision, setPrecision] = useState<DatePrecision>('year');
     const year = truncateDate(value, 'year');
@@ -32,7 +37,9 @@ export function PartialDatePicker({ value, onChange }: PartialDatePickerProps): 
         <>
             <PrecisionTabs date={value} value={precision} onChange={setPrecision} />
             <View style={styles.panel}>
-                {precision === 'year' && <YearGrid value={year} onChange={selectYear} />}
+                {precision === 'year' && (
+                    <YearGrid value={year} referenceDate={referenceDate} onChange={selectYear} />
+                )}
                 {precision === 'month' && year !== null && (
                     <MonthGrid year={year} value={month} onChange={selectMonth} />
                 )}

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { getPark } from '../../catalog/parks';
+import type { PartialDate } from '../../domain/dates';
 import { isFutureDate } from '../../domain/visitDateOptions';
 import type { VisitDate } from '../../domain/visitDates';
 import { useAppSelector, useFormatter, useIsLargeText } from '../../store/hooks';
@@ -14,6 +15,8 @@ import { useStyles } from './style';
 interface VisitDateSheetProps {
     parkId: string;
     initialDate: VisitDate;
+    /** Without an `initialDate`, the picker opens at the decade of this date. */
+    referenceDate?: PartialDate;
     /** Adds a button that saves `null`. */
     isDateOptional: boolean;
     onSave(date: VisitDate): void;
@@ -25,6 +28,7 @@ interface VisitDateSheetProps {
 export function VisitDateSheet({
     parkId,
     initialDate,
+    referenceDate,
     isDateOptional,
     onSave,
     onRemove,
@@ -58,7 +62,7 @@ export function VisitDateSheet({
             <Text color="textSecondary" style={styles.hint}>
                 {joinFacts(getPark(parkId).name, t('visitDate.hint'))}
             </Text>
-            <PartialDatePicker value={date} onChange={setDate} />
+            <PartialDatePicker value={date} referenceDate={referenceDate} onChange={setDate} />
             {isLargeText && noDateButton}
             {onRemove && (
                 <Button

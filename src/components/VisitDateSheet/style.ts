@@ -12,7 +12,7 @@ export const useStyles = createStyleHook(({ colors }) => ({
     tabs: { flexDirection: 'row', flexWrap: 'wrap', gap: 2 * OPTION_INSET },
     tab: {
         flexGrow: 1,
-        minWidth: '30%',
+        minWidth: '31.5%',
         paddingStart: 10,
         paddingEnd: 6,
         paddingVertical: 7,
@@ -30,7 +30,7 @@ export const useStyles = createStyleHook(({ colors }) => ({
         alignContent: 'stretch',
         marginHorizontal: -OPTION_INSET,
     },
-    option: { minHeight: MIN_TOUCH_SIZE, padding: OPTION_INSET },
+    option: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE, padding: OPTION_INSET },
     optionSurface: {
         flexGrow: 1,
         justifyContent: 'center',
@@ -39,6 +39,11 @@ export const useStyles = createStyleHook(({ colors }) => ({
         backgroundColor: colors.surfaceMuted,
     },
     selectedOption: { backgroundColor: colors.actionFill },
-    plainOption: { borderRadius: RADII.sheet, backgroundColor: colors.transparent },
+    plainOption: {
+        flexGrow: 0,
+        minHeight: 36,
+        borderRadius: RADII.sheet,
+        backgroundColor: colors.transparent,
+    },
     selectedPlainOption: { backgroundColor: colors.positiveSurface },
 }));
