@@ -56,6 +56,15 @@ describe('import', () => {
         expect(screen.getByText('1 added · 1 updated · 1 unchanged')).toBeOnTheScreen();
     });
 
+    test('opens the passport from the visits row of the report', async () => {
+        const phone = await renderSettings();
+        await importFile(phone, BACKUP_V1_TEXT);
+
+        await pressButton(/^Visits/);
+
+        expect(screen.getByLabelText('3 of 63')).toBeOnTheScreen();
+    });
+
     test('reports that a second import has nothing new', async () => {
         const phone = await renderSettings();
         await importFile(phone, BACKUP_V1_TEXT);

@@ -1,3 +1,13 @@
-import { StyleSheet } from 'react-native';
+import { createStyleHook } from '../../theme/createStyleHook';
+import { CENTERED_COLUMN, SCREEN_MARGIN } from '../../theme/layout';
 
-export const styles = StyleSheet.create({ content: { gap: 20 } });
+export const useStyles = createStyleHook(({ colors }) => ({
+    screen: { flex: 1, backgroundColor: colors.canvas },
+    content: {
+        ...CENTERED_COLUMN,
+        flexGrow: 1,
+        justifyContent: 'center',
+        gap: 24,
+        padding: SCREEN_MARGIN,
+    },
+}));
