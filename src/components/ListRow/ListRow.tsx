@@ -54,7 +54,9 @@ export function ListRow({
     return (
         <Touchable onPress={onPress} style={styles.row}>
             {content}
-            <Icon name="chevron-right" color="textSecondary" />
+            <View style={styles.chevron}>
+                <Icon name="chevron-right" color="textSecondary" />
+            </View>
         </Touchable>
     );
 }

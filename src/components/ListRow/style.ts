@@ -10,5 +10,7 @@ export const styles = StyleSheet.create({
         gap: 8,
     },
     stackedBody: { flex: 1, alignItems: 'flex-start', gap: 6 },
+    // The glyph has its own horizontal padding.
+    chevron: { marginStart: -8 },
     text: { flexShrink: 1, maxWidth: '100%' },
 });
