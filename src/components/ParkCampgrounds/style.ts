@@ -13,5 +13,5 @@ export const styles = StyleSheet.create({
     },
     stackedHeader: { alignItems: 'flex-start', gap: 6, paddingVertical: 4 },
     // A booking status that would leave less width than this basis wraps below the title.
-    title: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+    title: { flexGrow: 1, flexBasis: 120 },
 });

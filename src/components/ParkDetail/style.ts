@@ -43,7 +43,7 @@ export const useStyles = createStyleHook(({ colors }) => ({
     },
     wideFamilyTile: { flexBasis: '100%' },
     // In a tile that is too narrow for the icon plus this basis, the label wraps below the icon.
-    familyLabel: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+    familyLabel: { flexGrow: 1, flexBasis: 132 },
     nearbyList: { gap: 8 },
 
     footer: {

@@ -31,5 +31,5 @@ export const useStyles = createStyleHook(({ colors }) => ({
         paddingVertical: 12,
     },
     reserveRow: { ...WRAPPING_ROW, paddingVertical: 12 },
-    reserveText: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+    reserveText: { flexGrow: 1, flexBasis: '55%' },
 }));
