@@ -9,8 +9,12 @@ export function formatEntryName(entry: PackingEntry, formatter: Formatter): stri
         : formatItemName(entry, formatter);
 }
 
-export function formatReason(reason: SuggestionReason, { t }: Formatter): string {
+/** Returns `null` for a `reason` that would only repeat the title of its category. */
+export function formatReason(reason: SuggestionReason, { t }: Formatter): string | null {
     switch (reason.kind) {
+        case 'every_trip':
+        case 'campsite':
+            return null;
         case 'hike':
             return reason.hikeName;
         case 'activity':
