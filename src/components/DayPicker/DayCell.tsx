@@ -17,7 +17,6 @@ interface DayCellProps {
     entryCount: number;
     isSelected: boolean;
     isToday: boolean;
-    isMonthVisible: boolean;
     isMuted?: boolean;
     onSelect(dayIndex: number): void;
 }
@@ -28,7 +27,6 @@ export const DayCell = memo(function DayCell({
     entryCount,
     isSelected,
     isToday,
-    isMonthVisible,
     isMuted,
     onSelect,
 }: DayCellProps): ReactNode {
@@ -73,11 +71,6 @@ export const DayCell = memo(function DayCell({
             >
                 {formatDate(date, 'day')}
             </Text>
-            {isMonthVisible && (
-                <Text preset="micro" color={captionColor} numberOfLines={1} adjustsFontSizeToFit>
-                    {formatDate(date, 'monthShort')}
-                </Text>
-            )}
             <View style={styles.dots}>
                 {Array.from({ length: Math.min(entryCount, MAX_DOT_COUNT) }, (_, index) => (
                     <View key={index} style={[styles.dot, isSelected && styles.selectedDot]} />

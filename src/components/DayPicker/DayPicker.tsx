@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getMonth } from '../../domain/dates';
 import { listTripDates, type Trip } from '../../domain/trip';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/locale.selectors';
@@ -23,7 +22,6 @@ export function DayPicker({ trip, dayIndex, isInSheet, onChange }: DayPickerProp
     const styles = useStyles();
     const today = useAppSelector(selectToday);
     const entriesByDay = useAppSelector((state) => selectEntriesByDay(state, trip));
-    const isMonthVisible = getMonth(trip.startDate) !== getMonth(trip.endDate);
 
     return (
         <HorizontalList
@@ -42,7 +40,6 @@ export function DayPicker({ trip, dayIndex, isInSheet, onChange }: DayPickerProp
                     entryCount={entriesByDay[index]?.length ?? 0}
                     isSelected={index === dayIndex}
                     isToday={date === today}
-                    isMonthVisible={isMonthVisible}
                     isMuted={isInSheet}
                     onSelect={onChange}
                 />

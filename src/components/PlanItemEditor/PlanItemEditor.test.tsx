@@ -36,6 +36,12 @@ test('rejects a blank note', async () => {
     expect(screen.getByText('Write your note first.')).toBeOnTheScreen();
 });
 
+test('shows the full date of the selected day', async () => {
+    await renderEditor('Sentinel Dome');
+    await pressControl('radio', 'Sunday, July 18');
+    expect(screen.getByText('Sunday, July 18')).toBeOnTheScreen();
+});
+
 test('asks before discarding a changed day', async () => {
     await renderEditor('Sentinel Dome');
     await pressControl('radio', 'Sunday, July 18');

@@ -9,7 +9,7 @@ import type { PlanItem } from '../../domain/planItem';
 import type { PlanItemForm } from '../../domain/planItemDraft';
 import { positionItem } from '../../domain/planOrder';
 import { countTripDays, type Trip } from '../../domain/trip';
-import { formatParkTimeZone } from '../../i18n/dayText';
+import { formatDayTitle, formatParkTimeZone } from '../../i18n/dayText';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectDayEntries } from '../../store/planItems.selectors';
 import { DayPicker } from '../DayPicker/DayPicker';
@@ -58,7 +58,9 @@ export function ScheduleFields({ trip, item }: ScheduleFieldsProps): ReactNode {
         <>
             <FormField
                 label={t('days.day')}
-                hint={isScheduled ? undefined : t('days.unscheduledTitle')}
+                hint={
+                    daylight ? formatDayTitle(daylight.date, formatter) : t('days.unscheduledTitle')
+                }
             >
                 <DayPicker trip={trip} dayIndex={dayIndex} onChange={selectDay} />
             </FormField>
