@@ -6,8 +6,13 @@ export const useStyles = createStyleHook((theme) => ({
     content: { gap: CARD_GAP },
     options: { gap: 8 },
     option: { ...getCardSurface(theme), gap: 8, padding: 14 },
-    optionBody: { flexDirection: 'row', alignItems: 'flex-end', gap: 12 },
+    optionBody: { flexDirection: 'row', gap: 12 },
     optionText: { flex: 1, gap: 8 },
     pill: { alignSelf: 'flex-start' },
-    addIcon: { padding: 6, borderRadius: RADII.full, backgroundColor: theme.colors.actionFill },
+    addIcon: {
+        alignSelf: 'flex-end',
+        padding: 6,
+        borderRadius: RADII.full,
+        backgroundColor: theme.colors.actionFill,
+    },
 }));
