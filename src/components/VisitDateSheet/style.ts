@@ -12,7 +12,7 @@ export const useStyles = createStyleHook(({ colors }) => ({
     tabs: { flexDirection: 'row', flexWrap: 'wrap', gap: 2 * OPTION_INSET },
     tab: {
         flexGrow: 1,
-        minWidth: '31.5%',
+        minWidth: '30%',
         paddingStart: 10,
         paddingEnd: 6,
         paddingVertical: 7,
