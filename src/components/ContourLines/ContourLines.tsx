@@ -5,7 +5,7 @@ import type { ColorName } from '../../theme/colors';
 import { useAppTheme } from '../../theme/theme';
 
 const RING_COUNT = 16;
-const RING_SPACING = 14;
+const RING_SPACING = 140;
 const POINTS_PER_RING = 72;
 
 const CONTOUR_PATH = Array.from({ length: RING_COUNT }, (_, index) => buildRing(index)).join('');
@@ -22,7 +22,7 @@ export const ContourLines = memo(function ContourLines({
             <Svg
                 width="100%"
                 height="100%"
-                viewBox="0 0 360 360"
+                viewBox="0 0 3600 3600"
                 preserveAspectRatio="xMaxYMid slice"
             >
                 <Path
@@ -42,9 +42,9 @@ function buildRing(ringIndex: number): string {
         const angle = (2 * Math.PI * pointIndex) / POINTS_PER_RING;
         const distortion = 0.12 * Math.sin(3 * angle + ringIndex / 5) + 0.05 * Math.sin(5 * angle);
         const radius = (ringIndex + 1) * RING_SPACING * (1 + distortion);
-        const x = 320 + radius * Math.cos(angle);
-        const y = 140 + 0.72 * radius * Math.sin(angle);
-        return `${x.toFixed(1)} ${y.toFixed(1)}`;
+        const x = 3200 + radius * Math.cos(angle);
+        const y = 1400 + 0.72 * radius * Math.sin(angle);
+        return `${Math.round(x)} ${Math.round(y)}`;
     });
     return `M${points.join('L')}Z`;
 }

@@ -1,11 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, {
-    useAnimatedStyle,
-    useReducedMotion,
-    type SharedValue,
-} from 'react-native-reanimated';
+import { useMemo, type ReactNode } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from '../../theme/theme';
 import { ParkImage } from '../ParkImage/ParkImage';
@@ -19,7 +15,7 @@ export interface HeroProps {
     height: number;
     /** Text in the `onBrand` color, drawn over the bottom scrim. */
     caption: ReactNode;
-    scrollOffset: SharedValue<number>;
+    scrollOffset: Animated.Value;
 }
 
 export function Hero({ parkId, altText, height, caption, scrollOffset }: HeroProps): ReactNode {
@@ -27,13 +23,19 @@ export function Hero({ parkId, altText, height, caption, scrollOffset }: HeroPro
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const parallaxFactor = useReducedMotion() ? 0 : 0.5;
-    const parallaxStyle = useAnimatedStyle(() => ({
-        transform: [{ translateY: Math.max(0, scrollOffset.get()) * parallaxFactor }],
-    }));
+    const translateY = useMemo(
+        () =>
+            scrollOffset.interpolate({
+                inputRange: [0, 1],
+                outputRange: [0, parallaxFactor],
+                extrapolateLeft: 'clamp',
+            }),
+        [parallaxFactor, scrollOffset],
+    );
 
     return (
         <View style={[styles.hero, { minHeight: height }]}>
-            <Animated.View style={[StyleSheet.absoluteFill, parallaxStyle]}>
+            <Animated.View style={[StyleSheet.absoluteFill, { transform: [{ translateY }] }]}>
                 <ParkImage
                     parkId={parkId}
                     size="hero"

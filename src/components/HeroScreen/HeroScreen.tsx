@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import {
-    useDeferredValue,
     useImperativeHandle,
     useRef,
     useState,
@@ -9,15 +8,17 @@ import {
     type ReactNode,
     type Ref,
 } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
+import { Animated, useWindowDimensions, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../theme/layout';
+import { Deferred } from '../Deferred/Deferred';
 import { CompactHeader } from '../Screen/CompactHeader';
 import { HEADER_HEIGHT } from '../Screen/style';
+import { useTextStyle } from '../Text/useTextStyle';
 import { HeaderBackground } from './HeaderBackground';
 import { Hero, type HeroProps } from './Hero';
 import { useStyles } from './style';
+import { useScrollOffset } from './useScrollOffset';
 
 export interface HeroScreenHandle {
     /** Scrolls until `contentOffset`, measured from the top of `children`, is below the tabs. */
@@ -42,8 +43,8 @@ interface HeroScreenProps {
 }
 
 /**
- * A detail screen whose park picture collapses into a compact header with pinned tabs. `tabs` and
- * `children` mount after the first frame.
+ * A detail screen whose park picture collapses into a compact header with pinned tabs. It mounts
+ * in three commits: `hero`, then `summary` and `tabs`, then `children`.
  */
 export function HeroScreen({
     hero,
@@ -59,15 +60,15 @@ export function HeroScreen({
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const isFocused = useIsFocused();
-    const isAfterFirstFrame = useDeferredValue(true, false);
     const { height: windowHeight } = useWindowDimensions();
-    const scrollRef = useAnimatedRef<Animated.ScrollView>();
-    const scrollOffset = useScrollOffset(scrollRef);
+    const scrollRef = useRef<ScrollView>(null);
     const [isCollapsed, setIsCollapsed] = useState(false);
     const [areTabsPinned, setAreTabsPinned] = useState(false);
-    const [headerHeight, setHeaderHeight] = useState(insets.top + HEADER_HEIGHT);
+    const headerHeight = useCollapsedHeaderHeight();
     const tabsTop = useRef(Infinity);
     const collapseOffset = hero.height - insets.top - 2 * HEADER_HEIGHT;
+
+    const { scrollOffset, onScroll } = useScrollOffset(trackScroll);
 
     useImperativeHandle(ref, () => ({
         scrollToContent(contentOffset) {
@@ -91,10 +92,7 @@ export function HeroScreen({
         <View style={styles.screen}>
             {isFocused && !isCollapsed && <StatusBar style="light" />}
             <View pointerEvents="box-none" style={styles.overlay}>
-                <View
-                    pointerEvents="box-none"
-                    onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
-                >
+                <View pointerEvents="box-none">
                     <HeaderBackground scrollOffset={scrollOffset} opaqueOffset={collapseOffset} />
                     <CompactHeader
                         {...(isCollapsed && { title, subtitle })}
@@ -107,25 +105,36 @@ export function HeroScreen({
                 ref={scrollRef}
                 scrollEventThrottle={16}
                 bounces={false}
-                onScroll={({ nativeEvent }) => trackScroll(nativeEvent.contentOffset.y)}
+                onScroll={onScroll}
             >
                 <View onLayout={({ nativeEvent }) => (tabsTop.current = nativeEvent.layout.height)}>
                     <Hero {...hero} scrollOffset={scrollOffset} />
-                    <View style={[styles.column, styles.summary]}>{summary}</View>
+                    <View style={[styles.column, styles.summary]}>
+                        <Deferred>{summary}</Deferred>
+                    </View>
                 </View>
-                <View aria-hidden={areTabsPinned}>{isAfterFirstFrame && tabs}</View>
-                <View
-                    style={[
-                        styles.column,
-                        {
-                            minHeight: windowHeight - headerHeight - MIN_TOUCH_SIZE,
-                            paddingBottom: insets.bottom + SCREEN_MARGIN,
-                        },
-                    ]}
-                >
-                    {isAfterFirstFrame && children}
-                </View>
+                <Deferred>
+                    <View aria-hidden={areTabsPinned}>{tabs}</View>
+                    <View
+                        style={[
+                            styles.column,
+                            {
+                                minHeight: windowHeight - headerHeight - MIN_TOUCH_SIZE,
+                                paddingBottom: insets.bottom + SCREEN_MARGIN,
+                            },
+                        ]}
+                    >
+                        <Deferred>{children}</Deferred>
+                    </View>
+                </Deferred>
             </Animated.ScrollView>
         </View>
     );
+}
+
+/** It is computed, not measured, because a scroll target needs it before the header collapses. */
+function useCollapsedHeaderHeight(): number {
+    const { lineHeight: titleHeight = 0 } = useTextStyle('headline');
+    const { lineHeight: subtitleHeight = 0 } = useTextStyle('caption');
+    return useSafeAreaInsets().top + Math.max(HEADER_HEIGHT, titleHeight + subtitleHeight);
 }

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Park } from '../../domain/park';
 import { Button } from '../Button/Button';
@@ -21,7 +21,6 @@ export const ParkOverview = memo(function ParkOverview({
 }: ParkOverviewProps): ReactNode {
     const { t } = useTranslation();
     const styles = useStyles();
-    const isAfterFirstFrame = useDeferredValue(true, false);
     return (
         <>
             <StatRow park={park} />
@@ -30,7 +29,7 @@ export const ParkOverview = memo(function ParkOverview({
                 <VisitButton parkId={park.id} />
             </ButtonRow>
             <Prose style={styles.summary}>{park.summary}</Prose>
-            {isAfterFirstFrame && <ParkReservations park={park} />}
+            <ParkReservations park={park} />
         </>
     );
 });

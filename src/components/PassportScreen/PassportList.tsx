@@ -8,15 +8,14 @@ import { useAppSelector } from '../../store/hooks';
 import { selectVisitsByParkId } from '../../store/visits.selectors';
 import { AdBanner } from '../AdBanner/AdBanner';
 import { useBadgeColumns } from '../BadgeGrid/useBadgeColumns';
+import { Deferred } from '../Deferred/Deferred';
 import { ListCell } from '../ListCell/ListCell';
+import { ProgressCard } from '../ProgressCard/ProgressCard';
 import { useTabScroll } from '../Screen/useTabScroll';
 import { buildListItems, getItemKey, type ListItem } from './listItems';
 import { PassportHeader } from './PassportHeader';
 import { PassportSection } from './PassportSection';
 import { useStyles } from './style';
-import { useIsAfterFirstFrame } from './useIsAfterFirstFrame';
-
-const FIRST_FRAME_ITEMS: ListItem[] = [{ type: 'progress' }];
 
 interface PassportListProps {
     onSelectPark(parkId: string): void;
@@ -37,7 +36,6 @@ export const PassportList = memo(function PassportList({
     const gridHeaderIndex = items.findIndex(({ type }) => type === 'gridHeader');
     const listRef = useRef<FlashListRef<ListItem>>(null);
     useScrollToTop(listRef);
-    const isAfterFirstFrame = useIsAfterFirstFrame();
 
     const updateQuery = useCallback(
         (fields: Partial<BadgeQuery>) => setQuery((current) => ({ ...current, ...fields })),
@@ -67,22 +65,30 @@ export const PassportList = memo(function PassportList({
         [onSelectPark, query, showRegionBadges, styles, updateQuery],
     );
 
+    const firstSection = (
+        <View style={[styles.content, styles.column]}>
+            <ProgressCard />
+        </View>
+    );
+
     return (
         <View style={styles.screen}>
             <PassportHeader isCollapsed={isCollapsed} />
-            <FlashList
-                ref={listRef}
-                {...scrollProps}
-                data={isAfterFirstFrame ? items : FIRST_FRAME_ITEMS}
-                keyExtractor={getItemKey}
-                getItemType={(item) => item.type}
-                renderItem={renderItem}
-                CellRendererComponent={ListCell}
-                maintainVisibleContentPosition={{ disabled: true }}
-                contentContainerStyle={styles.content}
-                ListFooterComponent={isAfterFirstFrame ? AdBanner : null}
-                ListFooterComponentStyle={styles.column}
-            />
+            <Deferred fallback={firstSection}>
+                <FlashList
+                    ref={listRef}
+                    {...scrollProps}
+                    data={items}
+                    keyExtractor={getItemKey}
+                    getItemType={(item) => item.type}
+                    renderItem={renderItem}
+                    CellRendererComponent={ListCell}
+                    maintainVisibleContentPosition={{ disabled: true }}
+                    contentContainerStyle={styles.content}
+                    ListFooterComponent={AdBanner}
+                    ListFooterComponentStyle={styles.column}
+                />
+            </Deferred>
         </View>
     );
 });
