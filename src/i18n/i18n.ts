@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { createInstance, type i18n as I18n } from 'i18next';
 import type { Language } from '../domain/language';
 import { loadPluralRules } from './pluralRules';
@@ -25,7 +26,8 @@ export function createI18n(language: Language, locale: string): I18n {
         // React Native renders no markup, so values need no escaping.
         interpolation: { escapeValue: false },
     });
-    const numberFormat = new Intl.NumberFormat(locale);
-    i18n.services.formatter?.add('number', (value: number) => numberFormat.format(value));
+    // The first use of Intl is slow, and the first frame formats no number.
+    const getNumberFormat = weakMapMemoize(() => new Intl.NumberFormat(locale));
+    i18n.services.formatter?.add('number', (value: number) => getNumberFormat().format(value));
     return i18n;
 }

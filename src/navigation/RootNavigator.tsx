@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { Deferred } from '../components/Deferred/Deferred';
 import { ExactAlarmPrompt } from '../components/ExactAlarmPrompt/ExactAlarmPrompt';
 import { BrowserProvider } from '../providers/BrowserProvider';
 import { EnvironmentSync } from '../providers/EnvironmentSync';
@@ -34,9 +35,12 @@ export function RootNavigator(): ReactNode {
                             {renderPassportScreens()}
                             {renderSettingsScreens()}
                         </Stack.Navigator>
-                        <EnvironmentSync />
+
                         <ReminderTapHandler />
-                        <ExactAlarmPrompt />
+                        <Deferred>
+                            <EnvironmentSync />
+                            <ExactAlarmPrompt />
+                        </Deferred>
                     </BrowserProvider>
                 </SheetProvider>
             </ToastProvider>

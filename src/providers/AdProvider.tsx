@@ -9,9 +9,10 @@ import {
 } from 'react';
 import { resolveAdConsent } from '../domain/adConsent';
 import type { Ad } from '../domain/ads';
+import { MS_PER_DAY } from '../domain/dates';
 import type { AdConsent } from '../domain/settings';
 import { useAppSelector } from '../store/hooks';
-import { selectToday } from '../store/locale.selectors';
+import { selectNowMs } from '../store/locale.selectors';
 import { useServices } from './ServicesProvider';
 
 interface AdState {
@@ -25,11 +26,11 @@ interface AdState {
 const NO_ADS: Ad[] = [];
 const AdContext = createContext<AdState | null>(null);
 
-/** Loads the ads at launch, on each new day and when the connection returns. */
+/** Loads the ads at launch, once a day and when the connection returns. */
 export function AdProvider({ children }: PropsWithChildren): ReactNode {
     const { adSlot, logError } = useServices();
     const isOnline = useAppSelector((state) => state.environment.isOnline);
-    const today = useAppSelector(selectToday);
+    const utcDayIndex = useAppSelector((state) => Math.floor(selectNowMs(state) / MS_PER_DAY));
     const [loadedAds, setLoadedAds] = useState(NO_ADS);
     const [hasClosedConsentSheet, setHasClosedConsentSheet] = useState(false);
 
@@ -40,7 +41,7 @@ export function AdProvider({ children }: PropsWithChildren): ReactNode {
                 setLoadedAds(NO_ADS);
             });
         }
-    }, [adSlot, isOnline, logError, today]);
+    }, [adSlot, isOnline, logError, utcDayIndex]);
 
     const ads = isOnline ? loadedAds : NO_ADS;
     const adState = useMemo(

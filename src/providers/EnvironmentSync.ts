@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect } from 'react';
+import { useEffect } from 'react';
 import { MS_PER_MINUTE } from '../domain/dates';
 import { updateEnvironment } from '../reducer/environment.reducer';
 import { refreshComputedBookings } from '../store/bookings.thunks';
@@ -10,15 +10,12 @@ import { useServices } from './ServicesProvider';
 export function EnvironmentSync(): null {
     const { clock, device, logError, network } = useServices();
     const dispatch = useAppDispatch();
-    const isAfterFirstFrame = useDeferredValue(true, false);
 
     useEffect(() => {
-        if (isAfterFirstFrame) {
-            void dispatch(resumeApp());
-            // An app update can change the booking rule of a stored reservation.
-            dispatch(refreshComputedBookings()).catch(logError);
-        }
-    }, [dispatch, isAfterFirstFrame, logError]);
+        void dispatch(resumeApp());
+        // An app update can change the booking rule of a stored reservation.
+        dispatch(refreshComputedBookings()).catch(logError);
+    }, [dispatch, logError]);
 
     useEffect(
         () => device.subscribeToForeground(() => void dispatch(resumeApp())),

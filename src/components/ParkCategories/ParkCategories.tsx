@@ -1,5 +1,4 @@
-import { memo, useDeferredValue, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactNode } from 'react';
 import { PARKS } from '../../catalog/parks';
 import { getMonth } from '../../domain/dates';
 import { buildParkCategories } from '../../domain/parkCategories';
@@ -14,14 +13,9 @@ interface ParkCategoriesProps {
     onSelect(filters: ParkFilters): void;
 }
 
-/** Reserves the height of the row in the first frame, and mounts the cards after it. */
-export const ParkCategories = memo(function ParkCategories(props: ParkCategoriesProps): ReactNode {
-    const styles = useStyles();
-    const isAfterFirstFrame = useDeferredValue(true, false);
-    return isAfterFirstFrame ? <CategoryRow {...props} /> : <View style={styles.placeholder} />;
-});
-
-function CategoryRow({ onSelect }: ParkCategoriesProps): ReactNode {
+export const ParkCategories = memo(function ParkCategories({
+    onSelect,
+}: ParkCategoriesProps): ReactNode {
     const styles = useStyles();
     const month = useAppSelector((state) => getMonth(selectToday(state)));
     return (
@@ -36,4 +30,4 @@ function CategoryRow({ onSelect }: ParkCategoriesProps): ReactNode {
             ))}
         </HorizontalList>
     );
-}
+});

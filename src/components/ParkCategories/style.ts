@@ -4,9 +4,9 @@ import { getCardSurface } from '../Card/style';
 
 const CARD_HEIGHT = 56;
 const ROW_PADDING = 6;
+export const CATEGORY_ROW_HEIGHT = ROW_PADDING + CARD_HEIGHT;
 
 export const useStyles = createStyleHook((theme) => ({
-    placeholder: { height: ROW_PADDING + CARD_HEIGHT },
     row: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: ROW_PADDING },
     card: {
         ...getCardSurface(theme),

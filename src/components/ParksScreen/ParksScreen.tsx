@@ -3,7 +3,10 @@ import { View } from 'react-native';
 import { countActiveFilters, NO_FILTERS, type ParkFilters } from '../../domain/parkFilters';
 import type { ParkSortOrder } from '../../domain/parkSort';
 import { useIsLargeText } from '../../store/hooks';
+import { MIN_TOUCH_SIZE } from '../../theme/layout';
+import { Deferred } from '../Deferred/Deferred';
 import { ParkCategories } from '../ParkCategories/ParkCategories';
+import { CATEGORY_ROW_HEIGHT } from '../ParkCategories/style';
 import { FilterButton } from '../ParkFilters/FilterButton';
 import { FilterSheet, type FilterSheetScope } from '../ParkFilters/FilterSheet';
 import { QuickFilters } from '../ParkFilters/QuickFilters';
@@ -31,6 +34,8 @@ export function ParksScreen(): ReactNode {
     const filterCount = countActiveFilters(filters);
     const isList = viewMode === 'list';
     const hasCategories = isList && !isLargeText && trimmedQuery === '' && filterCount === 0;
+    const deferredRowsHeight =
+        (hasCategories ? CATEGORY_ROW_HEIGHT : 0) + (isList ? MIN_TOUCH_SIZE : 0);
     const ResultView = isList ? ResultList : ResultMap;
 
     const changeFilters = useCallback(
@@ -49,15 +54,18 @@ export function ParksScreen(): ReactNode {
                 <FilterButton filterCount={filterCount} onPress={() => setSheetScope('all')} />
             </SearchRow>
             <QuickFilters filters={filters} onChange={changeFilters} onOpenSheet={setSheetScope} />
-            {hasCategories && <ParkCategories onSelect={setFilters} />}
-            {isList && results.length > 0 && (
-                <ResultRow count={results.length}>
-                    <ParkSortButton
-                        sortOrder={sortOrder}
-                        onPress={() => setSheetScope('sortOrder')}
-                    />
-                </ResultRow>
-            )}
+            {/* These rows format numbers and dates, and the first use of Intl is slow. */}
+            <Deferred fallback={<View style={{ height: deferredRowsHeight }} />}>
+                {hasCategories && <ParkCategories onSelect={setFilters} />}
+                {isList && results.length > 0 && (
+                    <ResultRow count={results.length}>
+                        <ParkSortButton
+                            sortOrder={sortOrder}
+                            onPress={() => setSheetScope('sortOrder')}
+                        />
+                    </ResultRow>
+                )}
+            </Deferred>
         </View>
     );
 

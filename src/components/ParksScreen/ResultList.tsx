@@ -1,12 +1,13 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useRef, type ReactNode } from 'react';
+import { useCallback, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { ParkResult } from '../../domain/parkSearch';
 import { useIsLargeText } from '../../store/hooks';
 import { MAX_CONTENT_WIDTH } from '../../theme/layout';
 import { AdBanner } from '../AdBanner/AdBanner';
+import { Deferred } from '../Deferred/Deferred';
 import { ListCell } from '../ListCell/ListCell';
 import { ParkCard } from '../ParkCard/ParkCard';
 import { TabHeader } from '../Screen/TabHeader';
@@ -27,7 +28,6 @@ export function ResultList({
     const { isCollapsed, scrollProps } = useTabScroll();
     const listRef = useRef<FlashListRef<ParkResult>>(null);
     useScrollToTop(listRef);
-    const isAfterFirstFrame = useDeferredValue(true, false);
 
     const isLargeText = useIsLargeText();
     const { width } = useWindowDimensions();
@@ -60,12 +60,20 @@ export function ResultList({
                 ListHeaderComponent={controls}
                 ListHeaderComponentStyle={styles.listHeader}
                 ListEmptyComponent={emptyState}
-                ListFooterComponent={isAfterFirstFrame ? AdBanner : null}
+                ListFooterComponent={DeferredAdBanner}
                 // Hidden, not unmounted: a new banner can open the consent sheet over the filters.
                 ListFooterComponentStyle={results.length > 0 ? styles.listFooter : styles.hidden}
                 contentContainerStyle={{ paddingHorizontal: sideMargin + GRID_PADDING }}
             />
         </>
+    );
+}
+
+function DeferredAdBanner(): ReactNode {
+    return (
+        <Deferred>
+            <AdBanner />
+        </Deferred>
     );
 }
 
