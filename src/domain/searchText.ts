@@ -2,6 +2,7 @@
 // and Thai tone marks. Devanagari and Thai vowel signs are part of the spelling, so they remain.
 const OPTIONAL_MARKS =
     /[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7\u064b-\u065f\u0670\u093c\u0e47-\u0e4c\u0640]/g;
+const PLAIN_ASCII_WORDS = /^[a-z]+( [a-z]+)*$/i;
 const NON_ASCII_RUNS = /[\u0080-\uffff]+/g;
 // Includes the Hawaiian okina and the Hebrew geresh.
 const APOSTROPHES = /['`´‘’ʻʼ\u05f3]/g;
@@ -28,6 +29,10 @@ const KATAKANA_OFFSET = 0x60;
 
 /** Returns the words of `text` without case, accents or punctuation, separated by one space. */
 export function normalizeSearchText(text: string): string {
+    // Most catalog names need none of the replacements, which are slow without a JIT compiler.
+    if (PLAIN_ASCII_WORDS.test(text)) {
+        return text.toLowerCase();
+    }
     return text
         .replace(APOSTROPHES, '')
         .replace(NON_ASCII_RUNS, foldCharacters)
