@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { getHitSlop } from '../../theme/layout';
+import { useAppTheme } from '../../theme/theme';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 import { Touchable, type TouchableProps } from '../Touchable/Touchable';
-import { CHIP_HEIGHT, useStyles } from './style';
+import { ColorTransition } from './ColorTransition';
+import { CHIP_HEIGHT, styles } from './style';
 
 interface ChipProps extends Omit<TouchableProps, 'children' | 'role'> {
     label: string;
@@ -25,8 +27,10 @@ export function Chip({
     style,
     ...props
 }: ChipProps): ReactNode {
-    const styles = useStyles();
+    const { colors } = useAppTheme();
     const color = isSelected ? 'onAction' : 'textPrimary';
+    const unselectedFill = isMuted ? 'surfaceMuted' : 'surface';
+    const fill = isSelected ? 'actionFill' : unselectedFill;
     return (
         <Touchable
             role={role}
@@ -35,8 +39,9 @@ export function Chip({
             haptic="selection"
             hitSlop={getHitSlop(CHIP_HEIGHT)}
             {...props}
-            style={[styles.chip, isMuted && styles.muted, isSelected && styles.selected, style]}
+            style={[styles.chip, { backgroundColor: colors[fill] }, style]}
         >
+            <ColorTransition color={fill} />
             {icon && <Icon name={icon} size={18} color={color} />}
             <Text preset="label" color={color} align="center" style={styles.label}>
                 {label}

@@ -1,9 +1,9 @@
-import { createStyleHook } from '../../theme/createStyleHook';
+import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII } from '../../theme/layout';
 
 export const CHIP_HEIGHT = 36;
 
-export const useStyles = createStyleHook(({ colors }) => ({
+export const styles = StyleSheet.create({
     chip: {
         flexDirection: 'row',
         alignItems: 'center',
@@ -15,9 +15,7 @@ export const useStyles = createStyleHook(({ colors }) => ({
         paddingHorizontal: 14,
         paddingVertical: 6,
         borderRadius: RADII.sheet,
-        backgroundColor: colors.surface,
     },
-    muted: { backgroundColor: colors.surfaceMuted },
-    selected: { backgroundColor: colors.actionFill },
+    overlay: { ...StyleSheet.absoluteFill, borderRadius: RADII.sheet, pointerEvents: 'none' },
     label: { flexShrink: 1 },
-}));
+});
