@@ -15,7 +15,7 @@ export const useStyles = createStyleHook(({ colors }) => ({
     fullWidthRegion: { flexBasis: '100%' },
     selectedRegion: { backgroundColor: colors.surfaceMuted },
     labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-    name: { flexGrow: 1, flexShrink: 1 },
+    name: { flexGrow: 1, maxWidth: '100%' },
     count: { flexDirection: 'row', alignItems: 'center', gap: 4 },
     track: {
         flexDirection: 'row',

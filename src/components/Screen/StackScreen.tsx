@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN } from '../../theme/layout';
 import { CompactHeader, type CompactHeaderProps } from './CompactHeader';
 import { useStyles } from './style';
+import { useTabScroll } from './useTabScroll';
 
 /** A pushed screen whose content scrolls below a `CompactHeader`. */
 export function StackScreen({
@@ -12,12 +13,14 @@ export function StackScreen({
 }: PropsWithChildren<CompactHeaderProps>): ReactNode {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
+    const { isCollapsed, scrollProps } = useTabScroll();
     return (
         <View style={styles.screen}>
-            <CompactHeader {...headerProps} />
+            <View style={[styles.header, isCollapsed && styles.collapsedHeader]}>
+                <CompactHeader {...headerProps} />
+            </View>
             <ScrollView
-                keyboardDismissMode="on-drag"
-                keyboardShouldPersistTaps="handled"
+                {...scrollProps}
                 contentContainerStyle={[
                     styles.content,
                     { paddingBottom: insets.bottom + SCREEN_MARGIN },

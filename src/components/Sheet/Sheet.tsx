@@ -11,16 +11,13 @@ import {
     type PropsWithChildren,
     type ReactNode,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../providers/ServicesProvider';
 import { useSheetRegistration } from '../../providers/SheetProvider';
 import { useShowToast } from '../../providers/ToastProvider';
 import { MAX_CONTENT_WIDTH } from '../../theme/layout';
-import { IconButton } from '../Button/IconButton';
-import { Text } from '../Text/Text';
+import { SheetContent, type SheetContentProps } from './SheetContent';
 import { SheetBackdrop, SheetHandle } from './SheetParts';
 import { SHEET_PADDING, useStyles } from './style';
 
@@ -28,14 +25,9 @@ const SPRING = { damping: 26, stiffness: 280, mass: 1, overshootClamping: true }
 /** The handle plus a margin that keeps the backdrop reachable. */
 const RESERVED_HEIGHT = 48;
 
-interface SheetProps {
-    /** Adds a header with a close button. */
-    title?: string;
-    /** Stays visible while the content scrolls. */
-    footer?: ReactNode;
+interface SheetProps extends SheetContentProps {
     /** Drawn behind the content and the handle. */
     decoration?: ReactNode;
-    onClose(): void;
 }
 
 /**
@@ -49,7 +41,6 @@ export function Sheet({
     onClose,
     children,
 }: PropsWithChildren<SheetProps>): ReactNode {
-    const { t } = useTranslation();
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const { width, height } = useWindowDimensions();
@@ -128,23 +119,9 @@ export function Sheet({
                         paddingBottom: Math.max(insets.bottom, SHEET_PADDING),
                     }}
                 >
-                    {title !== undefined && (
-                        <View style={styles.header}>
-                            <Text role="heading" preset="title" style={styles.title}>
-                                {title}
-                            </Text>
-                            <IconButton
-                                icon="close"
-                                tone="muted"
-                                label={t('common.close')}
-                                onPress={onClose}
-                            />
-                        </View>
-                    )}
-                    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+                    <SheetContent title={title} footer={footer} onClose={onClose}>
                         {children}
-                    </ScrollView>
-                    {footer && <View style={styles.footer}>{footer}</View>}
+                    </SheetContent>
                 </View>
             </BottomSheetView>
         </BottomSheetModal>

@@ -18,8 +18,10 @@ export const useStyles = createStyleHook(({ colors }) => ({
         alignItems: 'center',
         gap: 12,
         paddingHorizontal: SHEET_PADDING,
-        paddingBottom: 4,
+        paddingBottom: 8,
     },
+    // The negative margin keeps the line from changing the overflow that it indicates.
+    divider: { height: 1, marginTop: -1, backgroundColor: colors.divider },
     title: { flex: 1 },
     content: { gap: 16, paddingHorizontal: SHEET_PADDING, paddingVertical: 6 },
     footer: { gap: 4, paddingHorizontal: SHEET_PADDING, paddingTop: 12 },
