@@ -14,7 +14,7 @@ test.each([
     [UPPER_PINES, 'Europe/Berlin', 'Mon, Mar 15, 15:00 your time · 07:00\u00A0PDT'],
     [UPPER_PINES, 'America/Los_Angeles', 'Mon, Mar 15, 07:00'],
     ['zion-south-campground', 'America/New_York', 'Sat, Jul 3, usually 10:00'],
-    [UPPER_PINES, 'Australia/Sydney', 'Tue, Mar 16, 01:00 your time · Mon, Mar 15, 07:00 PDT'],
+    [UPPER_PINES, 'Australia/Sydney', 'Tue, Mar 16, 01:00 your time · Mon, Mar 15, 07:00\u00A0PDT'],
     [
         'zion-south-campground',
         'Europe/Berlin',

@@ -36,7 +36,7 @@ export interface BookingTextFormatter {
 }
 
 export function createBookingTextFormatter(
-    { t, formatDate, formatTime, formatZonedTime, formatZonedDateTime, joinFacts }: Formatter,
+    { t, formatDate, formatTime, formatZonedTime, joinFacts }: Formatter,
     deviceTimeZone: string,
     today: LocalDate,
 ): BookingTextFormatter {
@@ -69,9 +69,13 @@ export function createBookingTextFormatter(
             return null;
         }
         const isSameDate = getDateInZone(time, deviceTimeZone) === getLocalDate(time);
+        const timeText = formatZonedTime(time).replaceAll(' ', NO_BREAK_SPACE);
         return isSameDate
-            ? formatZonedTime(time).replaceAll(' ', NO_BREAK_SPACE)
-            : formatZonedDateTime(time);
+            ? timeText
+            : t('format.dateWithTime', {
+                  date: formatDate(getLocalDate(time), 'weekdayDayMonth'),
+                  time: timeText,
+              });
     }
 
     function formatBothTimes(date: LocalDate, time?: ZonedTime, isUsualHour = false): string {

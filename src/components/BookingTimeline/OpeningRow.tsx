@@ -2,14 +2,12 @@ import type { ReactNode } from 'react';
 import type { BookingOpening } from '../../domain/bookingOpenings';
 import type { TimelineRow } from '../../domain/bookingTimeline';
 import { isOpeningBooked } from '../../domain/computedBookings';
-import { useFormatter } from '../../store/hooks';
 import { Pill } from '../Pill/Pill';
-import { Text } from '../Text/Text';
 import { ClosureNote } from './ClosureNote';
 import { GroupMembers } from './GroupMembers';
 import { OpeningAction } from './OpeningAction';
+import { OpeningCaption } from './OpeningCaption';
 import { OpeningPanel } from './OpeningPanel';
-import { OpeningStatusText } from './OpeningStatusText';
 import { OpeningTimeText } from './OpeningTimeText';
 import { RowSourceLink } from './RowSourceLink';
 import { TimelineItem } from './TimelineItem';
@@ -26,32 +24,16 @@ interface OpeningRowProps {
 }
 
 export function OpeningRow({ row, isFeatured, isLast, ...handlers }: OpeningRowProps): ReactNode {
-    const { t, formatDate, joinFacts } = useFormatter();
-    const { formatTitle, formatCountdown, formatReleaseKind } = useBookingText();
+    const { formatTitle, formatCountdown } = useBookingText();
     const { opening, status } = row;
     const isExpanded = isFeatured && !isOpeningBooked(opening);
-    const facts = joinFacts(
-        opening.tripDayIndex !== null &&
-            t('booking.forDay', { date: formatDate(opening.arrivalDate, 'weekdayDayMonth') }),
-        opening.isLaterRelease && formatReleaseKind(opening),
-    );
 
     return (
         <TimelineItem
             nodeKind={isExpanded ? 'featured' : getNodeKind(row)}
             isLast={isLast}
             title={formatTitle(opening)}
-            caption={
-                (!isExpanded || facts !== '') && (
-                    <Text preset="caption" color="textSecondary">
-                        {!isExpanded && (
-                            <OpeningStatusText preset="caption" opening={opening} status={status} />
-                        )}
-                        {!isExpanded && facts !== '' && ' · '}
-                        {facts}
-                    </Text>
-                )
-            }
+            caption={<OpeningCaption row={row} isExpanded={isExpanded} />}
             time={!isExpanded && <OpeningTimeText opening={opening} status={status} />}
             trailing={
                 isExpanded ? (

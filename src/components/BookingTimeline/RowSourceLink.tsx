@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import type { BookingRule } from '../../domain/bookingRule';
 import { formatSourceCheck } from '../../i18n/sourceText';
 import { useFormatter } from '../../store/hooks';
@@ -19,19 +20,28 @@ export function RowSourceLink({ rule, actions }: RowSourceLinkProps): ReactNode 
     const formatter = useFormatter();
     const { t, joinFacts } = formatter;
     const styles = useStyles();
-    const text = joinFacts(formatSourceCheck(rule, formatter), t('booking.officialPage'));
+    const checkText = formatSourceCheck(rule, formatter);
+    const linkText = t('booking.officialPage');
     return (
         <Touchable
             role="link"
-            aria-label={t('booking.actionLabel', { action: text, name: rule.name })}
+            aria-label={t('booking.actionLabel', {
+                action: joinFacts(checkText, linkText),
+                name: rule.name,
+            })}
             hitSlop={getHitSlop(SOURCE_LINK_HEIGHT)}
             onPress={() => actions.openOfficialPage(rule)}
             style={styles.sourceLink}
         >
             <Text preset="micro" color="textSecondary" style={styles.sourceText}>
-                {text}
+                {`${checkText} ·`}
             </Text>
-            <Icon name="arrow-top-right" size={12} color="textSecondary" />
+            <View style={styles.sourceTarget}>
+                <Text preset="micro" color="textSecondary" style={styles.sourceText}>
+                    {linkText}
+                </Text>
+                <Icon name="arrow-top-right" size={12} color="textSecondary" />
+            </View>
         </Touchable>
     );
 }

@@ -55,7 +55,7 @@ export function TimelineItem({
                             {title}
                             {directionMark}
                             {NO_BREAK_SPACE}
-                            <Icon name="chevron-right" size={16} color="textSecondary" />
+                            <Icon name="information-outline" size={14} color="textSecondary" />
                         </Text>
                         {caption}
                     </Touchable>

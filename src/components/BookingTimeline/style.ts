@@ -46,11 +46,14 @@ export const useStyles = createStyleHook(({ colors }) => ({
     bellButton: { width: BELL_BUTTON_SIZE, height: BELL_BUTTON_SIZE, borderRadius: RADII.full },
     sourceLink: {
         ...ROW,
+        flexWrap: 'wrap',
         alignSelf: 'flex-start',
-        gap: 2,
+        columnGap: 3,
         maxWidth: '100%',
         minHeight: SOURCE_LINK_HEIGHT,
+        paddingVertical: 4,
     },
+    sourceTarget: { ...ROW, gap: 2, maxWidth: '100%' },
     sourceText: { flexShrink: 1, fontWeight: '400' },
 
     groupMember: { ...ROW, gap: 8, borderTopWidth: 1, borderTopColor: colors.divider },
