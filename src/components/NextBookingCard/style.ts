@@ -11,7 +11,7 @@ export const useStyles = createStyleHook(({ colors }) => ({
     cells: { flexDirection: 'row', gap: 4 },
     cell: {
         alignItems: 'center',
-        minWidth: 42,
+        minWidth: 44,
         padding: 6,
         borderRadius: RADII.panel,
         backgroundColor: colors.brandPanel,

@@ -4,8 +4,8 @@ import { getCardSurface } from '../Card/style';
 
 export const useStyles = createStyleHook((theme) => ({
     card: { ...getCardSurface(theme), overflow: 'hidden', paddingBottom: 4 },
-    pictures: { flexDirection: 'row', gap: 2 },
-    picture: { flex: 1, height: 116 },
+    pictures: { flexDirection: 'row', gap: 2, width: '100%', aspectRatio: 3.1 },
+    picture: { flex: 1 },
     summary: {
         gap: 1,
         marginHorizontal: 16,

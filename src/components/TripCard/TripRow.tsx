@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Trip } from '../../domain/trip';
 import { useFormatter } from '../../store/hooks';
+import { Icon } from '../Icon/Icon';
 import { PictureRow } from '../PictureRow/PictureRow';
 import { Text } from '../Text/Text';
 import { useStyles } from './style';
@@ -18,12 +19,16 @@ export const TripRow = memo(function TripRow({ trip }: { trip: Trip }): ReactNod
             title={title}
             subtitle={joinFacts(parkName, formatDateRange(trip.startDate, trip.endDate))}
             onPress={openTrip}
+            style={styles.row}
         >
             <View style={styles.facts}>
                 <TripStatus trip={trip} />
-                <Text preset="caption" color="textSecondary" style={styles.text}>
-                    {bookingCountText ?? t('trips.noBookings')}
-                </Text>
+                <View style={styles.iconLabel}>
+                    <Icon name="ticket-confirmation-outline" size={14} color="textSecondary" />
+                    <Text preset="caption" color="textSecondary" style={styles.text}>
+                        {bookingCountText ?? t('trips.noBookings')}
+                    </Text>
+                </View>
             </View>
         </PictureRow>
     );

@@ -20,7 +20,7 @@ export function TripStatus({ trip }: { trip: Trip }): ReactNode {
         return null;
     }
     return (
-        <View style={styles.status}>
+        <View style={styles.iconLabel}>
             {isPast && <Icon name="check-decagram" size={14} color="positiveText" />}
             <Text preset="caption" color="positiveText" isBold style={styles.text}>
                 {isPast ? formatter.t('trips.visited') : formatTripStatus(trip, today, formatter)}

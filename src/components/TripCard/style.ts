@@ -3,7 +3,7 @@ import { getCardSurface } from '../Card/style';
 
 export const useStyles = createStyleHook((theme) => ({
     card: { ...getCardSurface(theme), overflow: 'hidden' },
-    picture: { height: 140 },
+    picture: { width: '100%', aspectRatio: 2.55 },
     body: {
         flexDirection: 'row',
         flexWrap: 'wrap',
@@ -16,6 +16,7 @@ export const useStyles = createStyleHook((theme) => ({
     text: { flexShrink: 1 },
     countdownArea: { position: 'absolute', top: 10, start: 10, end: 10, alignItems: 'flex-end' },
     countdown: { minHeight: 28, paddingHorizontal: 12, boxShadow: theme.shadows.overImage },
+    row: { minHeight: 80 },
     facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
-    status: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+    iconLabel: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 }));
