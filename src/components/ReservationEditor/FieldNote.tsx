@@ -14,7 +14,7 @@ interface FieldNoteProps {
 export function FieldNote({ icon, text, color = 'textSecondary' }: FieldNoteProps): ReactNode {
     return (
         <View style={styles.note}>
-            <Icon name={icon} size={18} color={color} />
+            <Icon name={icon} size={16} color={color} />
             <Text preset="caption" color={color} style={styles.noteText}>
                 {text}
             </Text>

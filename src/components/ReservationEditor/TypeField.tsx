@@ -14,15 +14,16 @@ export const TypeField = memo(function TypeField(): ReactNode {
     return (
         <View role="radiogroup" aria-label={t('reservationEditor.type')} style={styles.types}>
             {RESERVATION_TYPES.map((type) => (
-                <Chip
-                    key={type}
-                    role="radio"
-                    icon={RESERVATION_TYPE_ICONS[type]}
-                    label={t(`reservationTypes.${type}`)}
-                    isSelected={type === field.value}
-                    onPress={() => field.onChange(type)}
-                    style={styles.type}
-                />
+                <View key={type} style={styles.typeCell}>
+                    <Chip
+                        role="radio"
+                        icon={RESERVATION_TYPE_ICONS[type]}
+                        label={t(`reservationTypes.${type}`)}
+                        isSelected={type === field.value}
+                        onPress={() => field.onChange(type)}
+                        style={styles.typeChip}
+                    />
+                </View>
             ))}
         </View>
     );
