@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { ContourLines } from '../ContourLines/ContourLines';
+import { Deferred } from '../Deferred/Deferred';
 import { useStyles } from './style';
 
 /** A slate card with contour lines. Its text uses the `onBrand` colors. */
@@ -8,7 +9,9 @@ export function FeatureCard({ style, children, ...props }: ViewProps): ReactNode
     const styles = useStyles();
     return (
         <View {...props} style={[styles.card, styles.featureCard, style]}>
-            <ContourLines />
+            <Deferred>
+                <ContourLines />
+            </Deferred>
             {children}
         </View>
     );

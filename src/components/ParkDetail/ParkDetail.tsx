@@ -5,8 +5,7 @@ import { useFormatter, useIsLargeText } from '../../store/hooks';
 import { AddButton } from '../Button/AddButton';
 import { HeroScreen, type HeroScreenHandle } from '../HeroScreen/HeroScreen';
 import { useLocalizedPark } from '../Prose/useLocalizedPark';
-import { SegmentTabs } from '../SegmentTabs/SegmentTabs';
-import { GUIDE_SECTIONS } from './guideSections';
+import { GuideTabs } from './GuideTabs';
 import { HeroCaption } from './HeroCaption';
 import { MapButton } from './MapButton';
 import { ParkGuide } from './ParkGuide';
@@ -57,16 +56,7 @@ export function ParkDetail({ route, navigation }: ScreenProps<'ParkDetail'>): Re
             subtitle={formatStates(park.states)}
             renderAction={renderAction}
             summary={<ParkOverview park={park} onPlanTrip={planTrip} />}
-            tabs={
-                <SegmentTabs
-                    tabs={GUIDE_SECTIONS.map((value) => ({
-                        value,
-                        label: t(`parkDetail.tabs.${value}`),
-                    }))}
-                    value={currentSection}
-                    onChange={scrollToSection}
-                />
-            }
+            tabs={<GuideTabs value={currentSection} onChange={scrollToSection} />}
             onContentScroll={trackScroll}
         >
             <ParkGuide park={park} onSectionLayout={setSectionHeight} />

@@ -11,7 +11,7 @@ import { Deferred } from '../Deferred/Deferred';
 import { ListCell } from '../ListCell/ListCell';
 import { ParkCard } from '../ParkCard/ParkCard';
 import { TabHeader } from '../Screen/TabHeader';
-import { useTabScroll } from '../Screen/useTabScroll';
+import { useHeaderCollapse } from '../Screen/useHeaderCollapse';
 import type { ResultViewProps } from './resultViewProps';
 import { GRID_PADDING, useStyles } from './style';
 
@@ -25,7 +25,7 @@ export function ResultList({
 }: ResultViewProps): ReactNode {
     const { t } = useTranslation();
     const styles = useStyles();
-    const { isCollapsed, scrollProps } = useTabScroll();
+    const { isCollapsed, scrollProps } = useHeaderCollapse();
     const listRef = useRef<FlashListRef<ParkResult>>(null);
     useScrollToTop(listRef);
 

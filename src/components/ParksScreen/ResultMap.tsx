@@ -6,7 +6,7 @@ import { Card } from '../Card/Card';
 import { ParkCarousel } from '../ParkCarousel/ParkCarousel';
 import { ParkMap } from '../ParkMap/ParkMap';
 import { TabHeader } from '../Screen/TabHeader';
-import { useTabScroll } from '../Screen/useTabScroll';
+import { useHeaderCollapse } from '../Screen/useHeaderCollapse';
 import { MapLegend } from './MapLegend';
 import { ResultRow } from './ResultRow';
 import type { ResultViewProps } from './resultViewProps';
@@ -20,7 +20,7 @@ export function ResultMap({
 }: ResultViewProps): ReactNode {
     const { t } = useTranslation();
     const styles = useStyles();
-    const { isCollapsed, scrollProps } = useTabScroll();
+    const { isCollapsed, scrollProps } = useHeaderCollapse();
     const scrollRef = useRef<ScrollView>(null);
     useScrollToTop(scrollRef);
 

@@ -8,24 +8,22 @@ import { useAppSelector } from '../../store/hooks';
 import { selectVisitsByParkId } from '../../store/visits.selectors';
 import { AdBanner } from '../AdBanner/AdBanner';
 import { useBadgeColumns } from '../BadgeGrid/useBadgeColumns';
-import { Deferred } from '../Deferred/Deferred';
 import { ListCell } from '../ListCell/ListCell';
-import { ProgressCard } from '../ProgressCard/ProgressCard';
-import { useTabScroll } from '../Screen/useTabScroll';
+import type { ScrollProps } from '../Screen/useHeaderCollapse';
 import { buildListItems, getItemKey, type ListItem } from './listItems';
-import { PassportHeader } from './PassportHeader';
 import { PassportSection } from './PassportSection';
 import { useStyles } from './style';
 
 interface PassportListProps {
+    scrollProps: ScrollProps;
     onSelectPark(parkId: string): void;
 }
 
 export const PassportList = memo(function PassportList({
+    scrollProps,
     onSelectPark,
 }: PassportListProps): ReactNode {
     const styles = useStyles();
-    const { isCollapsed, scrollProps } = useTabScroll();
     const { columnCount } = useBadgeColumns();
     const visits = useAppSelector(selectVisitsByParkId);
     const [query, setQuery] = useState(DEFAULT_BADGE_QUERY);
@@ -65,30 +63,19 @@ export const PassportList = memo(function PassportList({
         [onSelectPark, query, showRegionBadges, styles, updateQuery],
     );
 
-    const firstSection = (
-        <View style={[styles.content, styles.column]}>
-            <ProgressCard />
-        </View>
-    );
-
     return (
-        <View style={styles.screen}>
-            <PassportHeader isCollapsed={isCollapsed} />
-            <Deferred fallback={firstSection}>
-                <FlashList
-                    ref={listRef}
-                    {...scrollProps}
-                    data={items}
-                    keyExtractor={getItemKey}
-                    getItemType={(item) => item.type}
-                    renderItem={renderItem}
-                    CellRendererComponent={ListCell}
-                    maintainVisibleContentPosition={{ disabled: true }}
-                    contentContainerStyle={styles.content}
-                    ListFooterComponent={AdBanner}
-                    ListFooterComponentStyle={styles.column}
-                />
-            </Deferred>
-        </View>
+        <FlashList
+            ref={listRef}
+            {...scrollProps}
+            data={items}
+            keyExtractor={getItemKey}
+            getItemType={(item) => item.type}
+            renderItem={renderItem}
+            CellRendererComponent={ListCell}
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={styles.content}
+            ListFooterComponent={AdBanner}
+            ListFooterComponentStyle={styles.column}
+        />
     );
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ParkReservation } from '../../domain/park';
+import { useFormatter } from '../../store/hooks';
 import { Pill } from '../Pill/Pill';
 
 const APPEARANCES = {
@@ -10,7 +10,7 @@ const APPEARANCES = {
 } as const;
 
 export function ReservationBadge({ reservation }: { reservation: ParkReservation }): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useFormatter();
     const { status, year } = reservation;
     return <Pill label={t(`reservationStatus.${status}`, { year })} {...APPEARANCES[status]} />;
 }

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN } from '../../theme/layout';
 import { CompactHeader, type CompactHeaderProps } from './CompactHeader';
 import { useStyles } from './style';
-import { useTabScroll } from './useTabScroll';
+import { useHeaderCollapse } from './useHeaderCollapse';
 
 /** A pushed screen whose content scrolls below a `CompactHeader`. */
 export function StackScreen({
@@ -13,7 +13,7 @@ export function StackScreen({
 }: PropsWithChildren<CompactHeaderProps>): ReactNode {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
-    const { isCollapsed, scrollProps } = useTabScroll();
+    const { isCollapsed, scrollProps } = useHeaderCollapse();
     return (
         <View style={styles.screen}>
             <View style={[styles.header, isCollapsed && styles.collapsedHeader]}>

@@ -7,7 +7,7 @@ import { useStyles } from './style';
 export interface TabHeaderProps {
     title: string;
     action?: ReactNode;
-    /** From `useTabScroll`. The height is constant, so collapsing never moves the content. */
+    /** From `useHeaderCollapse`. The height is constant, so collapsing never moves the content. */
     isCollapsed: boolean;
 }
 

@@ -11,7 +11,7 @@ import { NextBookingCard } from '../NextBookingCard/NextBookingCard';
 import { RouteCard } from '../RouteCard/RouteCard';
 import { TabHeader } from '../Screen/TabHeader';
 import { useIsStackedLayout } from '../Screen/useIsStackedLayout';
-import { useTabScroll } from '../Screen/useTabScroll';
+import { useHeaderCollapse } from '../Screen/useHeaderCollapse';
 import { SectionHeader } from '../SectionHeader/SectionHeader';
 import { TripCard } from '../TripCard/TripCard';
 import { TripRow } from '../TripCard/TripRow';
@@ -24,7 +24,7 @@ export function TripList({ sections }: { sections: RouteSection[] }): ReactNode 
     const styles = useStyles();
     const startNewTrip = useStartNewTrip();
     const isStacked = useIsStackedLayout();
-    const { isCollapsed, scrollProps } = useTabScroll();
+    const { isCollapsed, scrollProps } = useHeaderCollapse();
     const items = useMemo(() => buildListItems(sections), [sections]);
     const listRef = useRef<FlashListRef<ListItem>>(null);
     useScrollToTop(listRef);
