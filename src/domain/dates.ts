@@ -22,10 +22,13 @@ export const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 /** A year in which every `MonthDay` exists. */
 export const LEAP_YEAR = 2000;
 
+// `toISOString` is slow, and fees, booking windows and backups repeat the same few dates.
+const dateCache = new Map<number, LocalDate>();
+
 export function isLocalDate(text: string): boolean {
     const epochMs = /^\d{4}-\d{2}-\d{2}$/.test(text) ? Date.parse(text) : NaN;
     // Date.parse rolls 30 February over into March, so compare the round trip.
-    return !Number.isNaN(epochMs) && toInstant(epochMs).startsWith(text);
+    return !Number.isNaN(epochMs) && toUtcDate(epochMs) === text;
 }
 
 export function isPartialDate(text: string): boolean {
@@ -56,7 +59,7 @@ export function getWeekday(date: LocalDate): number {
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-    return toInstant(Date.parse(date) + dayCount * MS_PER_DAY).slice(0, 10);
+    return toUtcDate(Date.parse(date) + dayCount * MS_PER_DAY);
 }
 
 /** Clamps the day to the last day of a shorter month. */
@@ -64,7 +67,7 @@ export function addMonths(date: LocalDate, monthCount: number): LocalDate {
     const monthIndex = getMonth(date) - 1 + monthCount;
     const sameDayMs = Date.UTC(getYear(date), monthIndex, getDayOfMonth(date));
     const lastDayMs = Date.UTC(getYear(date), monthIndex + 1, 0);
-    return toInstant(Math.min(sameDayMs, lastDayMs)).slice(0, 10);
+    return toUtcDate(Math.min(sameDayMs, lastDayMs));
 }
 
 /** Returns a negative count when `endDate` is before `startDate`. */
@@ -84,4 +87,13 @@ export function toInstant(epochMs: number): Instant {
 /** Orders ISO dates, times or instants chronologically. */
 export function compareIsoStrings(first: string, second: string): number {
     return Number(first > second) - Number(first < second);
+}
+
+function toUtcDate(midnightMs: number): LocalDate {
+    let date = dateCache.get(midnightMs);
+    if (date === undefined) {
+        date = toInstant(midnightMs).slice(0, 10);
+        dateCache.set(midnightMs, date);
+    }
+    return date;
 }
