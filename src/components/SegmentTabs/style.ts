@@ -21,8 +21,8 @@ export const useStyles = createStyleHook(({ colors }) => ({
     },
     underline: {
         position: 'absolute',
-        start: 0,
-        end: 0,
+        start: TAB_PADDING,
+        end: TAB_PADDING,
         bottom: 0,
         height: 4,
         borderTopStartRadius: 4,
