@@ -6,7 +6,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectVisitsByParkId } from '../../store/visits.selectors';
 import { recordVisits } from '../../store/visits.thunks';
 import { Button } from '../Button/Button';
-import { DiscardSheet } from '../EditorScreen/DiscardSheet';
+import { DiscardGuard } from '../EditorScreen/DiscardGuard';
 import { FormFooter } from '../EditorScreen/FormFooter';
 import { useEditor } from '../EditorScreen/useEditor';
 import { FieldError } from '../Form/FieldError';
@@ -24,7 +24,7 @@ export function AddVisits({ navigation }: ScreenProps<'AddVisits'>): ReactNode {
     const { selectedDates, editedParkId } = draft;
     const entries = [...selectedDates].map(([parkId, date]) => ({ parkId, date }));
     const hasSelection = entries.length > 0;
-    const editor = useEditor(hasSelection);
+    const editor = useEditor();
 
     /** Runs after the write, with the `visits` from before it. */
     function showSummary(): void {
@@ -72,7 +72,7 @@ export function AddVisits({ navigation }: ScreenProps<'AddVisits'>): ReactNode {
                     onClose={draft.closeDateSheet}
                 />
             )}
-            <DiscardSheet editor={editor} />
+            <DiscardGuard editor={editor} isDirty={hasSelection} />
         </View>
     );
 }

@@ -12,7 +12,7 @@ import { IconButton } from '../Button/IconButton';
 import { FieldError } from '../Form/FieldError';
 import { useIsStackedLayout } from '../Screen/useIsStackedLayout';
 import { Text } from '../Text/Text';
-import { DiscardSheet } from './DiscardSheet';
+import { FormDiscardGuard } from './DiscardGuard';
 import { FormFooter } from './FormFooter';
 import { useStyles } from './style';
 import type { Editor } from './useEditor';
@@ -27,15 +27,18 @@ interface EditorScreenProps {
     title: string;
     saveLabel: string;
     onSave(): void;
+    /** Lets a dirty form close without a question. */
+    isEverythingSaved?: boolean;
     scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
-/** A form whose Save button and focused field stay above the keyboard. */
+/** Keeps Save and the focused field of the enclosing `FormProvider` above the keyboard. */
 export function EditorScreen({
     editor,
     title,
     saveLabel,
     onSave,
+    isEverythingSaved,
     scrollRef,
     children,
 }: PropsWithChildren<EditorScreenProps>): ReactNode {
@@ -70,7 +73,7 @@ export function EditorScreen({
                 {editor.hasWriteFailed && <FieldError message={t('editor.notSaved')} />}
                 <Button label={saveLabel} onPress={onSave} />
             </FormFooter>
-            <DiscardSheet editor={editor} />
+            {!isEverythingSaved && <FormDiscardGuard editor={editor} />}
         </View>
     );
 }

@@ -1,4 +1,3 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
 import { useServices } from '../../providers/ServicesProvider';
@@ -12,21 +11,19 @@ export interface Editor {
      */
     saveAndExit(write: AppThunk<Promise<unknown>>, navigateAway?: () => void): Promise<void>;
     hasWriteFailed: boolean;
-    /** Set while the user is asked whether to discard the edits. */
-    discardPrompt: { onConfirm(): void; onCancel(): void } | null;
+    /** Calls `navigateAway` once `isExiting` has rendered as `true`. */
+    exitScreen(navigateAway: () => void): void;
+    isExiting: boolean;
 }
 
-/** Guards the screen against removal while `isDirty`, and runs its final write. */
-export function useEditor(isDirty: boolean): Editor {
+/** Runs the final write of a screen, and disables its `DiscardGuard` for the exit. */
+export function useEditor(): Editor {
     const { system } = useServices();
     const navigation = useAppNavigation();
     const save = useSave();
     const isWriteLocked = useRef(false);
     const [hasWriteFailed, setHasWriteFailed] = useState(false);
-    const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
     const [exit, setExit] = useState<{ navigateAway(): void } | null>(null);
-
-    usePreventRemove(isDirty && !exit, ({ data }) => setBlockedAction(data.action));
 
     // The guard also blocks the app's own navigation until it has rendered as disabled.
     useEffect(() => {
@@ -35,6 +32,8 @@ export function useEditor(isDirty: boolean): Editor {
 
     return {
         hasWriteFailed,
+        isExiting: exit !== null,
+        exitScreen: (navigateAway) => setExit({ navigateAway }),
         async saveAndExit(write, navigateAway = navigation.goBack) {
             if (isWriteLocked.current) {
                 return;
@@ -47,13 +46,6 @@ export function useEditor(isDirty: boolean): Editor {
                 system.playHaptic('success');
                 setExit({ navigateAway });
             }
-        },
-        discardPrompt: blockedAction && {
-            onCancel: () => setBlockedAction(null),
-            onConfirm() {
-                setBlockedAction(null);
-                setExit({ navigateAway: () => navigation.dispatch(blockedAction) });
-            },
         },
     };
 }

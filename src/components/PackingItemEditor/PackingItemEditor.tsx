@@ -36,9 +36,9 @@ function ItemForm({ params }: { params: StackRoutes['PackingItemEditor'] }): Rea
         defaultValues: { name: storedName ?? '', category: params.category },
         resolver: valibotResolver(packingFormSchema),
     });
-    const { isDirty, dirtyFields } = form.formState;
+    const { dirtyFields } = form.formState;
     const isEverythingSaved = confirmation !== undefined && !dirtyFields.name;
-    const editor = useEditor(isDirty && !isEverythingSaved);
+    const editor = useEditor();
 
     function submitForm(onValid: (values: PackingForm) => Promise<void>): void {
         void form.handleSubmit(onValid, () => system.playHaptic('error'))();
@@ -71,6 +71,7 @@ function ItemForm({ params }: { params: StackRoutes['PackingItemEditor'] }): Rea
         <FormProvider {...form}>
             <EditorScreen
                 editor={editor}
+                isEverythingSaved={isEverythingSaved}
                 title={isNew ? t('packingEditor.newTitle') : t('packingEditor.editTitle')}
                 saveLabel={isEverythingSaved ? t('common.done') : t('packingEditor.save')}
                 onSave={finishEditing}

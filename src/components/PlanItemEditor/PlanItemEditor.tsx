@@ -49,7 +49,7 @@ function ItemForm({ trip, params }: { trip: Trip; params: EditorParams }): React
         defaultValues: { name, dayIndex, startTime, entryIndex: null },
         resolver: valibotResolver(kind === 'note' ? noteFormSchema : outingFormSchema),
     });
-    const editor = useEditor(form.formState.isDirty);
+    const editor = useEditor();
     const { scrollRef, trackField, scrollToFirstError } = useErrorScroll<keyof PlanItemForm>();
 
     function saveItem({ entryIndex, ...fields }: PlanItemForm): Promise<void> {

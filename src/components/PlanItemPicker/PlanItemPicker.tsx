@@ -28,7 +28,7 @@ function OutingList({ trip, dayIndex }: { trip: Trip; dayIndex: number }): React
     const { t, formatDate } = formatter;
     const { createUuid } = useServices();
     const styles = useStyles();
-    const { saveAndExit } = useEditor(false);
+    const { saveAndExit } = useEditor();
     const entriesByDay = useAppSelector((state) => selectEntriesByDay(state, trip));
     const { hikes, drives } = getPark(trip.parkId);
     const [kind, setKind] = useState<'hike' | 'drive'>(hikes.length > 0 ? 'hike' : 'drive');

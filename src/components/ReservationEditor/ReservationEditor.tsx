@@ -35,7 +35,7 @@ function ReservationForm({ trip, params }: ReservationFormProps): ReactNode {
     const { t } = useTranslation();
     const deviceTimeZone = useAppSelector(selectTimeZone);
     const { form, reservation, isNew } = useReservationForm(trip, params);
-    const editor = useEditor(form.formState.isDirty);
+    const editor = useEditor();
     const { scrollRef, trackField, scrollToFirstError } = useErrorScroll<keyof ReservationDraft>();
 
     function saveDraft(draft: ReservationDraft): Promise<void> {

@@ -36,7 +36,7 @@ export function TripEditor({
     const isNew = params.tripId === undefined;
     const isDeleted = !isNew && !trip;
     const form = useTripForm(trip, params);
-    const editor = useEditor(form.formState.isDirty && !isDeleted);
+    const editor = useEditor();
     const { scrollRef, trackField, scrollToFirstError } = useErrorScroll<keyof TripForm>();
 
     function saveTrip(values: TripForm): Promise<void> {
