@@ -15,7 +15,7 @@ const easProjectId = process.env.EAS_PROJECT_ID || undefined;
 const config: ExpoConfig = {
     name: 'Parkward',
     slug: 'parkward',
-    version: '1.0.0',
+    version: '1.1.0',
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
