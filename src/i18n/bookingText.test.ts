@@ -1,6 +1,6 @@
 import { getOpening, HALF_DOME, UPPER_PINES } from '../../test/support/bookings';
 import { buildTrip } from '../../test/support/builders';
-import { createEnglishFormatter } from '../../test/support/formatter';
+import { createTestFormatter } from '../../test/support/formatter';
 import { getBookingRule } from '../catalog/bookingRules';
 import { formatRuleSummary } from './bookingRuleText';
 import { createBookingTextFormatter } from './bookingText';
@@ -8,7 +8,7 @@ import { createBookingTextFormatter } from './bookingText';
 const trip = buildTrip();
 
 const createBookingText = (timeZone = 'Europe/Berlin') =>
-    createBookingTextFormatter(createEnglishFormatter(timeZone), timeZone, '2027-03-12');
+    createBookingTextFormatter(createTestFormatter(timeZone), timeZone, '2027-03-12');
 
 test.each([
     [UPPER_PINES, 'Europe/Berlin', 'Mon, Mar 15, 15:00 your time · 07:00\u00A0PDT'],
@@ -50,7 +50,7 @@ test.each([
     ['wica-elk-mountain-campground', 'Expected to open: 10 months ahead'],
     ['maca-cave-tours', 'Sale date unknown'],
 ])('summarizes %s', (ruleId, expectedText) => {
-    expect(formatRuleSummary(getBookingRule(ruleId), 2027, createEnglishFormatter('UTC'))).toBe(
+    expect(formatRuleSummary(getBookingRule(ruleId), 2027, createTestFormatter('UTC'))).toBe(
         expectedText,
     );
 });

@@ -1,5 +1,5 @@
 import { buildReservation, buildTrip } from '../../test/support/builders';
-import { createEnglishFormatter } from '../../test/support/formatter';
+import { createTestFormatter } from '../../test/support/formatter';
 import { planReminders } from '../domain/reminders';
 import type { Reservation } from '../domain/reservation';
 import { formatReminderText } from './reminderText';
@@ -14,7 +14,7 @@ function formatText(fields: Partial<Reservation>, timeZone = 'America/Los_Angele
         ...fields,
     });
     const [reminder] = planReminders([reservation], Date.parse('2027-03-10'), timeZone);
-    const formatter = createEnglishFormatter(timeZone);
+    const formatter = createTestFormatter(timeZone);
     return formatReminderText(
         reminder!,
         { tripTitle: 'Yosemite', deviceTimeZone: timeZone, isUsualHour: false },

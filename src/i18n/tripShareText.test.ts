@@ -1,11 +1,11 @@
 import { buildPlanItem } from '../../test/support/builders';
-import { createEnglishFormatter } from '../../test/support/formatter';
+import { createTestFormatter } from '../../test/support/formatter';
 import { tour, trip } from '../../test/support/tripScenario';
 import { formatTripShareText, type SharedTrip } from './tripShareText';
 
 const CODE = 'VFT-20931';
 const bookedTour = { ...tour, confirmation: CODE };
-const formatter = createEnglishFormatter('America/Los_Angeles');
+const formatter = createTestFormatter('America/Los_Angeles');
 
 function formatText(fields: Partial<SharedTrip>) {
     const park = { name: 'Yosemite', fullName: 'Yosemite National Park' };

@@ -1,5 +1,5 @@
 import { buildReservation, buildTrip } from '../../test/support/builders';
-import { createEnglishFormatter } from '../../test/support/formatter';
+import { createTestFormatter } from '../../test/support/formatter';
 import { formatBookingCount } from './tripText';
 
 test('counts a paused booking as still to book', () => {
@@ -9,7 +9,5 @@ test('counts a paused booking as still to book', () => {
         buildReservation(trip, { bookingRuleId: 'yose-half-dome' }),
     ];
 
-    expect(formatBookingCount(reservations, createEnglishFormatter())).toBe(
-        '1 booking · 1 to book',
-    );
+    expect(formatBookingCount(reservations, createTestFormatter())).toBe('1 booking · 1 to book');
 });

@@ -1,11 +1,12 @@
+import { resolveLanguage } from '../../src/domain/language';
 import { createFormatter, type Formatter } from '../../src/i18n/formatter';
 import { createI18n } from '../../src/i18n/i18n';
 
-/** Returns a US English formatter with a 24-hour clock, for a device in `timeZone`. */
-export function createEnglishFormatter(timeZone: string): Formatter {
+/** Returns a formatter with a 24-hour clock, for a device in `timeZone`. */
+export function createTestFormatter(timeZone: string, locale = 'en-US'): Formatter {
     return createFormatter({
-        t: createI18n('en', 'en-US').t,
-        locale: 'en-US',
+        t: createI18n(resolveLanguage([locale]), locale).t,
+        locale,
         timeZone,
         is24HourClock: true,
         distanceUnits: 'imperial',

@@ -1,7 +1,6 @@
 import { getPark } from '../../catalog/parks';
-import { addMonths, isInMonthDayRange, LEAP_YEAR, MONTHS } from '../../domain/dates';
 import type { Campground } from '../../domain/park';
-import type { Formatter } from '../../i18n/formatter';
+import { translateSeason } from '../../i18n/seasonText';
 import { useTextEnvironment } from '../../providers/TextEnvironmentProvider';
 import { useFormatter } from '../../store/hooks';
 
@@ -14,28 +13,6 @@ export function useFormatSeason(parkId: string): (campground: Campground) => str
             ({ id }) => id === campground.id,
         );
         const isUntranslated = language !== 'en' && campground.season === englishCampground?.season;
-        return isUntranslated ? translateSeason(campground, formatter) : campground.season;
+        return isUntranslated ? translateSeason(campground.season, formatter) : campground.season;
     };
-}
-
-/** A range is rounded out to whole months. Free text, such as "Summer and fall", stays English. */
-function translateSeason(
-    { season, seasonRange }: Campground,
-    { t, formatMonthRanges }: Formatter,
-): string {
-    if (seasonRange) {
-        const isOpenMonth = (month: number): boolean =>
-            isInMonthDayRange(addMonths(`${LEAP_YEAR}-01-01`, month - 1), seasonRange);
-        return formatMonthRanges(MONTHS.filter(isOpenMonth));
-    }
-    switch (season) {
-        case 'All year':
-            return t('entryNotice.allYear');
-        case 'Season varies':
-            return t('parkCamping.seasonVaries');
-        case 'Closed':
-            return t('parkCamping.closed');
-        default:
-            return season;
-    }
 }
