@@ -110,6 +110,14 @@ describe('the featured row', () => {
         expect(getFeaturedName('zion', '2027-01-04')).toBe('Watchman Campground');
     });
 
+    test('is a campground, although a shuttle is more in demand', () => {
+        expect(getFeaturedName('glac', '2026-12-01')).toBe('Many Glacier Campground');
+    });
+
+    test('is not the later release of a campground', () => {
+        expect(getFeaturedName('mora', '2027-01-18')).toMatch(/Wonderland/);
+    });
+
     test('is a permit once every other sale has opened', () => {
         expect(getFeaturedName('arch', '2027-03-12')).toBe('Fiery Furnace');
     });

@@ -79,19 +79,20 @@ export function isStillNeeded(opening: BookingOpening, reservations: Reservation
 }
 
 /**
- * Prefers the next entry reservation, then the general sale that is most in demand. Permits and
- * lotteries come last, earliest first, because few of a park's visitors need them.
+ * Prefers the next entry reservation, then the first sale of the stay that is most in demand. Other
+ * bookings come last, earliest first, because few of a park's visitors need them.
  */
 function findFeaturedRow(upcomingRowsByDemand: TimelineRow[]): TimelineRow | undefined {
     const [firstRow] = [...upcomingRowsByDemand].sort(compareRows);
     if (firstRow?.isEntryReservation) {
         return firstRow;
     }
-    return upcomingRowsByDemand.find(isGeneralSale) ?? firstRow;
+    return upcomingRowsByDemand.find(isFirstSaleOfStay) ?? firstRow;
 }
 
-function isGeneralSale({ opening: { rule, release } }: TimelineRow): boolean {
-    return rule.type !== 'permit' && release.kind !== 'lottery';
+function isFirstSaleOfStay({ opening }: TimelineRow): boolean {
+    const { rule, release, isLaterRelease } = opening;
+    return !isOneDayBooking(rule) && !isLaterRelease && release.kind !== 'lottery';
 }
 
 function isSubstitute(reservation: Reservation, { rule, tripDayIndex }: BookingOpening): boolean {

@@ -44,6 +44,15 @@ export function hasTimedEntry(reservations: Reservation[]): boolean {
     return reservations.filter(({ type }) => type === 'timed_entry').some(isBooked);
 }
 
+/** A typed timed entry names no area, so it counts only where `rules` has a single one. */
+export function isEveryAreaBooked(rules: EntryRule[], reservations: Reservation[]): boolean {
+    return rules.length === 1
+        ? hasTimedEntry(reservations)
+        : rules.every(({ bookingRuleId }) =>
+              hasTimedEntry(reservations.filter((other) => other.bookingRuleId === bookingRuleId)),
+          );
+}
+
 /** Requires a confirmation code, or `at` on a reservation that is not still to book. */
 function isBooked(reservation: Reservation): boolean {
     return hasConfirmation(reservation) || (reservation.at !== null && !isStillToBook(reservation));

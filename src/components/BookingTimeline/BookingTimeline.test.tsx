@@ -102,6 +102,12 @@ test('a booked timed entry replaces the notice of unannounced rules', async () =
     expect(screen.queryByText(/aren’t announced yet/)).not.toBeOnTheScreen();
 });
 
+test('a timed entry for one of two areas keeps the rules of the notice', async () => {
+    const trip = buildTrip({ parkId: 'romo' });
+    await openTrip(trip, [buildComputedBooking('romo-timed-entry', trip, { confirmation: 'A1' })]);
+    expect(screen.getByText(/aren’t announced yet/)).toBeOnTheScreen();
+});
+
 test('shows that the rules are not announced for a park that needed no reservation', async () => {
     await openTrip(yosemiteTrip);
     expect(screen.getByText('Entry rules for 2027 aren’t announced yet')).toBeOnTheScreen();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { isPausedBooking } from '../../domain/computedBookings';
-import { getEntryNotice, hasTimedEntry } from '../../domain/entryNotice';
+import { getEntryNotice } from '../../domain/entryNotice';
 import type { Trip } from '../../domain/trip';
 import { selectApplicableReservations } from '../../store/bookingWindows.selectors';
 import { useAppSelector } from '../../store/hooks';
@@ -31,9 +31,7 @@ export const BookingTimeline = memo(function BookingTimeline({ trip }: { trip: T
         <View>
             <SectionHeader title={t('booking.title')} action={<BookingHelp />} />
             <View style={styles.sections}>
-                {hasEntryRules && (
-                    <EntryNoticeCard notice={notice} isBooked={hasTimedEntry(reservations)} />
-                )}
+                {hasEntryRules && <EntryNoticeCard notice={notice} reservations={reservations} />}
                 {reservations.filter(isPausedBooking).map(({ id, name }) => (
                     <StatusBanner
                         key={id}

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { EntryNotice } from '../../domain/entryNotice';
+import { hasTimedEntry, isEveryAreaBooked, type EntryNotice } from '../../domain/entryNotice';
 import type { EntryRule } from '../../domain/park';
+import type { Reservation } from '../../domain/reservation';
 import { useFormatter } from '../../store/hooks';
 import { Card } from '../Card/Card';
 import { FactsCaption } from '../FactsCaption/FactsCaption';
@@ -20,14 +21,15 @@ const APPEARANCE = {
 
 interface EntryNoticeCardProps {
     notice: EntryNotice;
-    isBooked: boolean;
+    reservations: Reservation[];
 }
 
-/** States whether a trip in a reservation season has a timed entry, and until then the rules. */
-export function EntryNoticeCard({ notice, isBooked }: EntryNoticeCardProps): ReactNode {
+/** States whether the trip has a timed entry, and the rules until every area is booked. */
+export function EntryNoticeCard({ notice, reservations }: EntryNoticeCardProps): ReactNode {
     const { t } = useFormatter();
     const styles = useStyles();
-    const { icon, color, titleKey } = APPEARANCE[isBooked ? 'booked' : 'missing'];
+    const { icon, color, titleKey } =
+        APPEARANCE[hasTimedEntry(reservations) ? 'booked' : 'missing'];
     return (
         <Card accessible style={styles.notice}>
             <View style={styles.noticeIcon}>
@@ -37,7 +39,7 @@ export function EntryNoticeCard({ notice, isBooked }: EntryNoticeCardProps): Rea
                 <Text preset="label" color={color}>
                     {t(titleKey)}
                 </Text>
-                {!isBooked && (
+                {!isEveryAreaBooked(notice.rules, reservations) && (
                     <>
                         <NoticeBasis notice={notice} />
                         {notice.rules.map((rule) => (

@@ -4,13 +4,12 @@ import { View } from 'react-native';
 import { getOpeningKey, type BookingOpening } from '../../domain/bookingOpenings';
 import type { TimelineRow } from '../../domain/bookingTimeline';
 import { isOpeningBooked } from '../../domain/computedBookings';
-import { MIN_TOUCH_SIZE } from '../../theme/layout';
 import { Icon } from '../Icon/Icon';
 import { Pill } from '../Pill/Pill';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { OpeningAction } from './OpeningAction';
-import { TEXT_BUTTON_HEIGHT, useStyles } from './style';
+import { useStyles } from './style';
 import type { BookingActions } from './useBookingActions';
 
 interface GroupMembersProps {
@@ -32,10 +31,8 @@ export function GroupMembers({ row, actions, onShowDetails }: GroupMembersProps)
         <View>
             <Touchable
                 aria-expanded={isExpanded}
-                // The source link is directly above.
-                hitSlop={{ bottom: MIN_TOUCH_SIZE - TEXT_BUTTON_HEIGHT }}
                 onPress={() => setIsExpanded(!isExpanded)}
-                style={styles.textButton}
+                style={[styles.textButton, styles.groupToggle]}
             >
                 <Text preset="label" color="positiveText" style={styles.shrink}>
                     {t('booking.sameTime', { count: row.otherOpenings.length })}

@@ -46,8 +46,8 @@ export function OpeningRow({ row, isFeatured, isLast, ...handlers }: OpeningRowP
         >
             {opening.rule.isClosed && <ClosureNote rule={opening.rule} />}
             {isExpanded && <OpeningPanel opening={opening} {...handlers} />}
-            <RowSourceLink rule={opening.rule} actions={handlers.actions} />
             {row.otherOpenings.length > 0 && <GroupMembers row={row} {...handlers} />}
+            <RowSourceLink rule={opening.rule} actions={handlers.actions} />
         </TimelineItem>
     );
 }

@@ -3,11 +3,10 @@ import { View } from 'react-native';
 import type { BookingRule } from '../../domain/bookingRule';
 import { formatSourceCheck } from '../../i18n/sourceText';
 import { useFormatter } from '../../store/hooks';
-import { getHitSlop } from '../../theme/layout';
 import { Icon } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
-import { SOURCE_LINK_HEIGHT, useStyles } from './style';
+import { useStyles } from './style';
 import type { BookingActions } from './useBookingActions';
 
 interface RowSourceLinkProps {
@@ -29,7 +28,6 @@ export function RowSourceLink({ rule, actions }: RowSourceLinkProps): ReactNode 
                 action: joinFacts(checkText, linkText),
                 name: rule.name,
             })}
-            hitSlop={getHitSlop(SOURCE_LINK_HEIGHT)}
             onPress={() => actions.openOfficialPage(rule)}
             style={styles.sourceLink}
         >

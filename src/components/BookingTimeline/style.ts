@@ -3,7 +3,6 @@ import { MIN_TOUCH_SIZE, RADII } from '../../theme/layout';
 
 export const TEXT_BUTTON_HEIGHT = 32;
 export const SUMMARY_HEIGHT = 24;
-export const SOURCE_LINK_HEIGHT = 24;
 export const BELL_BUTTON_SIZE = 36;
 const MIN_SUMMARY_WIDTH = 116;
 const NODE_SIZE = 24;
@@ -33,7 +32,7 @@ export const useStyles = createStyleHook(({ colors }) => ({
     dot: { width: 10, height: 10, borderRadius: RADII.full },
     hollowDot: { width: 12, height: 12, borderWidth: 2, borderColor: colors.outline },
     line: { flex: 1, width: 2, marginVertical: 3, backgroundColor: colors.divider },
-    itemBody: { flex: 1, paddingBottom: 16 },
+    itemBody: { flex: 1 },
     itemHeader: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 8 },
     summary: {
         flexGrow: 1,
@@ -47,15 +46,19 @@ export const useStyles = createStyleHook(({ colors }) => ({
     sourceLink: {
         ...ROW,
         flexWrap: 'wrap',
+        alignContent: 'flex-start',
         alignSelf: 'flex-start',
         columnGap: 3,
         maxWidth: '100%',
-        minHeight: SOURCE_LINK_HEIGHT,
-        paddingVertical: 4,
+        // The target includes the gap below the row. A `hitSlop` would take taps from the controls above.
+        minHeight: MIN_TOUCH_SIZE,
+        paddingTop: 6,
+        paddingBottom: 16,
     },
     sourceTarget: { ...ROW, gap: 2, maxWidth: '100%' },
     sourceText: { flexShrink: 1, fontWeight: '400' },
 
+    groupToggle: { minHeight: MIN_TOUCH_SIZE },
     groupMember: { ...ROW, gap: 8, borderTopWidth: 1, borderTopColor: colors.divider },
     groupMemberName: {
         justifyContent: 'center',
