@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { NewTripParkPicker } from '../components/ParkPicker/NewTripParkPicker';
 import { NextParkPicker } from '../components/ParkPicker/NextParkPicker';
 import { ParkPicker } from '../components/ParkPicker/ParkPicker';
 import { ReservationEditor } from '../components/ReservationEditor/ReservationEditor';
@@ -12,7 +13,7 @@ import { Stack } from './Stack';
 export type TripRoutes = {
     /** `reservationId` is the subject of the reminder, which is listed first. */
     TripDetail: { tripId: string; isFromReminder?: boolean; reservationId?: string };
-    /** Without `tripId`, the other parameters prefill a new trip. */
+    /** Without `tripId`, `parkId` and the other parameters prefill a new trip. */
     TripEditor: {
         tripId?: string;
         parkId?: string;
@@ -22,7 +23,8 @@ export type TripRoutes = {
         /** The preceding stop of a road trip, whose screen the new trip replaces. */
         previousTripId?: string;
     };
-    ParkPicker: { selectedParkId?: string };
+    ParkPicker: { selectedParkId: string };
+    NewTripParkPicker: undefined;
     NextParkPicker: { tripId: string };
     ReservationEditor: {
         tripId: string;
@@ -32,19 +34,13 @@ export type TripRoutes = {
     };
 };
 
-// A selection pops the picker. With a slide, that step forward would look like a step back.
-const PARK_PICKER_OPTIONS = { animation: 'fade', animationDuration: 180 } as const;
-
 export function renderTripScreens(): ReactNode {
     return (
         <>
             <Stack.Screen name="TripDetail" getComponent={() => TripDetail} />
             <Stack.Screen name="TripEditor" getComponent={() => TripEditor} />
-            <Stack.Screen
-                name="ParkPicker"
-                getComponent={() => ParkPicker}
-                options={PARK_PICKER_OPTIONS}
-            />
+            <Stack.Screen name="ParkPicker" getComponent={() => ParkPicker} />
+            <Stack.Screen name="NewTripParkPicker" getComponent={() => NewTripParkPicker} />
             <Stack.Screen name="NextParkPicker" getComponent={() => NextParkPicker} />
             <Stack.Screen name="ReservationEditor" getComponent={() => ReservationEditor} />
         </>

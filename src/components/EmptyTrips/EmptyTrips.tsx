@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAppNavigation } from '../../navigation/routes';
 import { Button } from '../Button/Button';
 import { TabScreen } from '../Screen/TabScreen';
 import { Text } from '../Text/Text';
-import { useStartNewTrip } from '../TripEditor/useStartNewTrip';
 import { ParkPostcards } from './ParkPostcards';
 import { SeasonSuggestions } from './SeasonSuggestions';
 import { useStyles } from './style';
@@ -12,7 +12,7 @@ import { useStyles } from './style';
 export function EmptyTrips(): ReactNode {
     const { t } = useTranslation();
     const styles = useStyles();
-    const startNewTrip = useStartNewTrip();
+    const navigation = useAppNavigation();
     return (
         <TabScreen title={t('tabs.trips')}>
             <View style={styles.introduction}>
@@ -28,7 +28,7 @@ export function EmptyTrips(): ReactNode {
                 <Button
                     icon="plus"
                     label={t('trips.newTrip')}
-                    onPress={startNewTrip}
+                    onPress={() => navigation.navigate('NewTripParkPicker')}
                     style={styles.button}
                 />
             </View>

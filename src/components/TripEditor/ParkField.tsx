@@ -6,9 +6,6 @@ import type { TripForm } from '../../domain/trip';
 import { useAppNavigation } from '../../navigation/routes';
 import { useFormatter } from '../../store/hooks';
 import { FormField } from '../Form/FormField';
-import { useStyles as useFormStyles } from '../Form/style';
-import { Icon } from '../Icon/Icon';
-import { IconTile } from '../Icon/IconTile';
 import { ParkImage } from '../ParkImage/ParkImage';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
@@ -16,10 +13,8 @@ import { useStyles } from './style';
 
 export const ParkField = memo(function ParkField(): ReactNode {
     const { t } = useFormatter();
-    const styles = useStyles();
-    const formStyles = useFormStyles();
     const navigation = useAppNavigation();
-    const { field, fieldState } = useController<TripForm, 'parkId'>({ name: 'parkId' });
+    const { field } = useController<TripForm, 'parkId'>({ name: 'parkId' });
 
     function openPicker(): void {
         Keyboard.dismiss();
@@ -27,29 +22,8 @@ export const ParkField = memo(function ParkField(): ReactNode {
     }
 
     return (
-        <FormField
-            label={t('tripEditor.park')}
-            error={fieldState.invalid ? t('tripEditor.parkRequired') : undefined}
-        >
-            {field.value === '' ? (
-                <Touchable
-                    aria-label={t('parkPicker.title')}
-                    onPress={openPicker}
-                    style={[
-                        formStyles.frame,
-                        styles.emptyPark,
-                        fieldState.invalid && formStyles.invalidFrame,
-                    ]}
-                >
-                    <IconTile icon="pine-tree-variant-outline" size={48} />
-                    <Text preset="headline" style={styles.fill}>
-                        {t('parkPicker.title')}
-                    </Text>
-                    <Icon name="chevron-right" color="textSecondary" />
-                </Touchable>
-            ) : (
-                <SelectedPark parkId={field.value} onPress={openPicker} />
-            )}
+        <FormField label={t('tripEditor.park')}>
+            <SelectedPark parkId={field.value} onPress={openPicker} />
         </FormField>
     );
 });

@@ -25,7 +25,7 @@ test('a new trip starts with the park picker', async () => {
     expect(screen.getByRole('heading', { name: 'Choose a park' })).toBeOnTheScreen();
 });
 
-test('opens one editor after a double tap on New trip', async () => {
+test('opens one picker after a double tap on New trip', async () => {
     await renderTripList({ records: {} });
     const newTripButton = screen.getByRole('button', { name: 'New trip' });
     await flushUpdates(() => {
@@ -33,7 +33,6 @@ test('opens one editor after a double tap on New trip', async () => {
         fireEvent.press(newTripButton);
     });
     await pressButton('Back');
-    await pressButton('Close');
     expect(screen.getByText('No trips yet')).toBeOnTheScreen();
 });
 
@@ -59,13 +58,14 @@ test('stores one trip after a double tap on Save', async () => {
     expect((await phone.readRecords()).trips).toHaveLength(1);
 });
 
-test('reports a missing park and an end before the start together', async () => {
+test('reports a long title and an end before the start together', async () => {
     const phone = await openNewTrip();
-    await pressButton('Back');
+    await selectPark('Acadia');
+    await enterText(/^Title/, 'a'.repeat(1000));
     await pickValue(phone, /^End date/, '2027-07-14');
     await pickValue(phone, /^Start date/, '2027-07-17');
     await pressButton('Save trip');
-    expect(screen.getByText('Choose the park you’re going to.')).toBeOnTheScreen();
+    expect(screen.getByText(/^This is too long. The character limit is/)).toBeOnTheScreen();
     expect(screen.getByText('This trip ends before it starts.')).toBeOnTheScreen();
 });
 

@@ -75,9 +75,7 @@ export function TripEditor({
                 saveLabel={t('tripEditor.save')}
                 onSave={() => void form.handleSubmit(saveTrip, scrollToFirstError)()}
             >
-                <View onLayout={(event) => trackField('parkId', event)}>
-                    <ParkField />
-                </View>
+                <ParkField />
                 <View onLayout={(event) => trackField('title', event)}>
                     <TitleField />
                 </View>

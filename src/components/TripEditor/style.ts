@@ -5,7 +5,6 @@ import { getCardSurface } from '../Card/style';
 export const useStyles = createStyleHook((theme) => ({
     fill: { flex: 1 },
     shrink: { flexShrink: 1 },
-    emptyPark: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },
     parkCard: { ...getCardSurface(theme), overflow: 'hidden' },
     parkPicture: { width: '100%', aspectRatio: 3.1 },
     parkRow: {

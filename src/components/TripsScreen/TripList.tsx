@@ -4,6 +4,7 @@ import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { RouteSection } from '../../domain/tripRoute';
+import { useAppNavigation } from '../../navigation/routes';
 import { AdBanner } from '../AdBanner/AdBanner';
 import { AddButton } from '../Button/AddButton';
 import { ListCell } from '../ListCell/ListCell';
@@ -15,14 +16,13 @@ import { useHeaderCollapse } from '../Screen/useHeaderCollapse';
 import { SectionHeader } from '../SectionHeader/SectionHeader';
 import { TripCard } from '../TripCard/TripCard';
 import { TripRow } from '../TripCard/TripRow';
-import { useStartNewTrip } from '../TripEditor/useStartNewTrip';
 import { buildListItems, type ListItem } from './listItems';
 import { useStyles } from './style';
 
 export function TripList({ sections }: { sections: RouteSection[] }): ReactNode {
     const { t } = useTranslation();
     const styles = useStyles();
-    const startNewTrip = useStartNewTrip();
+    const navigation = useAppNavigation();
     const isStacked = useIsStackedLayout();
     const { isCollapsed, scrollProps } = useHeaderCollapse();
     const items = useMemo(() => buildListItems(sections), [sections]);
@@ -38,7 +38,7 @@ export function TripList({ sections }: { sections: RouteSection[] }): ReactNode 
                     <AddButton
                         label={t('trips.newTrip')}
                         isLabelHidden={isStacked}
-                        onPress={startNewTrip}
+                        onPress={() => navigation.navigate('NewTripParkPicker')}
                     />
                 }
             />
