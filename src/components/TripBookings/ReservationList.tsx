@@ -11,7 +11,6 @@ import { ListCard } from '../Card/ListCard';
 import { ListRow } from '../ListRow/ListRow';
 import { ReservationTicket } from '../ReservationTicket/ReservationTicket';
 import { SectionHeader } from '../SectionHeader/SectionHeader';
-import { RemindersOffBanner } from './RemindersOffBanner';
 import { styles } from './style';
 
 interface ReservationListProps {
@@ -27,7 +26,6 @@ export function ReservationList({ trip, pinnedId }: ReservationListProps): React
 
     return (
         <View>
-            <RemindersOffBanner />
             <SectionHeader
                 title={t('tripDetail.reservations')}
                 action={

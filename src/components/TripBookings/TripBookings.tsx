@@ -10,6 +10,7 @@ import { Card } from '../Card/Card';
 import { EntranceCost } from '../EntranceCost/EntranceCost';
 import { SectionHeader } from '../SectionHeader/SectionHeader';
 import { Text } from '../Text/Text';
+import { RemindersOffBanner } from './RemindersOffBanner';
 import { ReservationList } from './ReservationList';
 import { TripLinks } from './TripLinks';
 
@@ -32,6 +33,7 @@ export const TripBookings = memo(function TripBookings({
 
     return (
         <>
+            <RemindersOffBanner />
             {areReservationsFirst && reservationList}
             {phase !== 'past' && <BookingTimeline trip={trip} />}
             {!areReservationsFirst && reservationList}

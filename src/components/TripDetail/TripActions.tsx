@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Trip } from '../../domain/trip';
 import { CalendarButton } from '../CalendarButton/CalendarButton';
@@ -6,19 +6,20 @@ import { useIsStackedLayout } from '../Screen/useIsStackedLayout';
 import { NextStopButton } from './NextStopButton';
 import { useStyles } from './style';
 
-/** The buttons below the trip's dates. They mount after the first frame, into reserved space. */
+/** The buttons below the trip's dates. */
 export function TripActions({ trip }: { trip: Trip }): ReactNode {
     const styles = useStyles();
     const isStacked = useIsStackedLayout();
-    const isAfterFirstFrame = useDeferredValue(true, false);
     const cellStyle = [styles.actionCell, !isStacked && styles.inlineActionCell];
     return (
         <View style={!isStacked && styles.actionRow}>
             <View style={cellStyle}>
-                {isAfterFirstFrame && <CalendarButton tripId={trip.id} />}
+                <CalendarButton tripId={trip.id} />
             </View>
             <View style={isStacked ? styles.horizontalDivider : styles.verticalDivider} />
-            <View style={cellStyle}>{isAfterFirstFrame && <NextStopButton trip={trip} />}</View>
+            <View style={cellStyle}>
+                <NextStopButton trip={trip} />
+            </View>
         </View>
     );
 }

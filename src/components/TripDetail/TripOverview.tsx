@@ -17,7 +17,7 @@ export const TripOverview = memo(function TripOverview({ trip }: { trip: Trip })
             {promptStatus === 'visible' && <VisitPrompt trip={trip} />}
             <ListCard style={styles.datesCard}>
                 <DateRange dates={trip} />
-                {promptStatus !== 'visible' && <TripActions trip={trip} />}
+                <TripActions trip={trip} />
                 {promptStatus === 'dismissed' && (
                     <MarkVisitedButton
                         isSmall
