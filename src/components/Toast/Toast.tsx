@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, useWindowDimensions, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsLargeText } from '../../store/hooks';
@@ -40,10 +40,11 @@ export function Toast({ message, footerHeight, onDismiss }: ToastProps): ReactNo
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const { height } = useWindowDimensions();
+    const keyboardHeight = useKeyboardState((state) => state.height);
     const isLargeText = useIsLargeText();
     const { kind, title, detail, action } = message;
     const bottomBarHeight = Math.max(footerHeight, insets.bottom + TAB_BAR_HEIGHT);
-    const maxTextHeight = (height - bottomBarHeight) * MAX_TEXT_HEIGHT_FRACTION;
+    const maxTextHeight = (height - keyboardHeight - bottomBarHeight) * MAX_TEXT_HEIGHT_FRACTION;
     useToastDismissal(message, onDismiss);
 
     useEffect(() => {
