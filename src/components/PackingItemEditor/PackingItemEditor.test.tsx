@@ -42,6 +42,16 @@ test('Done closes the editor after "Save and add another"', async () => {
     expect(screen.getByRole('checkbox', { name: 'Camera' })).toBeOnTheScreen();
 });
 
+test('asks before discarding an item that was typed after "Save and add another"', async () => {
+    await renderPacking();
+    await pressButton('Add item');
+    await enterText('Item', 'Camera');
+    await pressButton('Save and add another');
+    await enterText('Item', 'Tripod');
+    await pressButton('Close');
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('renames an added item', async () => {
     await renderPacking([buildPackingItem(trip)]);
     await pressButton('Edit list');

@@ -39,7 +39,7 @@ export const ChecklistRow = memo(function ChecklistRow({
     }
 
     const { isPacked, reason } = entry;
-    const reasonText = reason && !isPacked && !isEditing ? formatReason(reason, formatter) : null;
+    const reasonText = reason && !isEditing ? formatReason(reason, formatter) : null;
     return (
         <View style={styles.row}>
             <Touchable

@@ -22,9 +22,9 @@ test('shows a suggestion with its reason', async () => {
     expect(getCheckbox('Sun hat')).toHaveTextContent(/Hot days/);
 });
 
-test('a packed item shows no reason', async () => {
+test('a packed item keeps its reason, so that its row keeps its height', async () => {
     await renderPacking([buildPackingItem(trip, { suggestionId: 'sun_hat', isPacked: true })]);
-    expect(getCheckbox('Sun hat')).not.toHaveTextContent(/Hot days/);
+    expect(getCheckbox('Sun hat')).toHaveTextContent(/Hot days/);
 });
 
 test('a suggestion for every trip shows only its name', async () => {
@@ -47,6 +47,7 @@ test('checking an item renders only its row and the progress', async () => {
     expect(renderText.mock.calls.map(([{ children }]) => children)).toEqual([
         '1 of 9 packed',
         'Sun hat',
+        'Hot days',
     ]);
 });
 
