@@ -24,3 +24,5 @@ export function getHitSlop(height: number, width = MIN_TOUCH_SIZE): Insets {
     const horizontal = (MIN_TOUCH_SIZE - width) / 2;
     return { top: vertical, bottom: vertical, left: horizontal, right: horizontal };
 }
+
+export const EMPTY_STATE_BUTTON = { minWidth: 176, maxWidth: '100%' } as const;

@@ -1,5 +1,5 @@
 import { createStyleHook } from '../../theme/createStyleHook';
-import { RADII } from '../../theme/layout';
+import { EMPTY_STATE_BUTTON, RADII } from '../../theme/layout';
 
 export const useStyles = createStyleHook(({ colors, shadows }) => ({
     introduction: { alignItems: 'center', gap: 20, paddingTop: 32, paddingBottom: 20 },
@@ -20,6 +20,6 @@ export const useStyles = createStyleHook(({ colors, shadows }) => ({
     // The lettering is a part of the illustration, so it has a fixed size.
     postcardName: { paddingHorizontal: 4, fontSize: 14, lineHeight: 32 },
     text: { width: '100%', maxWidth: 300, gap: 6 },
-    button: { minWidth: 176, maxWidth: '100%' },
+    button: EMPTY_STATE_BUTTON,
     suggestions: { gap: 8 },
 }));

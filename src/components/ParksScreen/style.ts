@@ -2,6 +2,7 @@ import { createStyleHook } from '../../theme/createStyleHook';
 import {
     CARD_GAP,
     CENTERED_COLUMN,
+    EMPTY_STATE_BUTTON,
     MIN_TOUCH_SIZE,
     SCREEN_MARGIN,
     TAB_CONTENT_BOTTOM_PADDING,
@@ -35,7 +36,7 @@ export const useStyles = createStyleHook(({ colors }) => ({
         paddingTop: 32,
         paddingBottom: TAB_CONTENT_BOTTOM_PADDING,
     },
-    clearButton: { minWidth: 176 },
+    clearButton: EMPTY_STATE_BUTTON,
     mapColumn: CENTERED_COLUMN,
     mapCard: { marginHorizontal: SCREEN_MARGIN, marginTop: 6, padding: 0 },
     map: { paddingHorizontal: 10, paddingBottom: 10 },

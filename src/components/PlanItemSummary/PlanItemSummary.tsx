@@ -32,8 +32,8 @@ export function PlanItemSummary({ parkId, item }: PlanItemSummaryProps): ReactNo
     return (
         <View style={styles.summary}>
             <Text preset="headline">{name}</Text>
-            {hike && <HikeFacts hike={hike} />}
-            {drive && <DriveFacts drive={drive} />}
+            {hike && <HikeCaption hike={hike} />}
+            {drive && <DriveCaption drive={drive} />}
             {!hike && !drive && (
                 <Text preset="caption" color="textSecondary">
                     {formatter.t('days.notInGuide')}
@@ -43,7 +43,7 @@ export function PlanItemSummary({ parkId, item }: PlanItemSummaryProps): ReactNo
     );
 }
 
-function HikeFacts({ hike }: { hike: Hike }): ReactNode {
+function HikeCaption({ hike }: { hike: Hike }): ReactNode {
     const formatter = useFormatter();
     const { t, formatDistance, joinFacts } = formatter;
     return (
@@ -61,7 +61,7 @@ function HikeFacts({ hike }: { hike: Hike }): ReactNode {
     );
 }
 
-function DriveFacts({ drive }: { drive: Drive }): ReactNode {
+function DriveCaption({ drive }: { drive: Drive }): ReactNode {
     const { formatDistance } = useFormatter();
     return (
         <View style={styles.facts}>

@@ -1,5 +1,5 @@
 import { createStyleHook } from '../../theme/createStyleHook';
-import { MIN_TOUCH_SIZE, RADII } from '../../theme/layout';
+import { EMPTY_STATE_BUTTON, MIN_TOUCH_SIZE, RADII } from '../../theme/layout';
 
 export const useStyles = createStyleHook(({ colors }) => ({
     fill: { flex: 1 },
@@ -19,7 +19,7 @@ export const useStyles = createStyleHook(({ colors }) => ({
         minHeight: MIN_TOUCH_SIZE,
     },
     emptyState: { paddingTop: 32 },
-    emptyStateButton: { minWidth: 176, maxWidth: '100%' },
+    emptyStateButton: EMPTY_STATE_BUTTON,
     footnote: { paddingHorizontal: 32, paddingTop: 20 },
     restoreButton: { marginTop: 12 },
 
