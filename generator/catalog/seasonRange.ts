@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 
 import { LEAP_YEAR, type MonthDayRange } from '../../src/domain/dates';
-import { parseSeason } from '../../src/domain/season';
+import { parseSeason } from '../../src/domain/campgroundSeason';
 
 /** Rounds a `season` such as "Late May to mid-October" out to whole months. */
 export function parseSeasonRange(season: string): MonthDayRange | undefined {

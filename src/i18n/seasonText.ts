@@ -1,4 +1,4 @@
-import { parseSeason, type SeasonBoundary } from '../domain/season';
+import { parseSeason, type SeasonBoundary } from '../domain/campgroundSeason';
 import type { Formatter } from './formatter';
 
 /** Translates an English campground `season`. Free text, such as "Summer and fall", is unchanged. */
