@@ -10,8 +10,7 @@ import {
     type ZonedTime,
 } from '../domain/zonedTime';
 import type { Formatter } from './formatter';
-
-const NO_BREAK_SPACE = '\u00A0';
+import { NO_BREAK_SPACE } from './whitespace';
 
 export interface BookingTextFormatter {
     /** "Half Dome lottery". */

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
+import { NO_BREAK_SPACE } from '../../i18n/whitespace';
 import { useFormatter, useIsLargeText } from '../../store/hooks';
 import { getHitSlop } from '../../theme/layout';
 import { Icon } from '../Icon/Icon';
@@ -7,8 +8,6 @@ import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { SUMMARY_HEIGHT, useStyles } from './style';
 import { TimelineNode, type NodeKind } from './TimelineNode';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 interface TimelineItemProps {
     nodeKind: NodeKind;

@@ -1,11 +1,10 @@
 import { getPark } from '../../catalog/parks';
 import { getYear } from '../../domain/dates';
 import type { Progress } from '../../domain/progress';
+import { NO_BREAK_SPACE } from '../../i18n/whitespace';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectToday } from '../../store/locale.selectors';
 import { selectNextTrip } from '../../store/visits.selectors';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 export function useProgressMessage({ visitCount, remainingCount }: Progress): string {
     const { t, formatDate } = useFormatter();
