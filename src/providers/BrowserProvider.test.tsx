@@ -5,21 +5,21 @@ import { getPark } from '../catalog/parks';
 
 const PARK = getPark('kova');
 
-async function reserveOffline() {
+async function pressReserveOffline() {
     const phone = await renderParkGuide(PARK.name, { isOnline: false });
     await pressButton('Reserve');
     return phone;
 }
 
 test('offline, a link opens a sheet with its text', async () => {
-    await reserveOffline();
+    await pressReserveOffline();
 
     expect(screen.getByRole('heading', { name: 'Needs a connection' })).toBeOnTheScreen();
     expect(screen.getByText('recreation.gov/camping/gateways/2795')).toBeOnTheScreen();
 });
 
 test('Copy link copies the complete URL', async () => {
-    const phone = await reserveOffline();
+    const phone = await pressReserveOffline();
 
     await pressButton('Copy link');
 
@@ -27,7 +27,7 @@ test('Copy link copies the complete URL', async () => {
 });
 
 test('Try again reports that the device is still offline', async () => {
-    await reserveOffline();
+    await pressReserveOffline();
 
     await pressButton('Try again');
 
@@ -35,7 +35,7 @@ test('Try again reports that the device is still offline', async () => {
 });
 
 test('Try again opens the page once the device is online', async () => {
-    const phone = await reserveOffline();
+    const phone = await pressReserveOffline();
     await flushUpdates(() => phone.network.setOnline(true));
 
     await pressButton('Try again');

@@ -21,13 +21,13 @@ export function useSystemActions(): SystemActions {
             logError(error);
             showToast({ kind: 'error', title: t('common.actionFailed') });
         }
-        function confirmCopy(): void {
+        function reportCopySuccess(): void {
             system.playHaptic('impact');
             showToast({ kind: 'success', title: t('common.copied') });
         }
         return {
             reportFailure,
-            copyText: (text) => void system.copyText(text).then(confirmCopy, reportFailure),
+            copyText: (text) => void system.copyText(text).then(reportCopySuccess, reportFailure),
             openUrl: (url) => void system.openUrl(url).catch(reportFailure),
         };
     }, [logError, showToast, system, t]);

@@ -1,5 +1,5 @@
 /** The colors of one drawing of the sky. */
-export interface SkyPalette {
+interface SkyPalette {
     skyTop: string;
     skyMiddle: string;
     skyBottom: string;

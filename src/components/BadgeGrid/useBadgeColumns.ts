@@ -25,8 +25,8 @@ export function useBadgeColumns(): BadgeColumns {
     const isTablet = width >= MAX_CONTENT_WIDTH;
     const rowWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * (SCREEN_MARGIN + ROW_PADDING);
     const preferredCount = (isLargeText ? 2 : 3) + (isTablet ? 1 : 0);
-    const fittingCount = Math.max(1, Math.floor(rowWidth / (MIN_CELL_WIDTH * fontScale)));
-    const columnCount = Math.min(preferredCount, fittingCount);
+    const maxColumnCount = Math.max(1, Math.floor(rowWidth / (MIN_CELL_WIDTH * fontScale)));
+    const columnCount = Math.min(preferredCount, maxColumnCount);
     const cellWidth = rowWidth / columnCount;
     const maxBadgeSize = isLargeText || isTablet ? LARGE_BADGE_SIZE : BADGE_SIZE;
     return { columnCount, cellWidth, badgeSize: Math.min(maxBadgeSize, cellWidth - MIN_BADGE_GAP) };

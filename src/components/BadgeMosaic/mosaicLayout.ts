@@ -1,4 +1,4 @@
-export interface MosaicLayout {
+interface MosaicLayout {
     columnCount: number;
     /** The side of each square cell, in dp. */
     cellSize: number;

@@ -50,7 +50,7 @@ export const useStyles = createStyleHook(({ colors }) => ({
         alignSelf: 'flex-start',
         columnGap: 3,
         maxWidth: '100%',
-        // The target includes the gap below the row. A `hitSlop` would take taps from the controls above.
+        // The target includes the gap below the row. A `hitSlop` would overlap the controls above.
         minHeight: MIN_TOUCH_SIZE,
         paddingTop: 6,
         paddingBottom: 16,

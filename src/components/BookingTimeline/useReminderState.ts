@@ -7,7 +7,7 @@ import { selectNowMs, selectTimeZone } from '../../store/locale.selectors';
 import { selectAreRemindersOff } from '../../store/records.selectors';
 
 /** `silent`: marked to book, but no reminder is scheduled. `unavailable`: too late for one. */
-export type ReminderState = 'available' | 'unavailable' | 'set' | 'silent' | 'booked';
+type ReminderState = 'available' | 'unavailable' | 'set' | 'silent' | 'booked';
 
 export function useReminderState(opening: BookingOpening): ReminderState {
     const nowMs = useAppSelector(selectNowMs);

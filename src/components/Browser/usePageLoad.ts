@@ -46,8 +46,8 @@ function createInitialState(url: string): PageState {
 }
 
 function applyProgress(state: PageState, progress: number): PageState {
-    const hasAppeared = state.status === 'loading' && progress >= VISIBLE_PROGRESS;
-    return { ...state, progress, status: hasAppeared ? 'visible' : state.status };
+    const shouldShowPage = state.status === 'loading' && progress >= VISIBLE_PROGRESS;
+    return { ...state, progress, status: shouldShowPage ? 'visible' : state.status };
 }
 
 function toFailedState(state: PageState): PageState {

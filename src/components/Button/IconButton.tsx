@@ -6,7 +6,7 @@ import { Icon, type IconName } from '../Icon/Icon';
 import { Touchable, type TouchableProps } from '../Touchable/Touchable';
 import { ICON_BUTTON_SIZE, useStyles } from './style';
 
-export interface IconButtonProps extends Omit<TouchableProps, 'children'> {
+interface IconButtonProps extends Omit<TouchableProps, 'children'> {
     icon: IconName;
     /** The accessibility label. */
     label: string;

@@ -17,9 +17,9 @@ export function CalendarButton({ tripId }: { tripId: string }): ReactNode {
     const showToast = useShowToast();
     const isOnCalendar = useAppSelector((state) => selectIsTripOnCalendar(state, tripId));
     const [isWriting, setIsWriting] = useState(false);
-    const [refusedStatus, setRefusedStatus] = useState<PermissionStatus | null>(null);
+    const [deniedStatus, setDeniedStatus] = useState<PermissionStatus | null>(null);
 
-    function confirmWrite(): void {
+    function reportWriteSuccess(): void {
         system.playHaptic('success');
         showToast({
             kind: 'success',
@@ -33,9 +33,9 @@ export function CalendarButton({ tripId }: { tripId: string }): ReactNode {
         try {
             const status = await dispatch(addTripToCalendar(tripId));
             if (status === 'granted') {
-                confirmWrite();
+                reportWriteSuccess();
             } else {
-                setRefusedStatus(status);
+                setDeniedStatus(status);
             }
         } catch (error) {
             logError(error);
@@ -59,11 +59,11 @@ export function CalendarButton({ tripId }: { tripId: string }): ReactNode {
                 disabled={isWriting}
                 onPress={() => void writeEvents()}
             />
-            {refusedStatus && (
+            {deniedStatus && (
                 <CalendarDeniedSheet
-                    canRequestAgain={refusedStatus === 'requestable'}
+                    canRequestAgain={deniedStatus === 'requestable'}
                     onRequestAgain={() => void writeEvents()}
-                    onClose={() => setRefusedStatus(null)}
+                    onClose={() => setDeniedStatus(null)}
                 />
             )}
         </>

@@ -27,7 +27,7 @@ interface EditorScreenProps {
     title: string;
     saveLabel: string;
     onSave(): void;
-    /** Lets a dirty form close without a question. */
+    /** Disables the discard guard, also for a dirty form. */
     isEverythingSaved?: boolean;
     scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }

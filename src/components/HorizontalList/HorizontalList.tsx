@@ -51,8 +51,8 @@ export function HorizontalList({
         }
     }
 
-    const followVisibleIndex = useEffectEvent(() => centerVisibleCell(true));
-    useEffect(() => followVisibleIndex(), [visibleIndex]);
+    const scrollToVisibleIndex = useEffectEvent(() => centerVisibleCell(true));
+    useEffect(() => scrollToVisibleIndex(), [visibleIndex]);
 
     return (
         <DirectionView direction="ltr" style={style}>

@@ -4,7 +4,7 @@ import type { Formatter } from '../../i18n/formatter';
 /** The counts are medians of estimates, so further digits carry no information. */
 const VISITOR_COUNT_DIGITS = 3;
 
-export interface MonthText {
+interface MonthText {
     name: string;
     /** Empty for a month that is neither a best month nor a peak. */
     tags: string;

@@ -23,7 +23,7 @@ test('stores an item in the selected category', async () => {
     ]);
 });
 
-test('adds several items in one visit to the editor', async () => {
+test('adds several items without closing the editor', async () => {
     await renderPacking();
     await pressButton('Add item');
     await enterText('Item', 'Camera');

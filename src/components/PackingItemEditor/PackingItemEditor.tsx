@@ -28,7 +28,7 @@ function ItemForm({ params }: { params: StackRoutes['PackingItemEditor'] }): Rea
     const navigation = useAppNavigation();
     const save = useSave();
     // With the keyboard open, a toast would cover the form.
-    const [confirmation, setConfirmation] = useState<string>();
+    const [successMessage, setSuccessMessage] = useState<string>();
     const [itemId, setItemId] = useState(() => params.itemId ?? createUuid());
     const storedName = useAppSelector((state) => state.packingItems[itemId]?.name);
     const isNew = params.itemId === undefined;
@@ -37,23 +37,23 @@ function ItemForm({ params }: { params: StackRoutes['PackingItemEditor'] }): Rea
         resolver: valibotResolver(packingFormSchema),
     });
     const { dirtyFields } = form.formState;
-    const isEverythingSaved = confirmation !== undefined && !dirtyFields.name;
+    const isEverythingSaved = successMessage !== undefined && !dirtyFields.name;
     const editor = useEditor();
 
     function submitForm(onValid: (values: PackingForm) => Promise<void>): void {
         void form.handleSubmit(onValid, () => system.playHaptic('error'))();
     }
 
-    function saveAndClose(values: PackingForm): Promise<void> {
+    function saveItemAndClose(values: PackingForm): Promise<void> {
         return editor.saveAndExit(savePackingItem(params.tripId, itemId, values));
     }
 
-    async function saveAndReset(values: PackingForm): Promise<void> {
+    async function saveItemAndReset(values: PackingForm): Promise<void> {
         if (await save(savePackingItem(params.tripId, itemId, values))) {
             system.playHaptic('success');
             const message = t('packingEditor.added', { name: values.name });
             AccessibilityInfo.announceForAccessibility(message);
-            setConfirmation(message);
+            setSuccessMessage(message);
             setItemId(createUuid());
             form.reset({ name: '', category: values.category });
         }
@@ -63,7 +63,7 @@ function ItemForm({ params }: { params: StackRoutes['PackingItemEditor'] }): Rea
         if (isEverythingSaved) {
             navigation.goBack();
         } else {
-            submitForm(saveAndClose);
+            submitForm(saveItemAndClose);
         }
     }
 
@@ -79,7 +79,7 @@ function ItemForm({ params }: { params: StackRoutes['PackingItemEditor'] }): Rea
                 <ControlledTextField
                     name="name"
                     label={t('packingEditor.name')}
-                    hint={confirmation}
+                    hint={successMessage}
                     placeholder={t('packingEditor.namePlaceholder')}
                     characterLimit={MAX_NAME_LENGTH}
                     requiredMessage={t('packingEditor.nameRequired')}
@@ -93,7 +93,7 @@ function ItemForm({ params }: { params: StackRoutes['PackingItemEditor'] }): Rea
                         variant="text"
                         icon="plus"
                         label={t('packingEditor.saveAndAdd')}
-                        onPress={() => submitForm(saveAndReset)}
+                        onPress={() => submitForm(saveItemAndReset)}
                     />
                 )}
             </EditorScreen>

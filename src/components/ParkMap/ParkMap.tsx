@@ -19,7 +19,7 @@ const CALLOUT_OFFSET = 16;
 /** In dp. A longer movement is a swipe. */
 const MAX_TAP_MOVEMENT = 10;
 
-export interface ParkMapProps {
+interface ParkMapProps {
     /** The parks to draw. The default is all of them. Visited parks are read from the store. */
     parkIds?: string[];
     selectedParkId?: string;

@@ -2,7 +2,7 @@ import { createStyleHook } from '../../theme/createStyleHook';
 import { CARD_GAP, RADII } from '../../theme/layout';
 import { getCardSurface } from '../Card/style';
 
-/** A row or card shows this much of a summary. Its sheet shows all of it. */
+/** The line limit of a summary in a row or card. `OutingSheet` has no limit. */
 export const SUMMARY_LINE_COUNT = 2;
 
 const DRIVE_PICTURE_SIZE = 112;

@@ -40,7 +40,7 @@ describe('search', () => {
         expect(selectSearchIndex.dependencyRecomputations()).toBe(0);
     });
 
-    test('says which hike matched', async () => {
+    test('shows the name of the matching hike', async () => {
         await renderApp();
 
         await enterText(SEARCH_LABEL, 'half dome');

@@ -55,7 +55,7 @@ export function ResultList({
                 renderItem={renderCard}
                 numColumns={columnCount}
                 CellRendererComponent={ListCell}
-                // Following the first visible card through a new sort would scroll the search away.
+                // Scroll anchoring would move the search field off screen after a new sort.
                 maintainVisibleContentPosition={{ disabled: true }}
                 ListHeaderComponent={controls}
                 ListHeaderComponentStyle={styles.listHeader}

@@ -18,7 +18,7 @@ import { DaylightAdvice } from './DaylightAdvice';
 import { OrderField } from './OrderField';
 import { StartTimeField } from './StartTimeField';
 
-const AS_USER_EDIT = { shouldDirty: true };
+const SET_VALUE_OPTIONS = { shouldDirty: true };
 
 interface ScheduleFieldsProps {
     trip: Trip;
@@ -43,15 +43,15 @@ export function ScheduleFields({ trip, item }: ScheduleFieldsProps): ReactNode {
 
     const selectDay = useCallback(
         (selectedIndex: number) => {
-            setValue('entryIndex', null, AS_USER_EDIT);
-            setValue('dayIndex', selectedIndex, AS_USER_EDIT);
+            setValue('entryIndex', null, SET_VALUE_OPTIONS);
+            setValue('dayIndex', selectedIndex, SET_VALUE_OPTIONS);
         },
         [setValue],
     );
 
     function selectTime(time: LocalTime | null): void {
-        setValue('entryIndex', null, AS_USER_EDIT);
-        setValue('startTime', time, AS_USER_EDIT);
+        setValue('entryIndex', null, SET_VALUE_OPTIONS);
+        setValue('startTime', time, SET_VALUE_OPTIONS);
     }
 
     return (
@@ -81,7 +81,7 @@ export function ScheduleFields({ trip, item }: ScheduleFieldsProps): ReactNode {
                 <OrderField
                     entries={entries}
                     itemId={item.id}
-                    onChange={(index) => setValue('entryIndex', index, AS_USER_EDIT)}
+                    onChange={(index) => setValue('entryIndex', index, SET_VALUE_OPTIONS)}
                 />
             )}
         </>

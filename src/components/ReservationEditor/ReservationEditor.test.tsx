@@ -22,7 +22,7 @@ async function openNewReservation(options: PhoneOptions = { records: { trips: [t
     return phone;
 }
 
-async function saveAndRead(phone: Phone) {
+async function saveAndReadReservations(phone: Phone) {
     await pressButton('Save reservation');
     return (await phone.readRecords()).reservations;
 }
@@ -35,7 +35,7 @@ test('stores every field', async () => {
     await pickValue(phone, /^Time,/, '04:00');
     await pressControl('checkbox', 'At time');
     await enterText('Notes', 'Bring a jacket');
-    expect(await saveAndRead(phone)).toMatchObject([
+    expect(await saveAndReadReservations(phone)).toMatchObject([
         {
             type: 'timed_entry',
             name: 'Sunrise',
@@ -51,14 +51,14 @@ test('starts with the default offsets of the settings', async () => {
     const phone = await openNewReservation({
         records: { trips: [trip], settings: { defaultOffsetsMin: [10080] } },
     });
-    expect(await saveAndRead(phone)).toMatchObject([{ reminderOffsetsMin: [10080] }]);
+    expect(await saveAndReadReservations(phone)).toMatchObject([{ reminderOffsetsMin: [10080] }]);
 });
 
 test('is prefilled from the page in the browser', async () => {
     const phone = await renderTripDetail({ records: { trips: [trip] } });
     await pressButton('Apply: Half Dome');
     await pressButton('Add reservation');
-    expect(await saveAndRead(phone)).toMatchObject([
+    expect(await saveAndReadReservations(phone)).toMatchObject([
         { type: 'permit', name: 'Half Dome', url: expect.stringContaining('recreation.gov') },
     ]);
 });
@@ -70,10 +70,10 @@ test('previews the time of each reminder', async () => {
     expect(screen.getByText('Sat, Jul 17, 12:00 PM')).toBeOnTheScreen();
 });
 
-test('refuses a date without a time', async () => {
+test('rejects a date without a time', async () => {
     const phone = await openNewReservation();
     await pickValue(phone, /^Date,/, '2027-07-18');
-    expect(await saveAndRead(phone)).toEqual([]);
+    expect(await saveAndReadReservations(phone)).toEqual([]);
     expect(screen.getByText('Add a time, or clear the date.')).toBeOnTheScreen();
 });
 
@@ -91,7 +91,7 @@ test('clears a stored time', async () => {
     const phone = await renderTripDetail({ records: { trips: [trip], reservations: [cabin] } });
     await pressButton('Cabin');
     await pressButton('Clear date and time');
-    expect(await saveAndRead(phone)).toMatchObject([{ at: null }]);
+    expect(await saveAndReadReservations(phone)).toMatchObject([{ at: null }]);
 });
 
 test('deletes a reservation after a confirmation', async () => {
@@ -111,7 +111,7 @@ test('keeps a computed opening that moved while the editor was open', async () =
     await pickValue(phone, /^Start date/, '2027-08-20');
     await pressButton('Save trip');
     await pressButton('Back');
-    expect(await saveAndRead(phone)).toMatchObject([
+    expect(await saveAndReadReservations(phone)).toMatchObject([
         { bookingRuleId: booking.bookingRuleId, opensAt: toPacificTime('2027-04-15T07:00') },
     ]);
 });
@@ -134,16 +134,16 @@ describe('on a device in Los Angeles for a trip to Acadia', () => {
         const phone = await openNewReservation(ACADIA);
         await pickValue(phone, /^Time,/, '04:00');
         await pressControl('radio', '4:00 AM at Acadia');
-        expect(await saveAndRead(phone)).toMatchObject([
+        expect(await saveAndReadReservations(phone)).toMatchObject([
             { at: { dateTime: '2027-07-17T04:00', timeZone: 'America/New_York' } },
         ]);
     });
 
-    test('asks again instead of saving when the question was dismissed', async () => {
+    test('asks again instead of saving when the zone sheet was dismissed', async () => {
         const phone = await openNewReservation(ACADIA);
         await pickValue(phone, /^Time,/, '04:00');
         await pressButton('Close');
-        expect(await saveAndRead(phone)).toEqual([]);
+        expect(await saveAndReadReservations(phone)).toEqual([]);
         expect(screen.getByRole('radio', { name: '4:00 AM at Acadia' })).toBeOnTheScreen();
     });
 
@@ -153,7 +153,9 @@ describe('on a device in Los Angeles for a trip to Acadia', () => {
         await pressControl('radio', '4:00 AM at Acadia');
         await pressButton('Park time (EDT)');
         await pressControl('radio', '4:00 AM your time');
-        expect(await saveAndRead(phone)).toMatchObject([{ at: toPacificTime('2027-07-17T04:00') }]);
+        expect(await saveAndReadReservations(phone)).toMatchObject([
+            { at: toPacificTime('2027-07-17T04:00') },
+        ]);
     });
 
     test('reuses the zone for the next reservation without asking', async () => {
@@ -196,26 +198,34 @@ describe('offsets of a Remind me booking', () => {
     test('become the default offsets when a code is entered', async () => {
         const phone = await openBooking();
         await enterText('Confirmation code', 'UP-1');
-        expect(await saveAndRead(phone)).toMatchObject([{ reminderOffsetsMin: [1440, 120] }]);
+        expect(await saveAndReadReservations(phone)).toMatchObject([
+            { reminderOffsetsMin: [1440, 120] },
+        ]);
     });
 
     test('are restored when the code is cleared before saving', async () => {
         const phone = await openBooking();
         await enterText('Confirmation code', 'UP-1');
         await enterText('Confirmation code', '');
-        expect(await saveAndRead(phone)).toMatchObject([{ reminderOffsetsMin: [1440, 15, 0] }]);
+        expect(await saveAndReadReservations(phone)).toMatchObject([
+            { reminderOffsetsMin: [1440, 15, 0] },
+        ]);
     });
 
     test('keep a choice made before the code is entered', async () => {
         const phone = await openBooking();
         await pressControl('checkbox', '1 day');
         await enterText('Confirmation code', 'UP-1');
-        expect(await saveAndRead(phone)).toMatchObject([{ reminderOffsetsMin: [15, 0] }]);
+        expect(await saveAndReadReservations(phone)).toMatchObject([
+            { reminderOffsetsMin: [15, 0] },
+        ]);
     });
 
     test('keep a stored choice', async () => {
         const phone = await openBooking({ reminderOffsetsMin: [10080] });
         await enterText('Confirmation code', 'UP-1');
-        expect(await saveAndRead(phone)).toMatchObject([{ reminderOffsetsMin: [10080] }]);
+        expect(await saveAndReadReservations(phone)).toMatchObject([
+            { reminderOffsetsMin: [10080] },
+        ]);
     });
 });

@@ -104,7 +104,7 @@ describe('about', () => {
         ).toBeOnTheScreen();
     });
 
-    test('Data sources counts the hikes that rest on a secondary source', async () => {
+    test('Data sources counts the hikes that have a secondary source', async () => {
         const hikes = PARKS.flatMap((park) => park.hikes);
         const secondaryCount = hikes.filter(({ evidence }) => evidence === 'secondary').length;
         await renderSettings();

@@ -71,7 +71,7 @@ export function Sheet({
         return () => modal?.dismiss();
     }, []);
 
-    function focusWhenOpen(snapIndex: number): void {
+    function focusOpenedDialog(snapIndex: number): void {
         if (snapIndex === 0 && dialogRef.current) {
             system.moveScreenReaderFocus(dialogRef.current);
         }
@@ -79,7 +79,7 @@ export function Sheet({
 
     // The modal also reports the dismissal that follows an unmount. By then `onClose` could close
     // the sheet that replaced this one.
-    function closeIfMounted(): void {
+    function reportDismissal(): void {
         if (modalRef.current) {
             onClose();
         }
@@ -102,8 +102,8 @@ export function Sheet({
             backdropComponent={SheetBackdrop}
             handleComponent={SheetHandle}
             backgroundComponent={renderBackground}
-            onChange={focusWhenOpen}
-            onDismiss={closeIfMounted}
+            onChange={focusOpenedDialog}
+            onDismiss={reportDismissal}
             style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
             backgroundStyle={styles.background}
         >

@@ -17,19 +17,19 @@ export function Startup({ children }: PropsWithChildren): ReactNode {
         ...MaterialCommunityIcons.font,
         [DISPLAY_FONT]: NationalPark_800ExtraBold,
     });
-    const isSettled = databaseStatus !== 'opening' && (areFontsLoaded || fontError !== null);
+    const isLoadComplete = databaseStatus !== 'opening' && (areFontsLoaded || fontError !== null);
 
     useEffect(() => {
         void dispatch(startApp());
     }, [dispatch]);
 
     useEffect(() => {
-        if (isSettled) {
+        if (isLoadComplete) {
             system.hideSplashScreen();
         }
-    }, [isSettled, system]);
+    }, [isLoadComplete, system]);
 
-    if (!isSettled) {
+    if (!isLoadComplete) {
         return null;
     }
     if (databaseStatus !== 'ready') {

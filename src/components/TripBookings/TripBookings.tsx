@@ -20,7 +20,7 @@ interface TripBookingsProps {
     pinnedReservationId?: string;
 }
 
-/** The Bookings tab. Reservations precede the timeline once they are what the user needs. */
+/** The Bookings tab. Reservations come first when `isFromReminder` or once `trip` has started. */
 export const TripBookings = memo(function TripBookings({
     trip,
     isFromReminder,

@@ -16,7 +16,7 @@ import {
     restoreVisit,
 } from '../../store/visits.thunks';
 
-export interface VisitActions {
+interface VisitActions {
     /** Records today or the start of `trip`, and opens `BadgeEarned`. A repeat does nothing. */
     markVisited(parkId: string, trip?: Trip): Promise<void>;
     /** Deletes the visit with all its dates, and offers Undo. */
@@ -30,16 +30,16 @@ export function useVisitActions(): VisitActions {
     const store = useStore<RootState>();
     const save = useSave();
     const showToast = useShowToast();
-    const isMarking = useRef(false);
+    const isWritePending = useRef(false);
 
     async function markVisited(parkId: string, trip?: Trip): Promise<void> {
-        if (isMarking.current) {
+        if (isWritePending.current) {
             return;
         }
         const previousVisit = store.getState().visits[parkId];
-        isMarking.current = true;
+        isWritePending.current = true;
         await save(trip ? recordTripVisit(trip) : recordVisitToday(parkId));
-        isMarking.current = false;
+        isWritePending.current = false;
 
         const visit = store.getState().visits[parkId];
         if (visit && visit !== previousVisit) {
