@@ -1,4 +1,4 @@
 import metaJson from './data/meta.json';
 
-/** The content version and date, and the number of facts that rest on each kind of evidence. */
+/** The content version and date, and the number of facts with each kind of evidence. */
 export const CATALOG_META: Readonly<typeof metaJson> = metaJson;

@@ -1,6 +1,10 @@
 import type { BookingRelease, BookingRule } from '../domain/bookingRule';
-import { isPausedBooking, recomputeBooking } from '../domain/computedBookings';
-import { isPendingBooking, type Reservation } from '../domain/reservation';
+import {
+    isPausedBooking,
+    isPendingOrPausedBooking,
+    recomputeBooking,
+} from '../domain/computedBookings';
+import type { Reservation } from '../domain/reservation';
 import type { Trip } from '../domain/trip';
 import { isOutsideTripDates } from '../domain/tripReservations';
 import { getBookingRule, hasBookingRule, listBookableRules } from './bookingRules';
@@ -39,9 +43,7 @@ export function getTripMismatch(
 export function listApplicableReservations(reservations: Reservation[], trip: Trip): Reservation[] {
     return reservations.filter(
         (reservation) =>
-            isPendingBooking(reservation) ||
-            isPausedBooking(reservation) ||
-            getTripMismatch(reservation, trip) === null,
+            isPendingOrPausedBooking(reservation) || getTripMismatch(reservation, trip) === null,
     );
 }
 

@@ -14,11 +14,11 @@ describe('parseAdFeed', () => {
         ['an oversized image', { image: `data:image/png;base64,${'A'.repeat(100_000)}` }],
         ['no advertiser', { advertiser: ' ' }],
         ['no alternative text', { altText: undefined }],
-    ])('refuses an ad with %s', (_description, fields) => {
+    ])('rejects an ad with %s', (_description, fields) => {
         expect(() => parseAdFeed({ version: 1, ads: [buildAd(fields)] })).toThrow();
     });
 
-    test('refuses another version', () => {
+    test('rejects another version', () => {
         expect(() => parseAdFeed({ version: 2, ads: [] })).toThrow();
     });
 });

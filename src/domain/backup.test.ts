@@ -170,7 +170,7 @@ describe('parseBackup', () => {
             buildBackupText({ extra: 'VALUE' }).replace('"VALUE"', deepArray),
         ],
         ['more than 20 MB', 'tooLarge', BACKUP_V1_TEXT + ' '.repeat(MAX_BACKUP_BYTES)],
-    ])('refuses %s as %s', (_description, code, text) => {
+    ])('rejects %s as %s', (_description, code, text) => {
         expect(() => parseBackup(text, PARK_IDS)).toThrow(expect.objectContaining({ code }));
     });
 
@@ -191,7 +191,7 @@ describe('decodeBackup', () => {
     test.each([
         ['Latin-1', Buffer.from('"Zoë"', 'latin1')],
         ['UTF-16', Buffer.from('\uFEFF{}', 'utf16le')],
-    ])('refuses %s', (_encoding, bytes) => {
+    ])('rejects %s', (_encoding, bytes) => {
         expect(() => decodeBackup(bytes)).toThrow(
             expect.objectContaining({ code: 'invalidEncoding' }),
         );
@@ -205,7 +205,7 @@ describe('serializeBackup', () => {
         expect(JSON.parse(text)).toEqual(fixture);
     });
 
-    test('refuses data whose UTF-8 size exceeds the import limit', () => {
+    test('rejects data whose UTF-8 size exceeds the import limit', () => {
         const trips = Array.from({ length: 3400 }, () => buildTrip({ notes: '山'.repeat(2000) }));
 
         expect(() => serializeBackup(buildUserData({ trips }), NOW, PARK_IDS)).toThrow(

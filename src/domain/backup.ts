@@ -39,7 +39,7 @@ const backupSchema = v.object({
     planItems: v.nullish(v.array(planItemSchema), () => []),
     packingItems: v.nullish(v.array(packingItemSchema), () => []),
 });
-export type Backup = v.InferOutput<typeof backupSchema>;
+type Backup = v.InferOutput<typeof backupSchema>;
 
 /** Returns the validated backup without unknown fields, or throws a `BackupError`. */
 export function parseBackup(text: string, parkIds: Iterable<string>): Backup {
@@ -56,7 +56,7 @@ export function parseBackup(text: string, parkIds: Iterable<string>): Backup {
     return backup;
 }
 
-/** Throws a `BackupError` instead of returning text that `parseBackup` would refuse. */
+/** Throws a `BackupError` instead of returning text that `parseBackup` would reject. */
 export function serializeBackup(
     userData: UserData,
     exportedAt: Instant,
@@ -92,9 +92,9 @@ function parseJson(text: string): unknown {
     try {
         return JSON.parse(trimmedText);
     } catch {
-        const isDamagedBackup = trimmedText.startsWith('{') || text.includes(BACKUP_FORMAT);
+        const isCorruptBackup = trimmedText.startsWith('{') || text.includes(BACKUP_FORMAT);
         // The parser's own message can quote the user's text, so it is not passed on to the log.
-        throw new BackupError(isDamagedBackup ? 'invalidJson' : 'otherFormat', 'text is not JSON');
+        throw new BackupError(isCorruptBackup ? 'invalidJson' : 'otherFormat', 'text is not JSON');
     }
 }
 

@@ -66,7 +66,7 @@ describe('records with an id', () => {
         expect(merged.trips[0]?.title).toBe('Yosemite');
     });
 
-    test('refuses a reservation that has the id of a local trip', () => {
+    test('rejects a reservation that has the id of a local trip', () => {
         const otherTrip = buildTrip();
         const reservations = [buildReservation(otherTrip, { id: trip.id })];
 

@@ -39,7 +39,7 @@ export function buildTimeline(
     const rows = [...rowsByDemand].sort(compareRows);
     const isActionable = (row: TimelineRow): boolean =>
         row.status !== 'closed' &&
-        listRowOpenings(row).some((opening) => isStillNeeded(opening, reservations));
+        listRowOpenings(row).some((opening) => isOpeningNeeded(opening, reservations));
 
     const upcomingRows = rowsByDemand.filter(
         (row) => row.status === 'upcoming' && isActionable(row),
@@ -68,7 +68,7 @@ export function buildTimeline(
  * unnecessary: a stay of the same type, or the same one-day booking on the same day. An opening that
  * is marked to book is needed. `reservations` must omit those for other dates or another park.
  */
-export function isStillNeeded(opening: BookingOpening, reservations: Reservation[]): boolean {
+export function isOpeningNeeded(opening: BookingOpening, reservations: Reservation[]): boolean {
     if (opening.reservation) {
         return !hasConfirmation(opening.reservation);
     }

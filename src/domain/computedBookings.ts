@@ -97,7 +97,7 @@ export function isPausedBooking(reservation: Reservation): boolean {
     return bookingRuleId !== null && opensOn === null && !hasConfirmation(reservation);
 }
 
-export function isStillToBook(reservation: Reservation): boolean {
+export function isPendingOrPausedBooking(reservation: Reservation): boolean {
     return isPendingBooking(reservation) || isPausedBooking(reservation);
 }
 

@@ -5,7 +5,7 @@ import type { Reservation } from './reservation';
 import { countTripDays, type TripDates } from './trip';
 import { convertToZone, getLocalDate, getLocalTime } from './zonedTime';
 
-// A reservation stores no position, so `sortIndex` is a scale over the time of day: a reservation
+// A reservation stores no index, so `sortIndex` is a scale over the time of day: a reservation
 // derives its value from its time, and a plan item stores a value between those of its neighbors.
 const SORT_INDEXES_PER_MINUTE = 1_000_000;
 /** The number of `sortIndex` values before each reservation that are free for plan items. */

@@ -147,16 +147,16 @@ describe('the nonresident fee', () => {
 });
 
 describe('a pass', () => {
-    const SIX_WITH_PASS = { ...NONRESIDENT, adultCount: 6, hasPass: true };
+    const SIX_ADULTS_WITH_PASS = { ...NONRESIDENT, adultCount: 6, hasPass: true };
 
     test('covers everyone in one car', () => {
-        expect(getTotalUsd(buildStay('zion', SUMMER_DATE, 2, SIX_WITH_PASS))).toBe(0);
+        expect(getTotalUsd(buildStay('zion', SUMMER_DATE, 2, SIX_ADULTS_WITH_PASS))).toBe(0);
     });
 
     test('covers four adults on foot', () => {
         expect(
             getTotalUsd(
-                buildStay('zion', SUMMER_DATE, 2, { ...SIX_WITH_PASS, entryMode: 'person' }),
+                buildStay('zion', SUMMER_DATE, 2, { ...SIX_ADULTS_WITH_PASS, entryMode: 'person' }),
             ),
         ).toBe(240);
     });
@@ -164,7 +164,10 @@ describe('a pass', () => {
     test('covers two motorcycles', () => {
         expect(
             getTotalUsd(
-                buildStay('zion', SUMMER_DATE, 2, { ...SIX_WITH_PASS, entryMode: 'motorcycle' }),
+                buildStay('zion', SUMMER_DATE, 2, {
+                    ...SIX_ADULTS_WITH_PASS,
+                    entryMode: 'motorcycle',
+                }),
             ),
         ).toBe(230);
     });

@@ -1,4 +1,4 @@
-import { isStillToBook } from './computedBookings';
+import { isPendingOrPausedBooking } from './computedBookings';
 import { getYear, isInMonthDayRange } from './dates';
 import type { EntryRule, ParkReservation } from './park';
 import { hasConfirmation, type Reservation } from './reservation';
@@ -55,5 +55,8 @@ export function isEveryAreaBooked(rules: EntryRule[], reservations: Reservation[
 
 /** Requires a confirmation code, or `at` on a reservation that is not still to book. */
 function isBooked(reservation: Reservation): boolean {
-    return hasConfirmation(reservation) || (reservation.at !== null && !isStillToBook(reservation));
+    return (
+        hasConfirmation(reservation) ||
+        (reservation.at !== null && !isPendingOrPausedBooking(reservation))
+    );
 }

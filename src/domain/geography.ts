@@ -4,7 +4,7 @@ const EARTH_RADIUS_MI = 3958.8;
 
 type Coordinates = Pick<Park, 'lat' | 'lon'>;
 
-export interface NearbyPark {
+interface NearbyPark {
     park: Park;
     distanceMi: number;
 }

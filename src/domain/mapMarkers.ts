@@ -4,7 +4,7 @@ export interface Point {
 }
 
 /** All coordinates and distances are in the units of the bundled map. */
-export interface MapMarker extends Point {
+interface MapMarker extends Point {
     parkId: string;
 }
 

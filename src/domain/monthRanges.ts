@@ -1,6 +1,6 @@
 import { MONTHS } from './dates';
 
-export interface MonthRange {
+interface MonthRange {
     first: number;
     /** Less than `first` when the range crosses the new year. */
     last: number;

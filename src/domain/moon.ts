@@ -26,7 +26,7 @@ interface MoonEvent {
     time: LocalTime;
 }
 
-export interface Moon {
+interface Moon {
     /** A principal phase applies only to the date on which the moon reaches it. */
     phase: MoonPhase;
     /** At noon. */

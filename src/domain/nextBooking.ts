@@ -1,13 +1,13 @@
 import { listRuleOpenings, type BookingOpening } from './bookingOpenings';
 import type { BookingRule } from './bookingRule';
 import { getEarliestOpeningTime, getOpeningStatus } from './bookingStatus';
-import { isStillNeeded } from './bookingTimeline';
+import { isOpeningNeeded } from './bookingTimeline';
 import type { LocalDate } from './dates';
 import { isPendingBooking, type Reservation } from './reservation';
 import type { Trip } from './trip';
 import { compareZonedTimes, hasPassed, type ZonedTime } from './zonedTime';
 
-export interface BookingCandidate {
+interface BookingCandidate {
     trip: Trip;
     name: string;
     earliestTime: ZonedTime;
@@ -25,7 +25,7 @@ export function listBookingCandidates(
 ): BookingCandidate[] {
     const computedCandidates = rules
         .flatMap((rule) => listRuleOpenings(rule, trip, reservations, today))
-        .filter((opening) => isStillNeeded(opening, reservations))
+        .filter((opening) => isOpeningNeeded(opening, reservations))
         .map((opening) => ({
             trip,
             name: (opening.reservation ?? opening.rule).name,

@@ -109,11 +109,12 @@ function listHikeRules(hikes: PlannedHike[], { lowF }: TripClimate): Rule[] {
         const hike = hikes.find(isMatch);
         return hike !== undefined && { kind: 'hike', hikeName: hike.name };
     }
-    const isLong = (hike: Hike): boolean => estimateHikeDurationMin(hike) >= LONG_HIKE_DURATION_MIN;
+    const isLongHike = (hike: Hike): boolean =>
+        estimateHikeDurationMin(hike) >= LONG_HIKE_DURATION_MIN;
     return [
         [findReason(() => true), ['trail_map', 'snacks']],
         [findReason((hike) => hike.isPermitRequired), ['hiking_permit']],
-        [findReason((hike) => hike.hasDaylightWarning || isLong(hike)), ['headlamp']],
+        [findReason((hike) => hike.hasDaylightWarning || isLongHike(hike)), ['headlamp']],
         [findReason((hike) => hike.difficulty === 'strenuous'), ['trekking_poles']],
         [hikes.length > 0 && lowF <= FREEZING_F && { kind: 'freezing_nights' }, ['shoe_spikes']],
     ];

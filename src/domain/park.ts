@@ -76,7 +76,7 @@ export interface Campground {
     bookingRuleId?: string;
 }
 
-export type ReservationStatus = 'required' | 'not_required' | 'dropped';
+type ReservationStatus = 'required' | 'not_required' | 'dropped';
 
 /** An area and period that need an entry reservation. Hours are in the park's time zone. */
 export interface EntryRule {
@@ -92,7 +92,7 @@ export interface EntryRule {
     note?: string;
 }
 
-export interface ReservationOutlook {
+interface ReservationOutlook {
     year: number;
     status: 'not_announced' | 'no_change_found' | 'standing_rule' | 'not_required';
     summary?: string;

@@ -6,7 +6,7 @@ export interface ParkFeature {
     name: string;
 }
 
-export interface FeatureEntry {
+interface FeatureEntry {
     feature: ParkFeature;
     /** The normalized name. A space precedes each word. */
     words: string;

@@ -1,2 +1,2 @@
-/** `requestable`: the system prompt can still be shown. `denied`: only system settings help. */
+/** `requestable`: the system prompt can still be shown. `denied`: only system settings can grant it. */
 export type PermissionStatus = 'granted' | 'requestable' | 'denied';

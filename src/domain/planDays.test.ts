@@ -51,11 +51,13 @@ test('every item is listed exactly once for any trip length', () => {
             (startDate, nightCount, dayIndexes) => {
                 const dates = { startDate, endDate: addDays(startDate, nightCount) };
                 const items = dayIndexes.map((dayIndex) => buildPlanItem(trip, { dayIndex }));
-                const listed = [
+                const listedItems = [
                     ...listEntriesByDay(dates, items, [], 'UTC').flat(),
                     ...listUnscheduledItems(dates, items),
                 ];
-                expect(listed.map(({ id }) => id).sort()).toEqual(items.map(({ id }) => id).sort());
+                expect(listedItems.map(({ id }) => id).sort()).toEqual(
+                    items.map(({ id }) => id).sort(),
+                );
             },
         ),
     );

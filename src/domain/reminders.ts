@@ -14,7 +14,7 @@ const UNKNOWN_HOUR_REMINDER_TIME = '09:00';
 
 const SHORT_WINDOW_CLOSING_OFFSET_MIN = 120;
 
-export type ReminderKind = 'starts' | 'opens' | 'closes';
+type ReminderKind = 'starts' | 'opens' | 'closes';
 
 export interface PlannedReminder {
     /**
@@ -115,16 +115,16 @@ function listTargets(reservation: Reservation, deviceTimeZone: string): Reminder
         return targets;
     }
 
-    const assumeTime = (date: LocalDate): ZonedTime =>
+    const createDefaultTime = (date: LocalDate): ZonedTime =>
         createZonedTime(date, UNKNOWN_HOUR_REMINDER_TIME, deviceTimeZone);
     if (opensAt) {
         targets.push({ kind: 'opens', time: opensAt, offsetsMin: reminderOffsetsMin });
     } else if (opensOn) {
         // An offset shorter than a day has no meaning when the hour is unknown.
         const offsetsMin = reminderOffsetsMin.map((offset) => Math.max(offset, MINUTES_PER_DAY));
-        targets.push({ kind: 'opens', time: assumeTime(opensOn), offsetsMin });
+        targets.push({ kind: 'opens', time: createDefaultTime(opensOn), offsetsMin });
     }
-    const closingTime = closesAt ?? (closesOn ? assumeTime(closesOn) : null);
+    const closingTime = closesAt ?? (closesOn ? createDefaultTime(closesOn) : null);
     if (closingTime) {
         targets.push({
             kind: 'closes',

@@ -3,7 +3,7 @@ import type { Park } from './park';
 
 const MIN_BEST_MONTH_COUNT = 2;
 
-export type Season = 'winter' | 'spring' | 'summer' | 'fall';
+type Season = 'winter' | 'spring' | 'summer' | 'fall';
 
 /** Returns the season that next month belongs to. */
 export function getComingSeason(today: LocalDate): Season {

@@ -56,7 +56,7 @@ describe('findChosenTimeZone', () => {
         expect(findChosenTimeZone(reservations, timeZones)).toBe(PACIFIC);
     });
 
-    test('ignores a device zone that was stored without a question', () => {
+    test('ignores a device zone that was stored without a prompt', () => {
         const timeZones = { deviceTimeZone: PACIFIC, parkTimeZone: ARIZONA };
         expect(findChosenTimeZone([buildTimedReservation(PACIFIC)], timeZones)).toBeNull();
     });

@@ -18,7 +18,7 @@ export interface TripTimeZones {
 
 /**
  * Returns the zones in which the user can mean the wall-clock value of `time`, one for each UTC
- * offset. A single option means that there is nothing to ask.
+ * offset. A single option means that no prompt is needed.
  */
 export function listTimeZoneOptions(
     fieldName: 'at' | 'opensAt',
@@ -61,7 +61,7 @@ export function findChosenTimeZone(
         .find(
             (at) =>
                 at.timeZone === parkTimeZone ||
-                // With equal offsets, the device zone was stored without asking.
+                // With equal offsets, the device zone was stored without a prompt.
                 (at.timeZone === deviceTimeZone && !hasSameOffset(at, parkTimeZone)),
         );
     return chosenTime?.timeZone ?? null;

@@ -1,7 +1,7 @@
 import { compareIsoStrings, type PartialDate } from './dates';
 import type { Visit } from './visit';
 
-export type VisitDates = Pick<Visit, 'visitedOn' | 'returnVisitDates'>;
+type VisitDates = Pick<Visit, 'visitedOn' | 'returnVisitDates'>;
 
 /** `null` is a first visit whose date is unknown. A return visit always has a date. */
 export type VisitDate = PartialDate | null;

@@ -73,9 +73,9 @@ export function hasPassed(time: ZonedTime, nowMs: number): boolean {
 
 export function compareZonedTimes(first: ZonedTime, second: ZonedTime): number {
     const differenceMs = toWallClockMs(first) - toWallClockMs(second);
-    const isDecisive =
+    const canCompareWallClocks =
         first.timeZone === second.timeZone || Math.abs(differenceMs) > 2 * MS_PER_DAY;
-    return isDecisive ? differenceMs : toEpochMs(first) - toEpochMs(second);
+    return canCompareWallClocks ? differenceMs : toEpochMs(first) - toEpochMs(second);
 }
 
 /** Returns the epoch milliseconds that `time` would have in UTC. */

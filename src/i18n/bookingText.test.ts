@@ -37,7 +37,7 @@ test('counts the days to the opening date of the device', () => {
     ).toBe('Opens in 4 days');
 });
 
-test('words the status of an estimate as expected', () => {
+test('formats the status of an estimate as expected', () => {
     expect(createBookingText().formatStatus(getOpening('romo-timed-entry', trip), 'upcoming')).toBe(
         'Expected in 81 days',
     );

@@ -36,9 +36,9 @@ describe.each(LANGUAGES)('locale %s', (language) => {
             const expected = listPlaceholders(
                 english[`${removePluralSuffix(key)}_other`] ?? english[key] ?? '',
             ).join();
-            const hasAll = listPlaceholders(text).join() === expected;
+            const hasAllPlaceholders = listPlaceholders(text).join() === expected;
             const lacksOnlyCount = listPlaceholders(`${text}{{count, number}}`).join() === expected;
-            return !hasAll && !(lacksOnlyCount && canOmitCount(key));
+            return !hasAllPlaceholders && !(lacksOnlyCount && canOmitCount(key));
         });
         expect(mismatches).toEqual([]);
     });

@@ -1,4 +1,4 @@
-import { isStillToBook } from '../domain/computedBookings';
+import { isPendingOrPausedBooking } from '../domain/computedBookings';
 import type { Park } from '../domain/park';
 import { listUnscheduledItems } from '../domain/planDays';
 import type { PlanItem } from '../domain/planItem';
@@ -56,7 +56,7 @@ function formatReservations(
     const lines = sortReservations(reservations).flatMap((reservation) => {
         const { type, name, at, confirmation, notes } = reservation;
         const bookingDate = getBookingDate(reservation, trip);
-        const status = isStillToBook(reservation) && t('reservationTicket.toBook');
+        const status = isPendingOrPausedBooking(reservation) && t('reservationTicket.toBook');
         const details = [
             at && formatAbsoluteTime(at, formatter),
             bookingDate && formatDate(bookingDate, 'weekdayDayMonth'),

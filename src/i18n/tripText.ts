@@ -1,4 +1,4 @@
-import { isStillToBook } from '../domain/computedBookings';
+import { isPendingOrPausedBooking } from '../domain/computedBookings';
 import { countDaysBetween, type LocalDate } from '../domain/dates';
 import type { Reservation } from '../domain/reservation';
 import { countTripDays, getTripPhase, type TripDates } from '../domain/trip';
@@ -34,7 +34,7 @@ export function formatBookingCount(
     if (reservations.length === 0) {
         return null;
     }
-    const pendingCount = reservations.filter(isStillToBook).length;
+    const pendingCount = reservations.filter(isPendingOrPausedBooking).length;
     const bookedCount = reservations.length - pendingCount;
     return joinFacts(
         bookedCount > 0 && t('trips.bookings', { count: bookedCount }),

@@ -2,10 +2,10 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { PermissionStatus } from '../domain/permission';
 import type { DeviceSettings } from '../domain/settings';
 
-export type DatabaseStatus = 'opening' | 'ready' | 'failed' | 'newer_version';
+type DatabaseStatus = 'opening' | 'ready' | 'failed' | 'newer_version';
 
 /** State that is read from the device and never stored. */
-export interface Environment extends DeviceSettings {
+interface Environment extends DeviceSettings {
     /** Updated every minute and on foreground. */
     nowMs: number;
     isOnline: boolean;

@@ -2,7 +2,7 @@ import type { Database } from './database';
 
 type ColumnType = 'scalar' | 'boolean' | 'json';
 
-export interface Repository<Entity> {
+interface Repository<Entity> {
     /** Selects one value: all rows as a JSON array, which `parseEntities` reads. */
     selectAllSql: string;
     parseEntities(json: string): Entity[];

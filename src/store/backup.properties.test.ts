@@ -90,7 +90,7 @@ test('an import keeps each record and visit date of both sides', async () => {
     );
 });
 
-test('a mutated file is imported whole or not at all', async () => {
+test('the import of a mutated file is atomic', async () => {
     await fc.assert(
         fc.asyncProperty(fc.oneof(splicedText, editedText), async (text) => {
             const app = await startBackupApp();

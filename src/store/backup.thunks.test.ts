@@ -30,7 +30,7 @@ describe('export', () => {
         expect(JSON.parse((await app.exportFile()).text)).toEqual(fixture);
     });
 
-    test('shares no file that import would refuse', async () => {
+    test('shares no file that import would reject', async () => {
         const app = await startBackupApp({
             records: { trips: [{ ...trip, endDate: '2027-01-01' }] },
         });
@@ -85,7 +85,7 @@ describe('import', () => {
         expect(await app.importFile(null)).toBeNull();
     });
 
-    test('refuses a file of more than 20 MB without reading it', async () => {
+    test('rejects a file of more than 20 MB without reading it', async () => {
         const app = await startBackupApp();
 
         const result = app.importFile(new Uint8Array(MAX_BACKUP_BYTES + 1));

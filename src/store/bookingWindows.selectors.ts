@@ -41,7 +41,7 @@ export function selectOpeningReservation(
 }
 
 // One cache for each trip, so that saving a record recomputes only the windows of its own trip.
-const getCandidateLister = weakMapMemoize((trip: Trip) =>
+const getCandidateSelector = weakMapMemoize((trip: Trip) =>
     lruMemoize(
         (reservations: Reservation[], today: LocalDate) =>
             listBookingCandidates(
@@ -62,7 +62,7 @@ const selectBookingCandidates = createSelector(
             ({ tripId }) => tripId,
         );
         return trips.flatMap((trip) =>
-            getCandidateLister(trip)(reservationsByTripId.get(trip.id) ?? [], today),
+            getCandidateSelector(trip)(reservationsByTripId.get(trip.id) ?? [], today),
         );
     },
 );

@@ -107,7 +107,7 @@ function writeEvent({ tripId, event }: TripEvent): AppThunk {
             await storeResult(foundId);
             return;
         }
-        // The write-ahead link lets a later sync find the event if the process ends here.
+        // The write-ahead link lets a later sync find the event if the process terminates here.
         await dispatch(storeLink({ recordId, tripId, eventId: null, event, isWritePending: true }));
         await storeResult(await calendar.createEvent(event));
     };

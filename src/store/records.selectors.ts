@@ -29,7 +29,7 @@ export function selectIsTripOnCalendar(state: RootState, tripId: string): boolea
     return Boolean(state.calendarLinks[tripId]?.eventId);
 }
 
-/** Is `false` until the app has shown the system prompt or the system has refused it. */
+/** Is `false` until the app has shown the system prompt or the system has denied permission. */
 export function selectAreRemindersOff({ environment, settings }: RootState): boolean {
     const status = environment.reminderPermission;
     return status === 'denied' || (status === 'requestable' && settings.hasRequestedNotifications);

@@ -6,7 +6,7 @@ import type { AppThunk } from './store';
 
 const MAX_HANDLED_TAP_COUNT = 20;
 
-export type TapResult =
+type TapResult =
     | { status: 'found'; reservation: Reservation }
     | { status: 'deleted' }
     | { status: 'already_handled' };

@@ -9,7 +9,7 @@ import {
 } from '../../test/support/tripScenario';
 import { deleteReservation, saveReservation } from './reservations.thunks';
 
-const FIRST_USE = { records: { trips: [trip] }, notifications: 'grant' as const };
+const FRESH_INSTALL_OPTIONS = { records: { trips: [trip] }, notifications: 'grant' as const };
 
 test('an edit keeps createdAt and sets updatedAt', async () => {
     const { store } = await startTripScenario();
@@ -39,14 +39,14 @@ test('a typed date moves the window of a computed one-day booking', async () => 
 });
 
 test('the first save requests permission and then schedules the reminder', async () => {
-    const { phone, store } = await startTripScenario(FIRST_USE);
+    const { phone, store } = await startTripScenario(FRESH_INSTALL_OPTIONS);
     await store.dispatch(saveReservation(tour));
     await flushPromises();
     expect(listReminderTitles(phone)).toEqual(['Tram tour']);
 });
 
 test('a save resolves while the permission prompt is unanswered', async () => {
-    const { phone, store } = await startTripScenario(FIRST_USE);
+    const { phone, store } = await startTripScenario(FRESH_INSTALL_OPTIONS);
     jest.spyOn(phone.reminders, 'requestPermission').mockReturnValue(new Promise(() => {}));
     await expect(store.dispatch(saveReservation(tour))).resolves.toBeUndefined();
 });

@@ -3,7 +3,7 @@ import { WebView, type WebViewNavigation } from 'react-native-webview';
 import { isHttpsUrl } from '../../domain/links';
 import type { WebViewProps } from '../webView.service';
 
-/** The library opens any URL outside its whitelist in another app, before the app can refuse it. */
+/** The library opens any URL outside its whitelist in another app, before the app can block it. */
 const ALL_ORIGINS = ['*'];
 /** Bounds the reloads of a page that terminates the renderer on every load. */
 const MAX_RESTART_COUNT = 2;
