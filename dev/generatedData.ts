@@ -22,9 +22,9 @@ const NO_BOOKING_WINDOW = {
 
 /** Returns the same data for the same `seed`. Trips start from March 2026 to March 2028. */
 export function generateUserData(tripCount: number, seed: number): UserData {
-    const drawInteger = createIntegerGenerator(seed);
-    const drawItem = <Item>(items: readonly Item[]): Item =>
-        items[drawInteger(items.length)] as Item;
+    const getRandomInteger = createIntegerGenerator(seed);
+    const getRandomItem = <Item>(items: readonly Item[]): Item =>
+        items[getRandomInteger(items.length)] as Item;
     let idCount = 0;
     const createId = (): string =>
         `00000000-0000-4000-8000-${String((idCount += 1)).padStart(12, '0')}`;
@@ -37,10 +37,10 @@ export function generateUserData(tripCount: number, seed: number): UserData {
     };
 
     for (let tripIndex = 0; tripIndex < tripCount; tripIndex += 1) {
-        const park = drawItem(PARKS);
+        const park = getRandomItem(PARKS);
         const tripId = createId();
-        const startDate = addDays('2026-03-01', drawInteger(730));
-        const dayCount = 2 + drawInteger(6);
+        const startDate = addDays('2026-03-01', getRandomInteger(730));
+        const dayCount = 2 + getRandomInteger(6);
         data.trips.push({
             id: tripId,
             parkId: park.id,
@@ -50,7 +50,7 @@ export function generateUserData(tripCount: number, seed: number): UserData {
             notes: park.gettingThere,
             party: {
                 adultCount: 2,
-                childCount: drawInteger(3),
+                childCount: getRandomInteger(3),
                 isUsResident: true,
                 entryMode: 'vehicle',
                 hasPass: false,
@@ -60,17 +60,17 @@ export function generateUserData(tripCount: number, seed: number): UserData {
         });
 
         for (let index = 0; index < RECORDS_PER_TRIP; index += 1) {
-            const dayIndex = drawInteger(dayCount);
+            const dayIndex = getRandomInteger(dayCount);
             const hike = park.hikes[index];
             const childFields = { tripId, ...TIMESTAMPS };
             data.reservations.push({
                 id: createId(),
-                type: drawItem(RESERVATION_TYPES),
+                type: getRandomItem(RESERVATION_TYPES),
                 name: `Booking ${tripIndex + 1}.${index + 1}`,
-                confirmation: `PW-${drawInteger(1_000_000)}`,
+                confirmation: `PW-${getRandomInteger(1_000_000)}`,
                 at: createZonedTime(
                     addDays(startDate, dayIndex),
-                    `${10 + drawInteger(9)}:00`,
+                    `${10 + getRandomInteger(9)}:00`,
                     park.timeZone,
                 ),
                 reminderOffsetsMin: [1440, 120],
@@ -92,8 +92,8 @@ export function generateUserData(tripCount: number, seed: number): UserData {
                 id: createId(),
                 suggestionId: null,
                 name: `Item ${index + 1}`,
-                category: drawItem(PACKING_CATEGORIES),
-                isPacked: drawInteger(2) === 1,
+                category: getRandomItem(PACKING_CATEGORIES),
+                isPacked: getRandomInteger(2) === 1,
                 isRemoved: false,
                 ...childFields,
             });
@@ -102,7 +102,7 @@ export function generateUserData(tripCount: number, seed: number): UserData {
 
     data.visits = PARKS.slice(0, tripCount).map(({ id }) => ({
         parkId: id,
-        visitedOn: addDays('2005-01-01', drawInteger(7500)),
+        visitedOn: addDays('2005-01-01', getRandomInteger(7500)),
         returnVisitDates: [],
         tripId: null,
         ...TIMESTAMPS,

@@ -30,7 +30,7 @@ const VISIT_DATES = {
     deva: null,
 };
 
-/** A small, realistic data set for screenshots. Its present is `DEFAULT_NOW`. */
+/** A small, realistic data set for screenshots. It assumes that the clock is at `DEFAULT_NOW`. */
 export function createSampleData(): UserData {
     const yosemiteTrip = {
         ...createTrip('yose', '2027-07-17', '2027-07-21'),

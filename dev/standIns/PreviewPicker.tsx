@@ -14,7 +14,7 @@ export function PreviewPicker(props: InlinePickerProps): ReactNode {
     const { mode, value, isDark, onChange } = props;
     const { colors } = useAppTheme();
 
-    function changeIfComplete(text: string): void {
+    function reportCompleteValue(text: string): void {
         if (mode === 'date' ? isLocalDate(text) : text !== '') {
             onChange(text);
         }
@@ -25,7 +25,7 @@ export function PreviewPicker(props: InlinePickerProps): ReactNode {
             data-testid="pickerInput"
             type={mode}
             value={value}
-            onChange={(event) => changeIfComplete(event.target.value)}
+            onChange={(event) => reportCompleteValue(event.target.value)}
             style={{
                 alignSelf: 'center',
                 padding: '10px 16px',

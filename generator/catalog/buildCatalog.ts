@@ -12,7 +12,7 @@ import { buildParks } from './buildParks';
 import { getContentDate, readReferenceData } from './referenceData';
 import { countByEvidence, formatStatistics } from './statistics';
 
-export interface Catalog {
+interface Catalog {
     /** File contents keyed by their path from the project root. */
     files: Record<string, string>;
     statistics: string[];

@@ -31,7 +31,7 @@ interface Importer {
     entrySchema: v.GenericSchema;
 }
 
-export type ImportStatus = 'updated' | 'unchanged' | 'absent';
+type ImportStatus = 'updated' | 'unchanged' | 'absent';
 
 const IMPORTERS: Importer[] = [
     {

@@ -20,7 +20,7 @@ const atlas: TopoJson.Topology<{ states: StateCollection }> = JSON.parse(
     readFileSync(require.resolve('us-atlas/states-10m.json'), 'utf8'),
 );
 
-/** Returns the US land masses whose centroid lies within `bounds`. */
+/** Returns the US land masses whose centroid lies within the given `Bounds`. */
 export function getLand({ west, east, south, north }: Bounds): MultiPolygon {
     const allLand = merge(atlas, atlas.objects.states.geometries);
     const coordinates = allLand.coordinates.filter((polygon) => {

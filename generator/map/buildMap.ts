@@ -1,6 +1,7 @@
 import { geoAlbers, geoAzimuthalEqualArea, geoCentroid, type GeoProjection } from 'd3-geo';
 import type { MultiPolygon } from 'geojson';
 
+import type { Point } from '../../src/domain/mapMarkers';
 import type { Park } from '../../src/domain/park';
 import { ContentError } from '../common/ContentError';
 import { type Bounds, getLand, getStateBorders } from './atlas';
@@ -8,11 +9,6 @@ import { createLinePath, createPolygonPath, roundCoordinate } from './compactPat
 
 type InsetStateCode = 'AK' | 'HI' | 'AS' | 'VI';
 type ParkLocation = Pick<Park, 'id' | 'states' | 'lat' | 'lon'>;
-
-interface Point {
-    x: number;
-    y: number;
-}
 
 interface Frame extends Point {
     width: number;

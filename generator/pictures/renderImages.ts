@@ -14,7 +14,7 @@ import { POSTER_SHEET_PATH, renderPosterSheet } from './posterSheet';
 
 const MAX_TOTAL_BYTES = 14_000_000;
 
-export interface RenderSummary {
+interface RenderSummary {
     renderedParkIds: string[];
     /** The size of all pictures that the app bundles. */
     totalBytes: number;

@@ -25,7 +25,7 @@ export function createPngDataUrl(png: Buffer): string {
     return `data:image/png;base64,${png.toString('base64')}`;
 }
 
-/** Escapes `text` for XML, and replaces the ʻokina, which the font lacks, with its look-alike. */
+/** Escapes `text` for XML, and replaces the ʻokina, which the font lacks, with a homoglyph. */
 export function encodeText(text: string): string {
     return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('\u02BB', '\u2018');
 }

@@ -21,7 +21,7 @@ import type { FeeRules } from '../schemas/feeRules';
 import type { Guide, GuideCampground } from '../schemas/guide';
 import { createTemporaryDirectory, writeJsonFiles } from './directories';
 
-/** The id of Example Mesa, the made-up park of all fixtures. */
+/** The id of Example Mesa, the fictional park of all fixtures. */
 export const PARK_ID = 'exme';
 
 export const HIKE: Guide['hikes'][number] = {

@@ -13,15 +13,15 @@ function readParkTexts(rootDirectory: string) {
     return collectParkTexts(buildProjectParks(rootDirectory), []);
 }
 
-function exportGerman(rootDirectory: string, scope: ExportScope): TextTable {
+function exportGermanTexts(rootDirectory: string, scope: ExportScope): TextTable {
     return exportTexts(rootDirectory, 'de', readParkTexts(rootDirectory), scope);
 }
 
-function importGerman(rootDirectory: string, texts: TextTable): void {
+function importGermanTexts(rootDirectory: string, texts: TextTable): void {
     importTexts(rootDirectory, 'de', readParkTexts(rootDirectory), texts);
 }
 
-function buildGerman(rootDirectory: string): Prose {
+function buildGermanProse(rootDirectory: string): Prose {
     return buildProse(rootDirectory, 'de', readParkTexts(rootDirectory));
 }
 
@@ -35,25 +35,27 @@ test('collectParkTexts includes the notes of the park’s booking rules', () => 
 
 describe('exportTexts', () => {
     test('limits the summary scope to the summary and reservation details', () => {
-        expect(exportGerman(createProject(), 'summary')).toEqual({
+        expect(exportGermanTexts(createProject(), 'summary')).toEqual({
             'exme.summary': 'A flat-topped mountain.',
             'exme.reservation.details': 'No reservation is needed.',
         });
     });
 
     test('addresses entries by id and other list items by index', () => {
-        expect(exportGerman(createProject(), 'guide')).toMatchObject({
+        expect(exportGermanTexts(createProject(), 'guide')).toMatchObject({
             'exme.hikes.exme-rim-trail.summary': 'A level walk along the rim.',
             'exme.practicalTips.1': 'Bring a hat.',
         });
     });
 
     test('omits proper names', () => {
-        expect(Object.values(exportGerman(createProject(), 'guide'))).not.toContain('Rim Trail');
+        expect(Object.values(exportGermanTexts(createProject(), 'guide'))).not.toContain(
+            'Rim Trail',
+        );
     });
 
     test('lists a repeated text once', () => {
-        const texts = exportGerman(
+        const texts = exportGermanTexts(
             createProject({ campgrounds: SAME_SEASON_CAMPGROUNDS }),
             'guide',
         );
@@ -63,19 +65,19 @@ describe('exportTexts', () => {
 
     test('omits a text that has a current translation', () => {
         const rootDirectory = createProject();
-        importGerman(rootDirectory, { 'exme.summary': 'Ein Tafelberg.' });
+        importGermanTexts(rootDirectory, { 'exme.summary': 'Ein Tafelberg.' });
 
-        expect(Object.keys(exportGerman(rootDirectory, 'summary'))).toEqual([
+        expect(Object.keys(exportGermanTexts(rootDirectory, 'summary'))).toEqual([
             'exme.reservation.details',
         ]);
     });
 
     test('lists a text whose translation is stale', () => {
         const rootDirectory = createProject();
-        importGerman(rootDirectory, { 'exme.summary': 'Ein Tafelberg.' });
+        importGermanTexts(rootDirectory, { 'exme.summary': 'Ein Tafelberg.' });
         writeGuide(rootDirectory, { summary: 'A canyon.' });
 
-        expect(exportGerman(rootDirectory, 'summary')['exme.summary']).toBe('A canyon.');
+        expect(exportGermanTexts(rootDirectory, 'summary')['exme.summary']).toBe('A canyon.');
     });
 });
 
@@ -83,9 +85,9 @@ describe('importTexts', () => {
     test('applies a translation to every id with the same English text', () => {
         const rootDirectory = createProject({ campgrounds: SAME_SEASON_CAMPGROUNDS });
 
-        importGerman(rootDirectory, { 'exme.campgrounds.exme-east.season': 'Ganzjährig' });
+        importGermanTexts(rootDirectory, { 'exme.campgrounds.exme-east.season': 'Ganzjährig' });
 
-        expect(buildGerman(rootDirectory).texts).toEqual({
+        expect(buildGermanProse(rootDirectory).texts).toEqual({
             'exme.campgrounds.exme-east.season': 'Ganzjährig',
             'exme.campgrounds.exme-west.season': 'Ganzjährig',
         });
@@ -93,15 +95,15 @@ describe('importTexts', () => {
 
     test('keeps earlier translations', () => {
         const rootDirectory = createProject();
-        importGerman(rootDirectory, { 'exme.summary': 'Ein Tafelberg.' });
+        importGermanTexts(rootDirectory, { 'exme.summary': 'Ein Tafelberg.' });
 
-        importGerman(rootDirectory, { 'exme.practicalTips.0': 'Wasser mitnehmen.' });
+        importGermanTexts(rootDirectory, { 'exme.practicalTips.0': 'Wasser mitnehmen.' });
 
-        expect(buildGerman(rootDirectory).texts['exme.summary']).toBe('Ein Tafelberg.');
+        expect(buildGermanProse(rootDirectory).texts['exme.summary']).toBe('Ein Tafelberg.');
     });
 
     test('rejects an unknown text id', () => {
-        expect(() => importGerman(createProject(), { 'exme.name': 'Mesa' })).toThrow(
+        expect(() => importGermanTexts(createProject(), { 'exme.name': 'Mesa' })).toThrow(
             'Unknown text id "exme.name"',
         );
     });
@@ -110,10 +112,10 @@ describe('importTexts', () => {
 describe('buildProse', () => {
     test('omits and reports a translation whose English text changed', () => {
         const rootDirectory = createProject();
-        importGerman(rootDirectory, { 'exme.summary': 'Ein Tafelberg.' });
+        importGermanTexts(rootDirectory, { 'exme.summary': 'Ein Tafelberg.' });
         writeGuide(rootDirectory, { summary: 'A canyon.' });
 
-        expect(buildGerman(rootDirectory)).toEqual({
+        expect(buildGermanProse(rootDirectory)).toEqual({
             language: 'de',
             texts: {},
             staleTextIds: ['exme.summary'],

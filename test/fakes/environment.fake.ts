@@ -4,7 +4,7 @@ import { createEmitter } from './emitter';
 
 /** Time moves only through `advanceTo`. */
 export class FakeClock implements Clock {
-    readonly advances = createEmitter();
+    readonly advanceEvents = createEmitter();
     private nowMs: number;
 
     constructor(instant: string) {
@@ -17,7 +17,7 @@ export class FakeClock implements Clock {
 
     advanceTo(instant: string): void {
         this.nowMs = Date.parse(instant);
-        this.advances.emit();
+        this.advanceEvents.emit();
     }
 }
 

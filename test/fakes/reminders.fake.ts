@@ -7,7 +7,7 @@ import type { FakePermission } from './permission.fake';
 export const IOS_REQUEST_LIMIT = 64;
 export const ANDROID_ALARM_LIMIT = 500;
 
-export interface FakeReminder {
+interface FakeReminder {
     id: string;
     fireAt: Date;
     title: string;
@@ -34,7 +34,7 @@ export class FakeReminders implements Reminders {
         private readonly clock: FakeClock,
         readonly permission: FakePermission,
     ) {
-        clock.advances.subscribe(() => this.deliverDueReminders());
+        clock.advanceEvents.subscribe(() => this.deliverDueReminders());
     }
 
     /** Applies the alarm limit and the exact alarm permission of Android 12 and later. */

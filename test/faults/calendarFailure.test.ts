@@ -20,7 +20,7 @@ const FAILURE_CASES = [
 describe.each(FAILURE_CASES)(
     'when the %s fails after %d writes of Add to calendar',
     (service, writeCount) => {
-        async function startAndFail() {
+        async function startWithFailedWrite() {
             const { phone, store } = await startTripScenario();
             phone[service].remainingWriteCount = writeCount;
             await expect(store.dispatch(addTripToCalendar(trip.id))).rejects.toThrow('injected');
@@ -29,7 +29,7 @@ describe.each(FAILURE_CASES)(
         }
 
         test('a second tap completes the events without a duplicate', async () => {
-            const { phone, store } = await startAndFail();
+            const { phone, store } = await startWithFailedWrite();
 
             await store.dispatch(addTripToCalendar(trip.id));
 
@@ -37,7 +37,7 @@ describe.each(FAILURE_CASES)(
         });
 
         test('deleting the trip leaves no event', async () => {
-            const { phone, store } = await startAndFail();
+            const { phone, store } = await startWithFailedWrite();
 
             await commitAndSync(store, { deletedTripIds: [trip.id] });
 

@@ -14,7 +14,7 @@ import {
 } from '../support/tripScenario';
 
 /**
- * Runs `action` in a new app process that ends at `terminationStep`. Each reminder or calendar call
+ * Runs `action` in a new app process that terminates at `terminationStep`. Each reminder or calendar call
  * has two steps: one before the device receives it, and one before the app receives its result.
  * Resolves to the number of steps that were reached.
  */
@@ -80,25 +80,28 @@ test.each<[string, ChangeSet]>([
     ['renaming a trip', { trips: [{ ...trip, title: 'Renamed' }] }],
     ['deleting a trip', { deletedTripIds: [trip.id] }],
     ['changing the language', { settings: { language: 'de' } }],
-])('the next launch completes %s when the app ends at any step of the sync', async (_, changes) => {
-    const commit = (store: AppStore) => commitAndSync(store, changes);
-    const referencePhone = await createPhoneWithTripOnCalendar();
-    const initialState = readDeviceState(referencePhone);
-    const stepCount = await runUntilStep(referencePhone, Infinity, commit);
-    const expectedState = readDeviceState(referencePhone);
-    expect(expectedState).not.toEqual(initialState);
+])(
+    'the next launch completes %s when the app terminates at any step of the sync',
+    async (_, changes) => {
+        const commit = (store: AppStore) => commitAndSync(store, changes);
+        const referencePhone = await createPhoneWithTripOnCalendar();
+        const initialState = readDeviceState(referencePhone);
+        const stepCount = await runUntilStep(referencePhone, Infinity, commit);
+        const expectedState = readDeviceState(referencePhone);
+        expect(expectedState).not.toEqual(initialState);
 
-    for (let step = 1; step <= stepCount; step += 1) {
-        const phone = await createPhoneWithTripOnCalendar();
-        await runUntilStep(phone, step, commit);
+        for (let step = 1; step <= stepCount; step += 1) {
+            const phone = await createPhoneWithTripOnCalendar();
+            await runUntilStep(phone, step, commit);
 
-        await startStore(phone);
+            await startStore(phone);
 
-        expect({ step, ...readDeviceState(phone) }).toEqual({ step, ...expectedState });
-    }
-});
+            expect({ step, ...readDeviceState(phone) }).toEqual({ step, ...expectedState });
+        }
+    },
+);
 
-describe('when the app ends at any step of Add to calendar', () => {
+describe('when the app terminates at any step of Add to calendar', () => {
     const addToCalendar = (store: AppStore) => store.dispatch(addTripToCalendar(trip.id));
 
     async function createInterruptedPhones() {

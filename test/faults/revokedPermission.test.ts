@@ -13,7 +13,7 @@ import {
 } from '../support/tripScenario';
 
 describe('after notification permission is revoked in the background', () => {
-    async function startAndRevoke() {
+    async function startAndRevokePermission() {
         const { phone, store } = await startTripScenario();
         phone.reminders.permission.status = 'denied';
         await store.dispatch(resumeApp());
@@ -21,13 +21,13 @@ describe('after notification permission is revoked in the background', () => {
     }
 
     test('the app reports reminders as off', async () => {
-        const { store } = await startAndRevoke();
+        const { store } = await startAndRevokePermission();
 
         expect(selectAreRemindersOff(store.getState())).toBe(true);
     });
 
     test('a reservation still saves', async () => {
-        const { phone, store } = await startAndRevoke();
+        const { phone, store } = await startAndRevokePermission();
         const editedTour = { ...tour, name: 'Edited' };
 
         await commitAndSync(store, { reservations: [editedTour] });
@@ -36,7 +36,7 @@ describe('after notification permission is revoked in the background', () => {
     });
 
     test("a deleted reservation's reminder is still canceled", async () => {
-        const { phone, store } = await startAndRevoke();
+        const { phone, store } = await startAndRevokePermission();
 
         await commitAndSync(store, { deletedReservationIds: [tour.id] });
 
@@ -44,7 +44,7 @@ describe('after notification permission is revoked in the background', () => {
     });
 
     test('edits are scheduled when permission returns', async () => {
-        const { phone, store } = await startAndRevoke();
+        const { phone, store } = await startAndRevokePermission();
         await commitAndSync(store, { reservations: [{ ...tour, name: 'Edited' }] });
 
         phone.reminders.permission.status = 'granted';
@@ -55,7 +55,7 @@ describe('after notification permission is revoked in the background', () => {
 });
 
 describe('after calendar access is revoked in the background', () => {
-    async function startAndRevoke() {
+    async function startAndRevokePermission() {
         const { phone, store } = await startTripScenario({ calendar: 'grant' });
         await store.dispatch(addTripToCalendar(trip.id));
         phone.calendar.permission.status = 'requestable';
@@ -65,7 +65,7 @@ describe('after calendar access is revoked in the background', () => {
     }
 
     test('a trip is deleted without a prompt or an error', async () => {
-        const { phone, store } = await startAndRevoke();
+        const { phone, store } = await startAndRevokePermission();
 
         await commitAndSync(store, { deletedTripIds: [trip.id] });
 
@@ -75,7 +75,7 @@ describe('after calendar access is revoked in the background', () => {
     });
 
     test("a deleted trip's events are deleted at the first launch with access", async () => {
-        const { phone, store } = await startAndRevoke();
+        const { phone, store } = await startAndRevokePermission();
         await commitAndSync(store, { deletedTripIds: [trip.id] });
         await startStore(phone);
         expect(listEventTitles(phone)).toHaveLength(3);
@@ -87,7 +87,7 @@ describe('after calendar access is revoked in the background', () => {
     });
 
     test("a deleted trip's events are deleted when access is granted for another", async () => {
-        const { phone, store } = await startAndRevoke();
+        const { phone, store } = await startAndRevokePermission();
         const otherTrip = buildTrip({ title: 'Winter' });
         await commitAndSync(store, { trips: [otherTrip], deletedTripIds: [trip.id] });
 
@@ -98,7 +98,7 @@ describe('after calendar access is revoked in the background', () => {
     });
 
     test('edits reach the calendar when access returns', async () => {
-        const { phone, store } = await startAndRevoke();
+        const { phone, store } = await startAndRevokePermission();
         await commitAndSync(store, { trips: [{ ...trip, title: 'Renamed' }] });
 
         phone.calendar.permission.status = 'granted';

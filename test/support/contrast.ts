@@ -4,7 +4,7 @@ export function getContrastRatio(firstColor: string, secondColor: string): numbe
     return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-export function getLuminance(color: string): number {
+function getLuminance(color: string): number {
     const [red, green, blue] = [1, 3, 5].map((index) => {
         const value = parseInt(color.slice(index, index + 2), 16) / 255;
         return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
