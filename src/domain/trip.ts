@@ -32,6 +32,8 @@ const tripFormEntries = {
     notes: v.nullish(createTextSchema(MAX_NOTES_LENGTH), ''),
 };
 
+const tripDatesSchema = v.object({ startDate: localDateSchema, endDate: localDateSchema });
+
 export const tripFormSchema = v.pipe(v.object(tripFormEntries), createDateRangeCheck());
 export type TripForm = v.InferOutput<typeof tripFormSchema>;
 
@@ -78,7 +80,8 @@ export function getDateRangeError(dates: TripDates): 'endBeforeStart' | 'tripToo
 /** Reports an invalid date range as an issue of `endDate`. */
 function createDateRangeCheck<Input extends TripDates>(): v.RawCheckAction<Input> {
     return v.rawCheck(({ dataset, addIssue }) => {
-        if (!dataset.typed) {
+        // `dataset.typed` is also false when only another field is invalid.
+        if (!v.is(tripDatesSchema, dataset.value)) {
             return;
         }
         const { startDate, endDate } = dataset.value;
