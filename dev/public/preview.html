@@ -21,6 +21,12 @@
                 outline: none;
             }
 
+            /* As on a phone, a covered screen keeps its size and scroll offset. */
+            [aria-hidden='true'][style*='display: none'] {
+                display: flex !important;
+                content-visibility: hidden;
+            }
+
             /* React Native reads textAlign "left" and "right" as the start and end edges. */
             [data-direction='ltr'] {
                 --start-edge: left;
