@@ -10,7 +10,7 @@ import {
     type ReservationDraft,
 } from '../../domain/reservationDraft';
 import type { Trip } from '../../domain/trip';
-import { toZonedTime } from '../../domain/zonedTime';
+import { hasSameOffset, toZonedTime } from '../../domain/zonedTime';
 import { useAppSelector, useFormatter } from '../../store/hooks';
 import { selectNowMs, selectTimeZone } from '../../store/locale.selectors';
 import { selectAreRemindersOff } from '../../store/records.selectors';
@@ -50,7 +50,12 @@ export const ReminderField = memo(function ReminderField({
     /** The user will be in the zone of `at` when it starts, and books from the device's zone. */
     function formatTrigger({ kind, fireAtMs }: PlannedReminder): string {
         const timeZone = kind === 'starts' && at.timeZone ? at.timeZone : deviceTimeZone;
-        return formatZonedDateTime(toZonedTime(fireAtMs, timeZone));
+        const trigger = toZonedTime(fireAtMs, timeZone);
+        const time = formatZonedDateTime(trigger);
+        const typedTimeZone = kind === 'starts' ? timeZone : (opensAt.timeZone ?? timeZone);
+        return hasSameOffset(trigger, typedTimeZone)
+            ? time
+            : t('timeZoneChoice.time.device', { time });
     }
 
     return (

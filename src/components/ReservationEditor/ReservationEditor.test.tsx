@@ -147,6 +147,15 @@ describe('on a device in Los Angeles for a trip to Acadia', () => {
         expect(screen.getByRole('radio', { name: '4:00 AM at Acadia' })).toBeOnTheScreen();
     });
 
+    test('shows an error when the zone is still missing after Save', async () => {
+        const phone = await openNewReservation(ACADIA);
+        await pickValue(phone, /^Time,/, '04:00');
+        await pressButton('Close');
+        await pressButton('Save reservation');
+        await pressButton('Close');
+        expect(screen.getByText('Choose a time zone.')).toBeOnTheScreen();
+    });
+
     test('changes the zone from its chip', async () => {
         const phone = await openNewReservation(ACADIA);
         await pickValue(phone, /^Time,/, '04:00');
@@ -185,6 +194,14 @@ test('reminds 15 minutes before an opening in US Eastern', async () => {
     await pressControl('checkbox', '15 minutes');
     await pressButton('Save reservation');
     expect(phone.reminders.pending.at(-1)?.fireAt).toEqual(new Date('2027-04-15T13:45:00Z'));
+});
+
+test('labels the reminders of an opening in another zone as device time', async () => {
+    const phone = await openNewReservation();
+    await pickValue(phone, /^Opening date,/, '2027-04-15');
+    await pickValue(phone, /^Opening time,/, '10:00');
+    await pressControl('radio', '10:00 AM US Eastern');
+    expect(screen.getByText('Thu, Apr 15, 5:00 AM your time')).toBeOnTheScreen();
 });
 
 describe('offsets of a Remind me booking', () => {

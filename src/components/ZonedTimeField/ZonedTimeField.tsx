@@ -93,7 +93,7 @@ export function ZonedTimeField({
                         placeholder={t('reservationEditor.addTime')}
                         value={draft.time}
                         defaultValue={DEFAULT_TIME}
-                        isInvalid={fieldState.invalid}
+                        isInvalid={fieldState.invalid && !isZoneMissing}
                         onChange={(time) =>
                             changeDraft({ ...draft, time, date: draft.date ?? defaultDate })
                         }
@@ -102,9 +102,15 @@ export function ZonedTimeField({
             </View>
             {draft.date !== null && (
                 <View style={styles.actions}>
-                    {fieldState.invalid && !isZoneMissing && (
+                    {fieldState.invalid && (
                         <View style={styles.error}>
-                            <FieldError message={t('reservationEditor.timeRequired')} />
+                            <FieldError
+                                message={
+                                    isZoneMissing
+                                        ? t('reservationEditor.timeZoneRequired')
+                                        : t('reservationEditor.timeRequired')
+                                }
+                            />
                         </View>
                     )}
                     {zonedTime && options.length > 1 && (

@@ -13,6 +13,6 @@ export const styles = StyleSheet.create({
         gap: 12,
         paddingTop: 2,
     },
-    error: { flexShrink: 1 },
+    error: { width: '100%' },
     clearButton: { marginStart: 'auto', paddingHorizontal: 4 },
 });
