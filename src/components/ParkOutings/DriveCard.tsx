@@ -8,7 +8,7 @@ import { Prose } from '../Prose/Prose';
 import { useIsStackedLayout } from '../Screen/useIsStackedLayout';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
-import { SUMMARY_LINE_COUNT, useStyles } from './style';
+import { useStyles } from './style';
 
 /** Each offset moves a different part of the enlarged poster into the picture's frame. */
 const CROP_OFFSETS = [
@@ -56,11 +56,7 @@ export const DriveCard = memo(function DriveCard({
                         {formatDistance(drive.lengthMi)}
                     </Text>
                 </View>
-                <Prose
-                    preset="caption"
-                    color="textSecondary"
-                    numberOfLines={isStacked ? undefined : SUMMARY_LINE_COUNT}
-                >
+                <Prose preset="caption" color="textSecondary">
                     {drive.summary}
                 </Prose>
                 <View style={styles.iconRow}>

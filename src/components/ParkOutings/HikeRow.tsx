@@ -9,7 +9,7 @@ import { Prose } from '../Prose/Prose';
 import { useIsStackedLayout } from '../Screen/useIsStackedLayout';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
-import { SUMMARY_LINE_COUNT, useStyles } from './style';
+import { useStyles } from './style';
 
 interface HikeRowProps {
     hike: Hike;
@@ -43,11 +43,7 @@ export const HikeRow = memo(function HikeRow({ hike, onSelect }: HikeRowProps): 
                         <DifficultyMeter difficulty={hike.difficulty} />
                     </View>
                 </View>
-                <Prose
-                    preset="caption"
-                    color="textSecondary"
-                    numberOfLines={isStacked ? undefined : SUMMARY_LINE_COUNT}
-                >
+                <Prose preset="caption" color="textSecondary">
                     {hike.summary}
                 </Prose>
                 {(isOneWay || hike.isPermitRequired) && (

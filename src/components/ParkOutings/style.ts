@@ -2,9 +2,6 @@ import { createStyleHook } from '../../theme/createStyleHook';
 import { CARD_GAP, RADII } from '../../theme/layout';
 import { getCardSurface } from '../Card/style';
 
-/** The line limit of a summary in a row or card. `OutingSheet` has no limit. */
-export const SUMMARY_LINE_COUNT = 2;
-
 const DRIVE_PICTURE_SIZE = 112;
 
 export const useStyles = createStyleHook((theme) => ({
