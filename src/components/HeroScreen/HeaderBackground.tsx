@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { Animated } from 'react-native';
 import { useStyles } from './style';
 
-const FADE_DISTANCE = 64;
+const FADE_DISTANCE = 32;
 
 interface HeaderBackgroundProps {
     scrollOffset: Animated.Value;

@@ -8,6 +8,8 @@ import { ParkImage } from '../ParkImage/ParkImage';
 import { HEADER_HEIGHT } from '../Screen/style';
 import { useStyles } from './style';
 
+const CAPTION_FADE_DISTANCE = 80;
+
 export interface HeroProps {
     parkId: string;
     altText?: string;
@@ -16,9 +18,18 @@ export interface HeroProps {
     /** Text in the `onBrand` color, drawn over the bottom scrim. */
     caption: ReactNode;
     scrollOffset: Animated.Value;
+    /** The scroll offset at which the header replaces `caption`. */
+    collapseOffset: number;
 }
 
-export function Hero({ parkId, altText, height, caption, scrollOffset }: HeroProps): ReactNode {
+export function Hero({
+    parkId,
+    altText,
+    height,
+    caption,
+    scrollOffset,
+    collapseOffset,
+}: HeroProps): ReactNode {
     const { colors } = useAppTheme();
     const styles = useStyles();
     const insets = useSafeAreaInsets();
@@ -31,6 +42,15 @@ export function Hero({ parkId, altText, height, caption, scrollOffset }: HeroPro
                 extrapolateLeft: 'clamp',
             }),
         [parallaxFactor, scrollOffset],
+    );
+    const captionOpacity = useMemo(
+        () =>
+            scrollOffset.interpolate({
+                inputRange: [collapseOffset - CAPTION_FADE_DISTANCE, collapseOffset],
+                outputRange: [1, 0],
+                extrapolate: 'clamp',
+            }),
+        [collapseOffset, scrollOffset],
     );
 
     return (
@@ -53,7 +73,9 @@ export function Hero({ parkId, altText, height, caption, scrollOffset }: HeroPro
                     style={styles.scrimFade}
                 />
                 <LinearGradient colors={[colors.heroScrimMedium, colors.heroScrim]}>
-                    <View style={styles.caption}>{caption}</View>
+                    <Animated.View style={[styles.caption, { opacity: captionOpacity }]}>
+                        {caption}
+                    </Animated.View>
                 </LinearGradient>
             </View>
         </View>

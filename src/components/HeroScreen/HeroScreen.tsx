@@ -28,7 +28,7 @@ export interface HeroScreenHandle {
 }
 
 interface HeroScreenProps {
-    hero: Omit<HeroProps, 'scrollOffset'>;
+    hero: Omit<HeroProps, 'scrollOffset' | 'collapseOffset'>;
     /** Shown in the header once the hero has scrolled away. */
     title: string;
     subtitle: string;
@@ -60,13 +60,15 @@ export function HeroScreen({
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const isFocused = useIsFocused();
-    const { height: windowHeight } = useWindowDimensions();
+    const { width: windowWidth, height: windowHeight } = useWindowDimensions();
     const scrollRef = useRef<ScrollView>(null);
     const [isCollapsed, setIsCollapsed] = useState(false);
     const [areTabsPinned, setAreTabsPinned] = useState(false);
     const headerHeight = useCollapsedHeaderHeight();
     const tabsTop = useRef(Infinity);
-    const collapseOffset = hero.height - insets.top - 2 * HEADER_HEIGHT;
+    // In a wide window, a hero of `hero.height` would crop its subject.
+    const heroHeight = Math.max(hero.height, Math.min(windowWidth * 0.6, windowHeight / 2));
+    const collapseOffset = heroHeight - insets.top - 2 * HEADER_HEIGHT;
 
     const { scrollOffset, onScroll } = useScrollOffset(trackScroll);
 
@@ -108,7 +110,12 @@ export function HeroScreen({
                 onScroll={onScroll}
             >
                 <View onLayout={({ nativeEvent }) => (tabsTop.current = nativeEvent.layout.height)}>
-                    <Hero {...hero} scrollOffset={scrollOffset} />
+                    <Hero
+                        {...hero}
+                        height={heroHeight}
+                        scrollOffset={scrollOffset}
+                        collapseOffset={collapseOffset}
+                    />
                     <View style={[styles.column, styles.summary]}>
                         <Deferred>{summary}</Deferred>
                     </View>
