@@ -47,7 +47,7 @@ test.each([
     [UPPER_PINES, 'Booking opens: up to 5 months ahead, on day 15 of each month'],
     ['glac-apgar-campground', 'Booking opens: 6 months ahead · 4 days ahead'],
     ['katm-brooks-camp-campground', 'Booking opens: Jan 7 · Jan 15 · Jan 19'],
-    ['wica-elk-mountain-campground', 'Expected to open: 10 months ahead'],
+    ['wica-elk-mountain-campground', 'Booking expected to open: 10 months ahead'],
     ['maca-cave-tours', 'Sale date unknown'],
 ])('summarizes %s', (ruleId, expectedText) => {
     expect(formatRuleSummary(getBookingRule(ruleId), 2027, createTestFormatter('UTC'))).toBe(

@@ -122,7 +122,7 @@ test('the check date of a collapsed row links to its official page', async () =>
 test('explains a reminder whose rule no longer applies', async () => {
     const booking = buildComputedBooking(UPPER_PINES, yosemiteTrip);
     await openTrip({ ...yosemiteTrip, parkId: 'zion' }, [booking]);
-    expect(screen.getByText(/reminders are paused: Upper Pines Campground/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Upper Pines Campground .* reminders are paused/)).toBeOnTheScreen();
 });
 
 describe('after the trip moves away from a confirmed booking', () => {
