@@ -3,7 +3,7 @@ import type { Insets, ViewStyle } from 'react-native';
 export const SCREEN_MARGIN = 16;
 export const CARD_GAP = 12;
 export const MIN_TOUCH_SIZE = 48;
-export const TAB_BAR_HEIGHT = 56;
+export const TAB_BAR_HEIGHT = 50;
 /** Wider windows center their content. */
 export const MAX_CONTENT_WIDTH = 640;
 

@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import type { Park } from '../../domain/park';
 import type { ParkResult } from '../../domain/parkSearch';
 import type { VisitsByParkId } from '../../domain/progress';
+import { EMPTY_STATE_BUTTON } from '../../theme/layout';
+import { Button } from '../Button/Button';
 import { EmptyState } from '../EmptyState/EmptyState';
 import { ListCell } from '../ListCell/ListCell';
 import { useParkSearch } from '../ParkSearch/useParkSearch';
@@ -95,7 +97,13 @@ export function ParkOptionList({
                         title={t('addVisits.noMatchTitle')}
                         message={t('addVisits.noMatchMessage')}
                         style={styles.emptyState}
-                    />
+                    >
+                        <Button
+                            label={t('common.clearSearch')}
+                            onPress={() => changeQuery('')}
+                            style={EMPTY_STATE_BUTTON}
+                        />
+                    </EmptyState>
                 }
             />
         </>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { VisitStatus } from '../../domain/parkFilters';
 import { useAppNavigation } from '../../navigation/routes';
+import { EMPTY_STATE_BUTTON } from '../../theme/layout';
 import { Button } from '../Button/Button';
 import { Card } from '../Card/Card';
 import { EmptyState } from '../EmptyState/EmptyState';
@@ -23,6 +24,7 @@ export function EmptyBadgeGrid({ visitStatus }: { visitStatus: VisitStatus }): R
                         icon="plus"
                         label={t('passport.addVisit')}
                         onPress={() => navigation.navigate('AddVisits')}
+                        style={EMPTY_STATE_BUTTON}
                     />
                 </EmptyState>
             ) : (

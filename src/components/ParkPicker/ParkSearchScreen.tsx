@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Park } from '../../domain/park';
 import type { ParkResult } from '../../domain/parkSearch';
 import { useIsLargeText } from '../../store/hooks';
+import { EMPTY_STATE_BUTTON } from '../../theme/layout';
 import { Button } from '../Button/Button';
 import { EmptyState } from '../EmptyState/EmptyState';
 import { ListCell } from '../ListCell/ListCell';
@@ -95,7 +96,11 @@ export function ParkSearchScreen({
                         message={t('parks.empty.query', { query })}
                         style={[styles.column, styles.emptyState]}
                     >
-                        <Button label={t('common.clearSearch')} onPress={() => changeQuery('')} />
+                        <Button
+                            label={t('common.clearSearch')}
+                            onPress={() => changeQuery('')}
+                            style={EMPTY_STATE_BUTTON}
+                        />
                     </EmptyState>
                 }
             />
