@@ -31,6 +31,7 @@ export function defineScreenshots(
         await runSteps(page, async (name) => {
             for (const theme of themes) {
                 await page.emulateMedia({ colorScheme: theme as 'light' | 'dark' });
+                await waitUntilRendered(page);
                 await page.waitForTimeout(ANIMATION_DURATION_MS);
                 await page.screenshot({
                     path: `screenshots/${language}-${size}-${fontScale}/${name}-${theme}.png`,
@@ -39,5 +40,15 @@ export function defineScreenshots(
         });
 
         expect(pageErrors).toEqual([]);
+    });
+}
+
+/** Waits for deferred renders, and then for the pictures that they add. */
+async function waitUntilRendered(page: Page) {
+    await page.evaluate(async () => {
+        await scheduler.postTask(() => {}, { priority: 'background' });
+        const images = [...document.images];
+        images.forEach((image) => (image.loading = 'eager'));
+        await Promise.allSettled(images.map((image) => image.decode()));
     });
 }

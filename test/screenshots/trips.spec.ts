@@ -176,5 +176,5 @@ defineScreenshots('trips: large data set', { scenario: 'large' }, async (page, c
     await openTrips(page);
     await capture('trips-list-large');
     await scrollContent(page, 100_000);
-    await capture('trips-list-large-end');
+    await capture('trips-list-large-scrolled');
 });
