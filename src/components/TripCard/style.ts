@@ -13,7 +13,7 @@ export const useStyles = createStyleHook((theme) => ({
         paddingHorizontal: 16,
         paddingVertical: 12,
     },
-    text: { flexGrow: 1, flexBasis: 150 },
+    text: { flexShrink: 1 },
     countdownArea: { position: 'absolute', top: 10, start: 10, end: 10, alignItems: 'flex-end' },
     countdown: { minHeight: 28, paddingHorizontal: 12, boxShadow: theme.shadows.overImage },
     row: { minHeight: 80 },
