@@ -27,12 +27,15 @@ export function buildSearchIndex(
     getStateNames: (stateCode: string) => string[],
 ): ParkEntry[] {
     return parks.map((park) => {
-        const stateNames = new Set(park.states.flatMap(getStateNames));
+        const stateNames = [...new Set(park.states.flatMap(getStateNames))].map(
+            normalizeSearchText,
+        );
+        const stateCodes = park.states.map((stateCode) => stateCode.toLowerCase());
         return {
             park,
-            words: getWords([park.name, ...stateNames].join(' ')),
-            compactText: [park.fullName, ...stateNames, ...park.states]
-                .map((name) => normalizeSearchText(name).replaceAll(' ', ''))
+            words: [getWords(park.name), ...stateNames].join(' '),
+            compactText: [normalizeSearchText(park.fullName), ...stateNames, ...stateCodes]
+                .map((name) => name.replaceAll(' ', ''))
                 .join(' '),
             features: [
                 ...indexFeatures('hike', park.hikes),
