@@ -1,5 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import {
     useImperativeHandle,
     useRef,
@@ -17,6 +15,7 @@ import { HEADER_HEIGHT } from '../Screen/style';
 import { useTextStyle } from '../Text/useTextStyle';
 import { HeaderBackground } from './HeaderBackground';
 import { Hero, type HeroProps } from './Hero';
+import { HeroStatusBar } from './HeroStatusBar';
 import { useStyles } from './style';
 import { useScrollOffset } from './useScrollOffset';
 
@@ -59,7 +58,6 @@ export function HeroScreen({
 }: PropsWithChildren<HeroScreenProps>): ReactNode {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
-    const isFocused = useIsFocused();
     const { width: windowWidth, height: windowHeight } = useWindowDimensions();
     const scrollRef = useRef<ScrollView>(null);
     const [isCollapsed, setIsCollapsed] = useState(false);
@@ -92,7 +90,7 @@ export function HeroScreen({
 
     return (
         <View style={styles.screen}>
-            {isFocused && !isCollapsed && <StatusBar style="light" />}
+            {!isCollapsed && <HeroStatusBar />}
             <View pointerEvents="box-none" style={styles.overlay}>
                 <View pointerEvents="box-none">
                     <HeaderBackground scrollOffset={scrollOffset} opaqueOffset={collapseOffset} />

@@ -1,6 +1,7 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import { shallowEqual } from 'react-redux';
 import { getPark } from '../../catalog/parks';
 import { NO_BOOKING_RULE } from '../../domain/computedBookings';
 import { toInstant } from '../../domain/dates';
@@ -43,12 +44,14 @@ export function useReservationForm(
     });
 
     // A screen above this one can move the trip. The outdated opening would then count as typed.
-    const { getFieldState, resetField } = form;
+    const { getFieldState, getValues, resetField } = form;
     useEffect(() => {
-        if (!getFieldState('opensAt').isDirty) {
-            resetField('opensAt', { defaultValue: createOpeningDraft(reservation) });
+        const openingDraft = createOpeningDraft(reservation);
+        const isOutdated = !shallowEqual(getValues('opensAt'), openingDraft);
+        if (isOutdated && !getFieldState('opensAt').isDirty) {
+            resetField('opensAt', { defaultValue: openingDraft });
         }
-    }, [reservation, getFieldState, resetField]);
+    }, [reservation, getFieldState, getValues, resetField]);
 
     return { form, reservation, isNew };
 }
