@@ -1,5 +1,5 @@
 import type { Park } from './park';
-import type { ParkEntry, ParkFeature } from './parkSearchIndex';
+import type { FeatureEntry, ParkEntry, ParkFeature } from './parkSearchIndex';
 import { normalizeSearchText } from './searchText';
 
 const RANKS = { stateCode: 0, name: 1, feature: 2 };
@@ -12,6 +12,7 @@ const LATIN_OR_CYRILLIC = /^[0-9a-z\u0400-\u04ff]/;
 
 /** Words that users add to a name, as in "Upper Pines Campground". */
 const FEATURE_KEYWORDS = { hike: 'hike trail', drive: 'drive road', campground: 'campground' };
+const ALL_FEATURE_KEYWORDS = Object.values(FEATURE_KEYWORDS).join(' ');
 const CATALOG_SPELLINGS = new Map([
     ['mt', 'mount'],
     ['saint', 'st'],
@@ -72,14 +73,21 @@ function findLooseMatches(index: readonly ParkEntry[], text: string): ParkResult
         if (unmatchedTerms.length === 0) {
             return { park, rank: RANKS.name };
         }
-        const match = features.find(({ feature, words }) =>
-            includesAll(
-                `${words.replaceAll(' ', '')} ${FEATURE_KEYWORDS[feature.kind]}`,
-                unmatchedTerms,
-            ),
-        )?.feature;
+        const match = findLooseFeature(features, unmatchedTerms);
         return match ? { park, match, rank: RANKS.feature } : [];
     });
+}
+
+function findLooseFeature(features: FeatureEntry[], terms: string[]): ParkFeature | undefined {
+    const matchesTerms = (words: string, keywords: string): boolean =>
+        includesAll(`${words.replaceAll(' ', '')} ${keywords}`, terms);
+    // One test of all names excludes most parks, and costs less than a test of each name.
+    if (!matchesTerms(features.map(({ words }) => words).join(''), ALL_FEATURE_KEYWORDS)) {
+        return undefined;
+    }
+    return features.find(({ feature, words }) =>
+        matchesTerms(words, FEATURE_KEYWORDS[feature.kind]),
+    )?.feature;
 }
 
 function canMatchInsideWord(term: string): boolean {

@@ -6,7 +6,7 @@ export interface ParkFeature {
     name: string;
 }
 
-interface FeatureEntry {
+export interface FeatureEntry {
     feature: ParkFeature;
     /** The normalized name. A space precedes each word. */
     words: string;
