@@ -18,6 +18,11 @@ export const CENTERED_COLUMN = {
     alignSelf: 'center',
 } satisfies ViewStyle;
 
+/** Returns the space on each side of a `CENTERED_COLUMN`. */
+export function getSideMargin(windowWidth: number): number {
+    return Math.max(0, (windowWidth - MAX_CONTENT_WIDTH) / 2);
+}
+
 /** Returns the `hitSlop` that extends a control of the drawn size to `MIN_TOUCH_SIZE`. */
 export function getHitSlop(height: number, width = MIN_TOUCH_SIZE): Insets {
     const vertical = (MIN_TOUCH_SIZE - height) / 2;

@@ -9,7 +9,7 @@ import type { ParkResult } from '../../domain/parkSearch';
 import { useServices } from '../../providers/ServicesProvider';
 import { useAppSelector, useIsLargeText } from '../../store/hooks';
 import { selectDirection } from '../../store/locale.selectors';
-import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../../theme/layout';
+import { getSideMargin, SCREEN_MARGIN } from '../../theme/layout';
 import { ParkCard } from '../ParkCard/ParkCard';
 import { CAROUSEL_GAP, styles, TRAILING_MARGIN } from './style';
 
@@ -38,7 +38,7 @@ export function ParkCarousel({
     const direction = useAppSelector(selectDirection);
     const isLargeText = useIsLargeText();
     const { width } = useWindowDimensions();
-    const sideMargin = Math.max(0, (width - MAX_CONTENT_WIDTH) / 2);
+    const sideMargin = getSideMargin(width);
     const leadingMargin = sideMargin + SCREEN_MARGIN;
     const trailingMargin = sideMargin + TRAILING_MARGIN;
     const cardWidth = width - leadingMargin - trailingMargin;

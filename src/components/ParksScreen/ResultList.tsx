@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { ParkResult } from '../../domain/parkSearch';
 import { useIsLargeText } from '../../store/hooks';
-import { MAX_CONTENT_WIDTH } from '../../theme/layout';
+import { getSideMargin } from '../../theme/layout';
 import { AdBanner } from '../AdBanner/AdBanner';
 import { Deferred } from '../Deferred/Deferred';
 import { ListCell } from '../ListCell/ListCell';
@@ -33,7 +33,7 @@ export function ResultList({
     const { width } = useWindowDimensions();
     const phoneColumnCount = isLargeText ? 1 : 2;
     const columnCount = width < MIN_TABLET_WIDTH ? phoneColumnCount : phoneColumnCount + 1;
-    const sideMargin = Math.max(0, (width - MAX_CONTENT_WIDTH) / 2);
+    const sideMargin = getSideMargin(width);
 
     const renderCard: ListRenderItem<ParkResult> = useCallback(
         ({ item: { park, match } }) => (

@@ -16,7 +16,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../providers/ServicesProvider';
 import { useSheetRegistration } from '../../providers/SheetProvider';
 import { useShowToast } from '../../providers/ToastProvider';
-import { MAX_CONTENT_WIDTH } from '../../theme/layout';
+import { getSideMargin } from '../../theme/layout';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 import { SheetBackdrop, SheetHandle } from './SheetParts';
 import { SHEET_PADDING, useStyles } from './style';
@@ -104,7 +104,7 @@ export function Sheet({
             backgroundComponent={renderBackground}
             onChange={focusOpenedDialog}
             onDismiss={reportDismissal}
-            style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
+            style={{ marginHorizontal: getSideMargin(width) }}
             backgroundStyle={styles.background}
         >
             <BottomSheetView>
