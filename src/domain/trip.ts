@@ -81,10 +81,13 @@ export function getDateRangeError(dates: TripDates): 'endBeforeStart' | 'tripToo
 function createDateRangeCheck<Input extends TripDates>(): v.RawCheckAction<Input> {
     return v.rawCheck(({ dataset, addIssue }) => {
         // `dataset.typed` is also false when only another field is invalid.
-        if (!v.is(tripDatesSchema, dataset.value)) {
+        const dates = dataset.typed
+            ? dataset.value
+            : v.is(tripDatesSchema, dataset.value) && dataset.value;
+        if (!dates) {
             return;
         }
-        const { startDate, endDate } = dataset.value;
+        const { startDate, endDate } = dates;
         const input = { startDate, endDate };
         const message = getDateRangeError(input);
         if (message) {
