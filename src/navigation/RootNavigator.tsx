@@ -35,7 +35,6 @@ export function RootNavigator(): ReactNode {
                             {renderPassportScreens()}
                             {renderSettingsScreens()}
                         </Stack.Navigator>
-
                         <ReminderTapHandler />
                         <Deferred>
                             <EnvironmentSync />

@@ -7,7 +7,7 @@ export const useStyles = createStyleHook(({ colors }) => ({
     datesCard: { paddingVertical: 0 },
     cardAction: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 0 },
     actionRow: { flexDirection: 'row', gap: 10 },
-    actionCell: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
+    actionCell: { justifyContent: 'center' },
     actionButton: {
         flexDirection: 'row',
         alignItems: 'center',
